@@ -1,0 +1,61 @@
+import type { BattingCounts } from './battingLine';
+import { OUTS_PER_INNING, type PitchingCounts } from './pitchingLine';
+import { STANDARD_INNINGS_PER_GAME } from './team';
+
+/** An exact rate. It is rounded once, when formatted. */
+export interface Ratio {
+  numerator: number;
+  denominator: number;
+}
+
+export function getTotalBases(
+  line: Pick<BattingCounts, 'h' | 'doubles' | 'triples' | 'hr'>,
+): number {
+  return line.h + line.doubles + 2 * line.triples + 3 * line.hr;
+}
+
+export function getAvg(line: Pick<BattingCounts, 'h' | 'ab'>): Ratio {
+  return { numerator: line.h, denominator: line.ab };
+}
+
+export function getObp(line: BattingCounts): Ratio {
+  return {
+    numerator: line.h + line.bb + line.hbp,
+    denominator: line.ab + line.bb + line.hbp + line.sf,
+  };
+}
+
+export function getSlg(line: BattingCounts): Ratio {
+  return { numerator: getTotalBases(line), denominator: line.ab };
+}
+
+export function getOps(line: BattingCounts): Ratio {
+  const obp = getObp(line);
+  const slg = getSlg(line);
+  return {
+    numerator:
+      obp.numerator * slg.denominator + slg.numerator * obp.denominator,
+    denominator: obp.denominator * slg.denominator,
+  };
+}
+
+export function getEra(
+  line: Pick<PitchingCounts, 'er' | 'outs'>,
+  inningsPerGame: number = STANDARD_INNINGS_PER_GAME,
+): Ratio {
+  return {
+    numerator: line.er * inningsPerGame * OUTS_PER_INNING,
+    denominator: line.outs,
+  };
+}
+
+export function getWhip(line: PitchingCounts): Ratio {
+  return {
+    numerator: (line.bb + line.h) * OUTS_PER_INNING,
+    denominator: line.outs,
+  };
+}
+
+export function getStrikeoutsPerNine(line: PitchingCounts): Ratio {
+  return { numerator: line.so * 9 * OUTS_PER_INNING, denominator: line.outs };
+}
