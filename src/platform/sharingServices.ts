@@ -1,0 +1,16 @@
+import type { View } from 'react-native';
+
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  bytes: Uint8Array;
+}
+
+export interface ShareSheet {
+  shareFile(file: SharedFile): Promise<'shared' | 'dismissed'>;
+}
+
+export interface ViewCapture {
+  /** Returns a PNG of `view`, `widthPixels` wide, at the view's aspect ratio. */
+  captureView(view: View, widthPixels: number): Promise<Uint8Array>;
+}
