@@ -1,0 +1,33 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+import type { PlatformServices } from '../PlatformServices';
+import { createDateTimePicker } from './dateTimePicker';
+import { createDevice } from './device';
+import { documentPicker } from './documentPicker';
+import { createFileStorage } from './fileStorage';
+import { createNotificationService } from './notifications';
+import { photoPicker } from './photoPicker';
+import { createSecureStorage } from './secureStorage';
+import { shareSheet } from './shareSheet';
+import { createSqlDriver } from './sqlDriver';
+import { viewCapture } from './viewCapture';
+
+/** Call once, while the bundle loads: it registers the background notification handler. */
+export function createNativePlatformServices(): PlatformServices {
+  const keyValueStorage = createAsyncStorage('settings');
+
+  return {
+    clock: { getTime: () => Date.now() },
+    device: createDevice(),
+    sqlDriver: createSqlDriver(),
+    keyValueStorage,
+    secureStorage: createSecureStorage(keyValueStorage),
+    files: createFileStorage(),
+    photoPicker,
+    documentPicker,
+    dateTimePicker: createDateTimePicker(),
+    shareSheet,
+    viewCapture,
+    notifications: createNotificationService(),
+  };
+}

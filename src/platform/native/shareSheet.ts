@@ -1,0 +1,34 @@
+import { Platform } from 'react-native';
+import RNFS from 'react-native-fs';
+import Share from 'react-native-share';
+
+import type { ShareSheet } from '../sharingServices';
+import { convertPathToUri, deleteIfPresent, writeBytes } from './fileSystem';
+
+/** Invalid in file names, or parsed as URI syntax by react-native-fs on Android. */
+const RESERVED_CHARACTERS = /[/\\:*?"<>|#%]/g;
+
+export const shareSheet: ShareSheet = {
+  async shareFile({ fileName, mimeType, bytes }) {
+    // The library's Android FileProvider serves the cache directory only.
+    const directory = `${RNFS.CachesDirectoryPath}/shared`;
+    const path = `${directory}/${fileName.replace(RESERVED_CHARACTERS, '_')}`;
+    await deleteIfPresent(directory);
+    await writeBytes(path, bytes);
+
+    const { success } = await Share.open({
+      url: convertPathToUri(path),
+      type: mimeType,
+      failOnCancel: false,
+    });
+
+    if (Platform.OS === 'android') {
+      // Most receiving apps return RESULT_CANCELED after a completed share, so a
+      // dismissal is undetectable. They may also read the file later, so it is
+      // kept until the next share.
+      return 'shared';
+    }
+    await deleteIfPresent(directory);
+    return success ? 'shared' : 'dismissed';
+  },
+};
