@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">DugoutNotes</string>
+    <string name="app_name">Dugout Notes</string>
 </resources>
