@@ -1,11 +1,21 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+/** Nothing in these is bundled, and Metro would otherwise crawl and watch them. */
+const ignoredDirectories = ['android', 'ios', 'output', 'server', 'vendor'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function createDirectoryPattern(directory) {
+  const prefix = path.join(__dirname, directory, path.sep);
+  return new RegExp(`^${prefix.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}`);
+}
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    blockList: [
+      defaultConfig.resolver.blockList,
+      ...ignoredDirectories.map(createDirectoryPattern),
+    ].flat(),
+  },
+});
