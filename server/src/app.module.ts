@@ -1,0 +1,55 @@
+import {
+  type MiddlewareConsumer,
+  Module,
+  type NestModule,
+  StandardSchemaValidationPipe,
+} from '@nestjs/common';
+import { APP_FILTER, APP_PIPE } from '@nestjs/core';
+import { ScheduleModule } from '@nestjs/schedule';
+import { json, raw } from 'express';
+import { z } from 'zod';
+
+import { AccountModule } from './account/account.module.js';
+import { AuthModule } from './auth/auth.module.js';
+import { ApiExceptionFilter } from './common/api-exception.filter.js';
+import { ApiException } from './common/api.exception.js';
+import { DatabaseModule } from './database/database.module.js';
+import { FeedbackModule } from './feedback/feedback.module.js';
+import { HealthModule } from './health/health.module.js';
+import { MediaModule } from './media/media.module.js';
+import { SessionModule } from './session/session.module.js';
+import { SubscriptionModule } from './subscription/subscription.module.js';
+import { SyncModule } from './sync/sync.module.js';
+
+const validationPipe = new StandardSchemaValidationPipe({
+  exceptionFactory: issues =>
+    new ApiException('invalid_request', z.prettifyError({ issues })),
+});
+
+@Module({
+  imports: [
+    ScheduleModule.forRoot(),
+    DatabaseModule,
+    SessionModule,
+    AuthModule,
+    AccountModule,
+    SubscriptionModule,
+    SyncModule,
+    MediaModule,
+    FeedbackModule,
+    HealthModule,
+  ],
+  providers: [
+    { provide: APP_FILTER, useClass: ApiExceptionFilter },
+    { provide: APP_PIPE, useValue: validationPipe },
+  ],
+})
+export class AppModule implements NestModule {
+  /** The first parser that matches reads the body. */
+  configure(consumer: MiddlewareConsumer): void {
+    consumer.apply(raw({ type: () => true, limit: '5mb' })).forRoutes('media');
+    // Holds a full batch of the largest valid records.
+    consumer.apply(json({ limit: '8mb' })).forRoutes('sync/push');
+    consumer.apply(json({ limit: '32kb' })).forRoutes('{*path}');
+  }
+}

@@ -1,0 +1,66 @@
+import {
+  Inject,
+  Injectable,
+  Logger,
+  type OnApplicationShutdown,
+} from '@nestjs/common';
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+
+import { describeError } from '../common/describe-error.js';
+import { SERVER_CONFIG, type ServerConfig } from '../config/server-config.js';
+import { isConnectionError } from './connection-error.js';
+
+/** The pool or an open transaction. */
+export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
+
+const CONNECTION_TIMEOUT_MS = 5000;
+const QUERY_TIMEOUT_MS = 30_000;
+
+@Injectable()
+export class DatabaseService implements OnApplicationShutdown {
+  readonly executor: QueryExecutor;
+  private readonly pool: pg.Pool;
+  private readonly logger = new Logger(DatabaseService.name);
+
+  constructor(@Inject(SERVER_CONFIG) config: ServerConfig) {
+    this.pool = new pg.Pool({
+      connectionString: config.DATABASE_URL,
+      max: config.DATABASE_POOL_SIZE,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      query_timeout: QUERY_TIMEOUT_MS,
+      // Releases the row locks of an instance that disappears mid-transaction.
+      idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+    });
+    // An `error` event without a listener ends the process. The pool listens
+    // only to idle clients, so each client needs a listener of its own.
+    const logConnectionLoss = (error: Error): void =>
+      this.logger.warn({
+        message: 'Database connection lost.',
+        error: describeError(error),
+      });
+    this.pool.on('error', logConnectionLoss);
+    this.pool.on('connect', client => client.on('error', logConnectionLoss));
+    this.executor = drizzle(this.pool);
+  }
+
+  /** Checks the client out here, because Drizzle leaks it when BEGIN fails. */
+  async runTransaction<Result>(
+    callback: (transaction: QueryExecutor) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await this.pool.connect();
+    try {
+      const result = await drizzle(client).transaction(callback);
+      client.release();
+      return result;
+    } catch (error) {
+      client.release(isConnectionError(error));
+      throw error;
+    }
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.pool.end();
+  }
+}

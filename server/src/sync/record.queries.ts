@@ -1,0 +1,77 @@
+import { type SQL, sql } from 'drizzle-orm';
+
+import type { User } from '../database/schema.js';
+import type { SyncRecord } from './record.schemas.js';
+
+export type UpsertResult = { recordCount: number };
+
+/**
+ * Stores each record that is strictly newer, numbered from `user.revision`, and
+ * advances the user's counters. The caller holds the lock on the user's row, so
+ * revisions commit in order. Returns no row if nothing was stored.
+ */
+export function buildUpsertQuery(
+  user: Pick<User, 'id' | 'revision'>,
+  records: SyncRecord[],
+): SQL {
+  const types = records.map(record => record.type);
+  const ids = records.map(record => record.id);
+  const updateTimes = records.map(record => Date.parse(record.updatedAt));
+  // `xmax` is 0 in a row that the upsert inserted, and not in one it updated.
+  return sql`
+    with stored as (
+      insert into records (user_id, type, id, updated_at_ms, body, revision)
+      select ${user.id}, type, id, updated_at_ms, body, ${
+    user.revision
+  } + ordinal
+      from rows from (
+        unnest(${sql.param(types)}::record_type[]),
+        unnest(${sql.param(ids)}::uuid[]),
+        unnest(${sql.param(updateTimes)}::bigint[]),
+        json_array_elements(${JSON.stringify(records)}::json)
+      ) with ordinality as batch (type, id, updated_at_ms, body, ordinal)
+      on conflict (user_id, type, id) do update
+      set updated_at_ms = excluded.updated_at_ms,
+        body = excluded.body,
+        revision = excluded.revision
+      where excluded.updated_at_ms > records.updated_at_ms
+      returning revision, xmax = 0 as is_inserted
+    )
+    update users
+    set revision = (select max(revision) from stored),
+      record_count = record_count + (select count(*) from stored where is_inserted)
+    where id = ${user.id} and exists (select from stored)
+    returning record_count as "recordCount"`;
+}
+
+export type PageResult = {
+  /** A JSON array. */
+  recordsJson: string;
+  lastRevision: number;
+  remainingCount: number;
+};
+
+/**
+ * Returns one row: up to `limit` records after `revision`. The remaining records
+ * are counted only behind a full page.
+ */
+export function buildPageQuery(
+  userId: string,
+  revision: number,
+  limit: number,
+): SQL {
+  return sql`
+    select
+      coalesce(json_agg(page.body order by page.revision), '[]')::text as "recordsJson",
+      coalesce(max(page.revision), ${revision})::float8 as "lastRevision",
+      case when count(*) < ${limit} then 0 else (
+        select count(*)::int from records
+        where user_id = ${userId} and revision > max(page.revision)
+      ) end as "remainingCount"
+    from (
+      select body, revision from records
+      where user_id = ${userId} and revision > ${revision}
+      order by revision
+      limit ${limit}
+    ) as page`;
+}
