@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import pg from 'pg';
 
 import { runWithClient } from '../src/database/run-with-client.js';
@@ -7,11 +9,11 @@ export const DEVELOPMENT_DATABASE_URL =
   'postgres://postgres:postgres@localhost:5432/dugout_notes';
 
 /** Returns the URL of another database on the same server. */
-export function replaceDatabaseName(databaseUrl: string, name: string): string {
+function replaceDatabaseName(databaseUrl: string, name: string): string {
   return new URL(`/${name}${new URL(databaseUrl).search}`, databaseUrl).href;
 }
 
-export function getDatabaseName(databaseUrl: string): string {
+function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
@@ -39,4 +41,14 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   await runWithClient(replaceDatabaseName(databaseUrl, 'postgres'), client =>
     client.query(`drop database if exists ${name} with (force)`),
   );
+}
+
+/** Creates an empty database with a unique name and returns its URL. */
+export async function createTemporaryDatabase(): Promise<string> {
+  const databaseUrl = replaceDatabaseName(
+    DEVELOPMENT_DATABASE_URL,
+    `dugout_notes_${randomBytes(8).toString('hex')}`,
+  );
+  await createDatabaseIfMissing(databaseUrl);
+  return databaseUrl;
 }

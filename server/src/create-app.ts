@@ -32,7 +32,7 @@ export async function createApp(
       module: AppModule,
       imports: [ConfigModule.forRoot(config, externalServices)],
     },
-    { logger, bodyParser: false },
+    { logger, bodyParser: false, return503OnClosing: true },
   );
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   app.set('etag', false);

@@ -17,7 +17,7 @@ try {
   const config = parseEnvironment(productionConfigSchema, process.env);
   const app = await createApp(config, createExternalServices(config), logger);
   app.enableShutdownHooks();
-  await app.listen(config.PORT);
+  await app.listen(config.PORT, config.HOST);
 } catch (error) {
   logger.fatal(
     error instanceof ConfigurationError

@@ -2,6 +2,7 @@ import {
   type ArgumentsHost,
   Catch,
   type ExceptionFilter,
+  HttpException,
   Logger,
   NotFoundException,
 } from '@nestjs/common';
@@ -12,11 +13,8 @@ import { isConnectionError } from '../database/connection-error.js';
 import { ApiException, STATUS_BY_ERROR_CODE } from './api.exception.js';
 import { describeError } from './describe-error.js';
 
-/** The shape of the 4xx errors of Nest, the router and the body parsers. */
-const clientErrorSchema = z.object({
-  status: z.int().min(400).max(499),
-  limit: z.number().optional(),
-});
+/** The error of a body parser, which Nest wraps in an `HttpException`. */
+const bodyLimitErrorSchema = z.object({ limit: z.number() });
 
 function toApiException(error: unknown): ApiException {
   if (error instanceof ApiException) {
@@ -28,18 +26,17 @@ function toApiException(error: unknown): ApiException {
       'No route matches the method and path.',
     );
   }
-  const clientError = clientErrorSchema.safeParse(error).data;
-  if (clientError?.limit !== undefined) {
-    return new ApiException(
-      'body_too_large',
-      `The request body exceeds ${clientError.limit} bytes.`,
-    );
-  }
-  if (clientError) {
-    return new ApiException(
-      'invalid_request',
-      'The URL or the body cannot be parsed.',
-    );
+  if (error instanceof HttpException && error.getStatus() < 500) {
+    const limit = bodyLimitErrorSchema.safeParse(error.cause).data?.limit;
+    return limit === undefined
+      ? new ApiException(
+          'invalid_request',
+          'The URL or the body cannot be parsed.',
+        )
+      : new ApiException(
+          'body_too_large',
+          `The request body exceeds ${limit} bytes.`,
+        );
   }
   if (isConnectionError(error)) {
     return new ApiException(

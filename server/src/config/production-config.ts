@@ -43,6 +43,7 @@ const serviceAccountSchema = z.object({
 });
 
 export const productionConfigSchema = serverConfigSchema.extend({
+  HOST: requiredSchema.default('0.0.0.0'),
   BUNDLE_ID: requiredSchema.default('com.dugoutnotes.app'),
   SUBSCRIPTION_PRODUCT_ID: requiredSchema.default(
     'com.dugoutnotes.app.sync.monthly',

@@ -1,0 +1,66 @@
+import { expect, test } from 'vitest';
+
+import {
+  createGame,
+  createGames,
+  createPractice,
+} from '../dev/sample-records.js';
+import { createErrorResponse } from './support/api-error.js';
+import { FUTURE_TIME } from './support/test-client.js';
+import { startServer } from './support/test-server.js';
+
+const server = await startServer();
+const limitedServer = await startServer({ MAX_RECORDS_PER_ACCOUNT: '2' });
+
+test('a full batch of the largest records fits the body limit', async () => {
+  const client = await server.signInSubscriber();
+  // JSON escapes a control character to six bytes.
+  const practices = Array.from({ length: 500 }, () =>
+    createPractice({
+      title: '\u0001'.repeat(60),
+      notes: '\u0001'.repeat(2000),
+    }),
+  );
+
+  expect((await client.pushRecords(practices)).body.accepted).toHaveLength(500);
+});
+
+test('a batch of 501 records is refused', async () => {
+  const client = await server.signInSubscriber();
+
+  expect(await client.pushRecords(createGames(501))).toMatchObject(
+    createErrorResponse(413, 'batch_too_large'),
+  );
+});
+
+test('a body over 8 MiB is refused', async () => {
+  const client = await server.signInSubscriber();
+
+  expect(await client.pushRecords(['a'.repeat(8 * 1024 * 1024)])).toMatchObject(
+    createErrorResponse(413, 'body_too_large'),
+  );
+});
+
+test("a batch that exceeds the account's record limit stores nothing", async () => {
+  const client = await limitedServer.signInSubscriber();
+  const game = createGame();
+  await client.pushRecords([game]);
+
+  const response = await client.pushRecords(createGames(2));
+
+  expect(response).toMatchObject(
+    createErrorResponse(413, 'storage_limit_exceeded'),
+  );
+  expect(await client.pullRecords()).toEqual([game]);
+});
+
+test('an account at its record limit can still edit', async () => {
+  const client = await limitedServer.signInSubscriber();
+  const games = createGames(2);
+  await client.pushRecords(games);
+  const edits = games.map(game => ({ ...game, updatedAt: FUTURE_TIME }));
+
+  await client.pushRecords(edits);
+
+  expect(await client.pullRecords()).toEqual(edits);
+});
