@@ -1,0 +1,12 @@
+export { common } from './common';
+export { game } from './game';
+export { home } from './home';
+export { line } from './line';
+export { more } from './more';
+export { onboarding } from './onboarding';
+export { player } from './player';
+export { records } from './records';
+export { startup } from './startup';
+export { statNames } from './statNames';
+export { stats } from './stats';
+export { validation } from './validation';
