@@ -81,3 +81,7 @@ export function getConsistentResults(
   );
   return isConsistent ? line.plateAppearanceResults : [];
 }
+
+export function isHit(result: PlateAppearanceResult): boolean {
+  return COUNTS_BY_RESULT[result].includes('h');
+}

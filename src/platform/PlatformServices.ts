@@ -1,4 +1,4 @@
-import type { Clock, Device } from './deviceServices';
+import type { AppLifecycle, Clock, Device } from './deviceServices';
 import type { NotificationService } from './notificationService';
 import type {
   DateTimePicker,
@@ -15,6 +15,7 @@ import type {
 /** Everything that needs a phone. Each entry point passes its own implementation. */
 export interface PlatformServices {
   clock: Clock;
+  lifecycle: AppLifecycle;
   device: Device;
   sqlDriver: SqlDriver;
   keyValueStorage: KeyValueStorage;

@@ -5,6 +5,11 @@ export interface Clock {
   getTime(): number;
 }
 
+export interface AppLifecycle {
+  /** Calls `listener` on each return to the foreground. Returns an unsubscribe function. */
+  subscribeToForeground(listener: () => void): () => void;
+}
+
 export interface Device {
   appVersion: string;
   model: string;

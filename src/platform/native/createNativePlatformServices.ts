@@ -1,3 +1,4 @@
+import { nativeAppLifecycle } from './appLifecycle';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { PlatformServices } from '../PlatformServices';
@@ -18,6 +19,7 @@ export function createNativePlatformServices(): PlatformServices {
 
   return {
     clock: { getTime: () => Date.now() },
+    lifecycle: nativeAppLifecycle,
     device: createDevice(),
     sqlDriver: createSqlDriver(),
     keyValueStorage,

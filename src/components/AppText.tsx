@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import type { ColorName } from '@/theme/palettes';
+import { MAX_FONT_SCALE, type TextVariant, typography } from '@/theme/tokens';
+import { useAppTheme } from '@/theme/useAppTheme';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'onSurface',
+  align,
+  style,
+  ...props
+}: AppTextProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      lineBreakStrategyIOS="hangul-word"
+      {...props}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '@/hooks/useFormatters';
+import { spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface DatedRowProps {
+  date: string;
+  title: string;
+  /** Shown before the title, such as a colored dot. */
+  titleAccessory?: ReactNode;
+  subtitle: string;
+  /** The end of the row, such as a score. */
+  children?: ReactNode;
+  onPress(): void;
+}
+
+/** A list row that leads with the day of the month and the weekday. */
+export function DatedRow({
+  date,
+  title,
+  titleAccessory,
+  subtitle,
+  children,
+  onPress,
+}: DatedRowProps): ReactElement {
+  const { formatDate } = useFormatters();
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <View style={styles.date}>
+        <AppText variant="number">{formatDate(date, 'dayOfMonth')}</AppText>
+        <AppText variant="micro" color="onSurfaceVariant">
+          {formatDate(date, 'weekday')}
+        </AppText>
+      </View>
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          {titleAccessory}
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+            {title}
+          </AppText>
+        </View>
+        {subtitle !== '' && (
+          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+  },
+  date: { minWidth: 30, alignItems: 'center' },
+  text: { flex: 1, gap: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flexShrink: 1 },
+});

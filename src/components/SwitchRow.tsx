@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { MIN_TOUCH_SIZE, spacing, type TextVariant } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+
+interface SwitchRowProps {
+  label: string;
+  labelVariant?: TextVariant;
+  description?: string;
+  value: boolean;
+  disabled?: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SwitchRow({
+  label,
+  labelVariant = 'bodyStrong',
+  description,
+  value,
+  disabled,
+  onChange,
+}: SwitchRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <AppText variant={labelVariant}>{label}</AppText>
+        {description !== undefined && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {description}
+          </AppText>
+        )}
+      </View>
+      <Switch
+        aria-label={label}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { ScreenBackground } from './ScreenBackground';
+
+interface TabScreenProps {
+  title: string;
+  overline?: string;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a tab: a large title, then a body that does its own scrolling. */
+export function TabScreen({
+  title,
+  overline,
+  actions,
+  children,
+}: TabScreenProps): ReactElement {
+  return (
+    <ScreenBackground>
+      <View style={styles.header}>
+        <View style={overline ? styles.titleWithOverline : styles.title}>
+          {overline !== undefined && (
+            <AppText variant="captionStrong" color="primary">
+              {overline}
+            </AppText>
+          )}
+          <AppText role="heading" variant="title" numberOfLines={2}>
+            {title}
+          </AppText>
+        </View>
+        {actions}
+      </View>
+      {children}
+    </ScreenBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: spacing.xs,
+  },
+  title: { flexGrow: 1, flexShrink: 0 },
+  titleWithOverline: { flex: 1 },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { radius, spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/useAppTheme';
+
+import { AppText } from '../AppText';
+import type { Option } from '../option';
+import { Touchable } from '../Touchable';
+
+interface ChoiceButtonProps {
+  role: 'radio' | 'checkbox';
+  option: Option<unknown>;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function ChoiceButton({
+  role,
+  option,
+  isSelected,
+  onPress,
+}: ChoiceButtonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      aria-label={option.accessibilityLabel}
+      onPress={onPress}
+      style={[styles.button, isSelected && styles.selected]}
+    >
+      <AppText
+        variant="bodyStrong"
+        color={isSelected ? 'onPrimaryContainer' : 'onSurface'}
+        align="center"
+        style={styles.label}
+      >
+        {option.label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    button: {
+      flexGrow: 1,
+      minHeight: 48,
+      justifyContent: 'center',
+      paddingHorizontal: 1,
+      paddingVertical: spacing.xs,
+      borderRadius: radius.button,
+      borderWidth: 1,
+      borderColor: colors.outline,
+      backgroundColor: colors.inputBackground,
+    },
+    selected: {
+      paddingHorizontal: 0,
+      borderWidth: 2,
+      borderColor: colors.primary,
+      backgroundColor: colors.primaryContainer,
+    },
+    label: { fontSize: 14, lineHeight: 18 },
+  }),
+);

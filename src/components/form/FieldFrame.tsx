@@ -1,0 +1,68 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { radius } from '@/theme/tokens';
+import { useAppTheme } from '@/theme/useAppTheme';
+
+import { AppText } from '../AppText';
+import { Notice } from '../Notice';
+
+export interface FieldFrameProps {
+  label: string;
+  /** Shown after `label` when that is an abbreviation. */
+  fullName?: string;
+  error?: string;
+}
+
+/** Puts a label above a control and its error below. */
+export function FieldFrame({
+  label,
+  fullName,
+  error,
+  children,
+}: FieldFrameProps & { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.field}>
+      <AppText variant="captionStrong" numberOfLines={1}>
+        {label}
+        {fullName !== undefined && fullName !== label && (
+          <AppText variant="micro" color="onSurfaceVariant">
+            {`  ${fullName}`}
+          </AppText>
+        )}
+      </AppText>
+      {children}
+      {error !== undefined && (
+        <Notice icon={CircleAlert} text={error} isError />
+      )}
+    </View>
+  );
+}
+
+/** Returns the style of the outlined box around an input. */
+export function useInputBoxStyle(
+  error: string | undefined,
+  isFocused = false,
+): StyleProp<ViewStyle> {
+  const { colors } = useAppTheme();
+  const idleBorderColor = isFocused ? colors.primary : colors.outline;
+  return [
+    styles.box,
+    {
+      backgroundColor: colors.inputBackground,
+      borderColor: error === undefined ? idleBorderColor : colors.error,
+    },
+  ];
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.input,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,66 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MAX_COUNT } from '@/domain/fields';
+import { usePlatform } from '@/hooks/useAppContext';
+
+import { IconButton } from '../IconButton';
+import { NumberField, type NumberFieldProps } from './NumberField';
+
+interface StepperProps extends NumberFieldProps {
+  maxValue?: number;
+  step?: number;
+}
+
+/** A count with minus and plus buttons that also accepts typing. */
+export function Stepper({
+  maxValue = MAX_COUNT,
+  step = 1,
+  emptyValue = 0,
+  ...props
+}: StepperProps): ReactElement {
+  const { t } = useTranslation();
+  const { device } = usePlatform();
+  const name = props.fullName ?? props.label;
+  const count = props.value || 0;
+
+  function changeCount(delta: number): void {
+    device.playHapticTick();
+    props.onChange(Math.min(maxValue, Math.max(0, count + delta)));
+  }
+
+  return (
+    <NumberField
+      {...props}
+      emptyValue={emptyValue}
+      style={styles.input}
+      leadingAccessory={
+        <IconButton
+          icon={Minus}
+          label={t('common.decrease', { name })}
+          color="onSurfaceVariant"
+          size={18}
+          disabled={props.value === 0}
+          onPress={() => changeCount(-step)}
+        />
+      }
+      trailingAccessory={
+        <IconButton
+          icon={Plus}
+          label={t('common.increase', { name })}
+          color="onSurfaceVariant"
+          size={18}
+          disabled={count >= maxValue}
+          onPress={() => changeCount(step)}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { paddingHorizontal: 0, textAlign: 'center' },
+});

@@ -1,0 +1,37 @@
+import { type RefObject, useRef } from 'react';
+import { type ScrollView, type ScrollViewProps, TextInput } from 'react-native';
+
+/** Leaves room below the input for its error message or suggestions. */
+const MARGIN_BELOW_INPUT = 56;
+
+/**
+ * Returns the props that keep the focused input visible when the keyboard
+ * shrinks the scroll view.
+ */
+export function useFocusedInputScroll(
+  scrollViewRef: RefObject<ScrollView | null>,
+): ScrollViewProps {
+  const scrollOffset = useRef(0);
+
+  function revealFocusedInput(): void {
+    const input = TextInput.State.currentlyFocusedInput();
+    const scrollView = scrollViewRef.current;
+    scrollView?.getNativeScrollRef()?.measureInWindow((_x, top, _w, height) => {
+      input?.measureInWindow((_inputX, inputTop, _inputWidth, inputHeight) => {
+        const overlap =
+          inputTop + inputHeight + MARGIN_BELOW_INPUT - (top + height);
+        if (overlap > 0) {
+          scrollView.scrollTo({ y: scrollOffset.current + overlap });
+        }
+      });
+    });
+  }
+
+  return {
+    scrollEventThrottle: 16,
+    onScroll: event => {
+      scrollOffset.current = event.nativeEvent.contentOffset.y;
+    },
+    onLayout: revealFocusedInput,
+  };
+}

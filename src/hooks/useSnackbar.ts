@@ -1,0 +1,15 @@
+import { useCallback } from 'react';
+import { v4 as createUuid } from 'uuid';
+
+import type { SnackbarMessage } from '@/stores/sessionStore';
+
+import { useAppContext } from './useAppContext';
+
+export function useSnackbar(): (message: SnackbarMessage) => void {
+  const { sessionStore } = useAppContext();
+  return useCallback(
+    message =>
+      sessionStore.setState({ snackbar: { ...message, id: createUuid() } }),
+    [sessionStore],
+  );
+}

@@ -1,0 +1,37 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { getYear } from '@/domain/calendarDate';
+import type { SeasonTotals, Totals } from '@/domain/totals';
+import { type GameFilter, listGameSeasons } from '@/storage/gameRepository';
+import { getHomeSummary, type HomeSummary } from '@/storage/homeQueries';
+import { getTotals, listSeasonTotals } from '@/storage/statsQueries';
+
+import { useToday } from './useClock';
+import { useStorageQuery } from './useStorage';
+
+export function useHomeSummary(playerId: string): UseQueryResult<HomeSummary> {
+  const year = getYear(useToday());
+  return useStorageQuery(['homeSummary', playerId, year], connection =>
+    getHomeSummary(connection, playerId, year),
+  );
+}
+
+export function useGameSeasons(playerId: string): UseQueryResult<number[]> {
+  return useStorageQuery(['gameSeasons', playerId], connection =>
+    listGameSeasons(connection, playerId),
+  );
+}
+
+export function useTotals(filter: GameFilter): UseQueryResult<Totals> {
+  return useStorageQuery(['totals', filter], connection =>
+    getTotals(connection, filter),
+  );
+}
+
+export function useSeasonTotals(
+  filter: GameFilter,
+): UseQueryResult<SeasonTotals[]> {
+  return useStorageQuery(['seasonTotals', filter], connection =>
+    listSeasonTotals(connection, filter),
+  );
+}

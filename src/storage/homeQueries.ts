@@ -1,0 +1,26 @@
+import type { Game } from '@/domain/game';
+import { getCurrentSeason, type Totals } from '@/domain/totals';
+
+import type { Connection } from './database';
+import { findLatestGame, listGameSeasons } from './gameRepository';
+import { getTotals } from './statsQueries';
+
+export interface HomeSummary {
+  season: number;
+  totals: Totals;
+  latestGame: Game | null;
+}
+
+export async function getHomeSummary(
+  connection: Connection,
+  playerId: string,
+  currentYear: number,
+): Promise<HomeSummary> {
+  const seasons = await listGameSeasons(connection, playerId);
+  const season = getCurrentSeason(seasons, currentYear);
+  return {
+    season,
+    totals: await getTotals(connection, { playerId, season }),
+    latestGame: await findLatestGame(connection, playerId),
+  };
+}
