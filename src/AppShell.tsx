@@ -1,0 +1,42 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar } from 'react-native';
+import { PaperProvider, Portal } from 'react-native-paper';
+import { useStore } from 'zustand';
+
+import type { AppContext } from '@/appContext';
+import { SnackbarHost } from '@/components/SnackbarHost';
+import { AppReactContext } from '@/hooks/useAppContext';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { CrashScreen } from '@/screens/startup/CrashScreen';
+import { StartupGate } from '@/screens/startup/StartupGate';
+import { THEMES } from '@/theme/themes';
+
+/** The whole app. Each entry point renders it with its own context. */
+export function AppShell({ context }: { context: AppContext }): ReactElement {
+  const theme = THEMES[useStore(context.settingsStore, state => state.theme)];
+  return (
+    <AppReactContext value={context}>
+      <QueryClientProvider client={context.queryClient}>
+        <I18nextProvider i18n={context.i18n}>
+          <PaperProvider theme={theme}>
+            <StatusBar
+              barStyle={theme.dark ? 'light-content' : 'dark-content'}
+            />
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              <StartupGate>
+                {/* Sheets render in this host, inside the gate's providers. */}
+                <Portal.Host>
+                  <RootNavigator />
+                  <SnackbarHost />
+                </Portal.Host>
+              </StartupGate>
+            </ErrorBoundary>
+          </PaperProvider>
+        </I18nextProvider>
+      </QueryClientProvider>
+    </AppReactContext>
+  );
+}

@@ -1,0 +1,33 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { MoreScreen } from '@/screens/more/MoreScreen';
+import { RecordsScreen } from '@/screens/records/RecordsScreen';
+import { StatsScreen } from '@/screens/stats/StatsScreen';
+
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+export function MainTabs(): ReactElement {
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Records" component={RecordsScreen} />
+      <Tabs.Screen name="Stats" component={StatsScreen} />
+      <Tabs.Screen name="More" component={MoreScreen} />
+    </Tabs.Navigator>
+  );
+}

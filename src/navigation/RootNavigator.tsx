@@ -1,0 +1,46 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { usePlayers } from '@/hooks/usePlayers';
+import { GameDetailScreen } from '@/screens/game/GameDetailScreen';
+import { GameEditorScreen } from '@/screens/game/GameEditorScreen';
+import { LanguageScreen } from '@/screens/more/LanguageScreen';
+import { ThemeScreen } from '@/screens/more/ThemeScreen';
+import { FirstPlayerScreen } from '@/screens/onboarding/FirstPlayerScreen';
+import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
+import { toNavigationTheme } from '@/theme/navigationTheme';
+import { useAppTheme } from '@/theme/useAppTheme';
+
+import { MainTabs } from './MainTabs';
+import type { RootStackParamList } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function MainScreen(): ReactElement {
+  return usePlayers().length > 0 ? <MainTabs /> : <WelcomeScreen />;
+}
+
+export function RootNavigator(): ReactElement {
+  const theme = useAppTheme();
+  const hasPlayer = usePlayers().length > 0;
+  return (
+    <NavigationContainer
+      theme={toNavigationTheme(theme)}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Main" component={MainScreen} />
+        <Stack.Screen name="FirstPlayer" component={FirstPlayerScreen} />
+        {hasPlayer && (
+          <Stack.Group>
+            <Stack.Screen name="GameEditor" component={GameEditorScreen} />
+            <Stack.Screen name="GameDetail" component={GameDetailScreen} />
+            <Stack.Screen name="Language" component={LanguageScreen} />
+            <Stack.Screen name="Theme" component={ThemeScreen} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,29 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Records: undefined;
+  Stats: undefined;
+  More: undefined;
+};
+
+export type RootStackParamList = {
+  /** The tabs, or the welcome screen while there is no player. */
+  Main: NavigatorScreenParams<TabParamList> | undefined;
+  FirstPlayer: undefined;
+  /** Edits `gameId`, or creates a game, prefilled from `scheduleId` if given. */
+  GameEditor: { gameId?: string; scheduleId?: string } | undefined;
+  GameDetail: { gameId: string };
+  Language: undefined;
+  Theme: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

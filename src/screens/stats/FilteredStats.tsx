@@ -1,0 +1,108 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipGroup, ChipRow } from '@/components/ChipRow';
+import { EmptyState } from '@/components/EmptyState';
+import { createOptions } from '@/components/option';
+import { QueryContent } from '@/components/QueryContent';
+import { ScreenContent } from '@/components/ScreenContent';
+import { SelectChip } from '@/components/SelectChip';
+import { getYear } from '@/domain/calendarDate';
+import { GAME_TYPES, type GameType } from '@/domain/game';
+import { getCurrentSeason } from '@/domain/totals';
+import { useToday } from '@/hooks/useClock';
+import { useTotals } from '@/hooks/useStats';
+import { useTeams } from '@/hooks/useTeams';
+import { spacing } from '@/theme/tokens';
+
+import { SeasonBreakdown } from './SeasonBreakdown';
+import { TotalsCards } from './TotalsCards';
+
+interface FilteredStatsProps {
+  playerId: string;
+  seasons: number[];
+}
+
+export function FilteredStats({
+  playerId,
+  seasons,
+}: FilteredStatsProps): ReactElement {
+  const { t } = useTranslation();
+  const teams = useTeams();
+  const currentSeason = getCurrentSeason(seasons, getYear(useToday()));
+  const [chosenPeriod, setPeriod] = useState<number | 'career'>();
+  const [chosenTeamId, setTeamId] = useState<string>();
+  const [gameType, setGameType] = useState<GameType>();
+
+  // A chosen season or team can disappear, as after a delete or a restore.
+  const periods = ['career' as const, ...seasons];
+  const period = periods.find(value => value === chosenPeriod) ?? currentSeason;
+  const teamId = teams.find(team => team.id === chosenTeamId)?.id;
+  const season = period === 'career' ? undefined : period;
+  const filter = { playerId, season, teamId, gameType };
+  const totalsQuery = useTotals(filter);
+
+  return (
+    <>
+      <ChipRow>
+        <ChipGroup
+          label={t('common.season')}
+          options={createOptions(periods, value =>
+            value === 'career' ? t('stats.career') : String(value),
+          )}
+          value={period}
+          onChange={setPeriod}
+        />
+      </ChipRow>
+      <ScreenContent key={period} contentContainerStyle={styles.content}>
+        <View style={styles.filters}>
+          {teams.length > 0 && (
+            <SelectChip
+              label={t('common.team')}
+              options={[
+                { value: undefined, label: t('stats.allTeams') },
+                ...teams.map(team => ({ value: team.id, label: team.name })),
+              ]}
+              value={teamId}
+              onChange={setTeamId}
+            />
+          )}
+          <SelectChip
+            label={t('game.gameType')}
+            options={[
+              { value: undefined, label: t('stats.allGameTypes') },
+              ...createOptions(GAME_TYPES, type => t(`game.gameTypes.${type}`)),
+            ]}
+            value={gameType}
+            onChange={setGameType}
+          />
+        </View>
+        <QueryContent query={totalsQuery}>
+          {totals =>
+            totals.gameCount === 0 ? (
+              <EmptyState
+                icon={SearchX}
+                title={t('stats.noMatchTitle')}
+                body={t('stats.noMatchBody')}
+              />
+            ) : (
+              <>
+                <TotalsCards totals={totals} />
+                {period === 'career' && (
+                  <SeasonBreakdown filter={filter} onSelectSeason={setPeriod} />
+                )}
+              </>
+            )
+          }
+        </QueryContent>
+      </ScreenContent>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+  filters: { flexDirection: 'row', gap: spacing.sm, marginBottom: -spacing.sm },
+});

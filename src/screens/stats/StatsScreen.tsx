@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { QueryContent } from '@/components/QueryContent';
+import { ScreenContent } from '@/components/ScreenContent';
+import { TabScreen } from '@/components/TabScreen';
+import { useSelectedPlayer } from '@/hooks/usePlayers';
+import { useGameSeasons } from '@/hooks/useStats';
+
+import { FilteredStats } from './FilteredStats';
+
+export function StatsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const playerId = useSelectedPlayer().id;
+  const seasonsQuery = useGameSeasons(playerId);
+  const seasons = seasonsQuery.data ?? [];
+
+  return (
+    <TabScreen title={t('common.tabs.Stats')}>
+      {seasons.length > 0 ? (
+        <FilteredStats playerId={playerId} seasons={seasons} />
+      ) : (
+        <ScreenContent>
+          <QueryContent query={seasonsQuery}>
+            {() => (
+              <EmptyState
+                title={t('stats.emptyTitle')}
+                body={t('stats.emptyBody')}
+              >
+                <Button
+                  label={t('home.addGame')}
+                  onPress={() => navigation.navigate('GameEditor')}
+                />
+              </EmptyState>
+            )}
+          </QueryContent>
+        </ScreenContent>
+      )}
+    </TabScreen>
+  );
+}
