@@ -58,6 +58,7 @@ module.exports = {
       parser: '@typescript-eslint/parser',
       env: { node: true },
     },
+    { files: ['e2e/**', 'dev/preview/**'], env: { browser: true } },
     {
       files: ['App.tsx', 'src/**', 'dev/**', 'bench/**'],
       rules: {

@@ -1,0 +1,40 @@
+import type { AppContext } from '@/appContext';
+import type { Settings } from '@/domain/settings';
+
+import { type RecordInputs, seedRecords } from '../fakes/seedRecords';
+import { loadSampleData } from '../sampleData/loadSampleData';
+import type { BrowserPlatform } from './createBrowserPlatform';
+
+/** Used by the control panel and, through `window`, by the end-to-end tests. */
+export interface PreviewControls {
+  loadSampleData(): Promise<void>;
+  seedRecords(records: RecordInputs): Promise<void>;
+  setSettings(settings: Partial<Settings>): void;
+  setPermissionsDenied(isDenied: boolean): void;
+  /** Makes every SQL statement fail, to show the error states. */
+  setDatabaseFailing(isFailing: boolean): void;
+}
+
+declare global {
+  interface Window {
+    previewControls: PreviewControls;
+  }
+}
+
+export function createPreviewControls(
+  context: AppContext,
+  platform: BrowserPlatform,
+): PreviewControls {
+  return {
+    loadSampleData: () => loadSampleData(context),
+    seedRecords: records => seedRecords(context.database, records),
+    setSettings: settings => context.settingsStore.setState(settings),
+    setPermissionsDenied(isDenied) {
+      platform.photoPicker.isPermissionDenied = isDenied;
+      platform.notifications.isPermissionDenied = isDenied;
+    },
+    setDatabaseFailing(isFailing) {
+      platform.sqlDriver.isFailing = isFailing;
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import { toBlob } from 'html-to-image';
+
+import type { ShareSheet, ViewCapture } from '@/platform/sharingServices';
+
+import { readBlob } from './browserPickers';
+
+/** Downloads the file. */
+export const browserShareSheet: ShareSheet = {
+  async shareFile({ fileName, mimeType, bytes }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(
+      new Blob([bytes.slice()], { type: mimeType }),
+    );
+    link.download = fileName;
+    link.click();
+    return 'shared';
+  },
+};
+
+export const browserViewCapture: ViewCapture = {
+  async captureView(view, widthPixels) {
+    if (!(view instanceof HTMLElement)) {
+      throw new Error('captureView expects a view rendered to the DOM.');
+    }
+    const blob = await toBlob(view, {
+      pixelRatio: widthPixels / view.offsetWidth,
+    });
+    return readBlob(blob!);
+  },
+};

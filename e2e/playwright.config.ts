@@ -1,0 +1,11 @@
+import { defineConfig } from '@playwright/test';
+
+import { baseConfig } from './support/baseConfig';
+
+export default defineConfig(baseConfig, {
+  projects: [
+    { name: 'acceptance', testDir: 'acceptance' },
+    // Without a screenshot directory, each stop of a tour is checked with axe.
+    { name: 'accessibility', testDir: 'tours' },
+  ],
+});

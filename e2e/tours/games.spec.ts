@@ -1,0 +1,112 @@
+import {
+  buildBattingLine,
+  buildGame,
+  buildPitchingLine,
+  buildPlayer,
+  buildTeam,
+} from '../../dev/fakes/recordFactories';
+import { test } from '../support/fixtures';
+
+const LONG_NAMES = {
+  en: 'Wolverhampton Wednesday Wanderers Senior',
+  ko: '대한민국에서 이름이 가장 긴 사회인 야구 동호회 수요일 새벽반 베이스볼클럽',
+};
+
+test('a four-season career', async ({ app, captureState }) => {
+  const { t } = app;
+  await app.launchWithSampleData();
+  await captureState('home');
+
+  await app.openTab('Records');
+  await captureState('records');
+  await app.pressButton(t('records.add'));
+  await captureState('records-add-menu');
+  await app
+    .getControl('button', t('common.close'))
+    .click({ position: { x: 9, y: 9 } });
+
+  await app.openTab('Stats');
+  await captureState('stats-season', { isFullHeight: true });
+  await app.getControl('radio', t('stats.career')).click();
+  await captureState('stats-career', { isFullHeight: true });
+  await app.pressRow(t('stats.allGameTypes'));
+  await captureState('stats-filter');
+  await app.getControl('radio', t('game.gameTypes.tournament')).click();
+  await captureState('stats-no-match');
+});
+
+test('logging a game', async ({ app, captureState }) => {
+  const { t } = app;
+  await app.launchWithSampleData();
+  await app.pressButton(t('home.addGame'));
+  await captureState('game-editor-new');
+
+  await app.fillField(t('game.opponent'), 'Comets');
+  await app.fillField(t('game.teamScore'), '7');
+  await app.fillField(t('game.oppScore'), '4');
+  for (const result of ['single', 'strikeout', 'homeRun', 'walk', 'out']) {
+    await app.pressButton(t(`game.plateResults.${result}.name`));
+  }
+  await app.getControl('switch', t('game.pitching')).click();
+  await app.getControl('textbox', t('game.wholeInnings')).fill('6');
+  await app.fillField(t('statNames.pitching.er.name'), '2');
+  await app.fillField(t('statNames.batting.r.name'), '0');
+  await captureState('game-editor-error', { isFullHeight: true });
+
+  await app.goBack();
+  await captureState('game-editor-discard');
+  await app.pressButton(t('common.discard.cancel'));
+  await app.fillField(t('statNames.pitching.r.name'), '3');
+  await app.pressButton(t('common.save'));
+  await captureState('game-detail', { isFullHeight: true });
+
+  await app.pressButton(t('game.delete'));
+  await captureState('game-delete');
+  await app.pressButton(t('common.delete'));
+  await captureState('game-deleted');
+});
+
+test('long names and large numbers', async ({
+  app,
+  language,
+  captureState,
+}) => {
+  const name = LONG_NAMES[language];
+  const team = buildTeam({ name, inningsPerGame: 7 });
+  const game = buildGame({
+    teamId: team.id,
+    opponent: name,
+    venue: name,
+    teamScore: 28,
+    oppScore: 17,
+    memo: `${name} `.repeat(6).trim(),
+    batting: buildBattingLine({
+      pa: 2222,
+      ab: 1955,
+      h: 1955,
+      hr: 1200,
+      r: 1300,
+      rbi: 1500,
+    }),
+    pitching: buildPitchingLine({
+      outs: 2,
+      h: 9,
+      r: 12,
+      er: 11,
+      so: 2,
+      pitches: 104,
+    }),
+  });
+  await app.launchWithRecords({
+    player: [buildPlayer({ name })],
+    team: [team],
+    game: [game],
+  });
+  await captureState('home-long');
+  await app.openTab('Stats');
+  await captureState('stats-long', { isFullHeight: true });
+  await app.openTab('Records');
+  await captureState('records-long');
+  await app.pressRow(name);
+  await captureState('game-detail-long', { isFullHeight: true });
+});
