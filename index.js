@@ -1,0 +1,9 @@
+// Hermes has no crypto.getRandomValues, which uuid needs.
+import 'react-native-get-random-values';
+
+import { AppRegistry } from 'react-native';
+
+import { App } from './App';
+import { name as appName } from './app.json';
+
+AppRegistry.registerComponent(appName, () => App);
