@@ -1,10 +1,4 @@
-import {
-  Children,
-  Fragment,
-  isValidElement,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from './Card';
@@ -12,12 +6,15 @@ import { Divider } from './Divider';
 
 interface RowGroupProps {
   isTaped?: boolean;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-/** A card of rows with a divider between each pair. */
-export function RowGroup({ isTaped, children }: RowGroupProps): ReactElement {
+/** A card of rows with a divider between each pair. Hidden without rows. */
+export function RowGroup({ isTaped, children }: RowGroupProps): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
+  if (rows.length === 0) {
+    return null;
+  }
   return (
     <Card isTaped={isTaped} style={styles.card}>
       {rows.map((row, index) => (

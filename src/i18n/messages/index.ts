@@ -9,4 +9,5 @@ export { records } from './records';
 export { startup } from './startup';
 export { statNames } from './statNames';
 export { stats } from './stats';
+export { team } from './team';
 export { validation } from './validation';

@@ -1,38 +1,45 @@
-import { useNavigation } from '@react-navigation/native';
-import Languages from 'lucide-react-native/icons/languages';
-import Palette from 'lucide-react-native/icons/palette';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { MenuRow } from '@/components/MenuRow';
-import { RowGroup } from '@/components/RowGroup';
 import { ScreenContent } from '@/components/ScreenContent';
-import { TabScreen } from '@/components/TabScreen';
-import { useSetting } from '@/hooks/useSetting';
+import { radius, spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/useAppTheme';
+
+import { AboutRows } from './AboutRows';
+import { AccountRows } from './AccountRows';
+import { DataRows } from './DataRows';
+import { MoreHeader } from './MoreHeader';
+import { PreferenceRows } from './PreferenceRows';
+import { ProfileRows } from './ProfileRows';
 
 export function MoreScreen(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [language] = useSetting('language');
-  const [theme] = useSetting('theme');
+  const styles = useStyles();
   return (
-    <TabScreen title={t('common.tabs.More')}>
-      <ScreenContent>
-        <RowGroup>
-          <MenuRow
-            icon={Languages}
-            label={t('more.language')}
-            value={t(`more.languages.${language}`)}
-            onPress={() => navigation.navigate('Language')}
-          />
-          <MenuRow
-            icon={Palette}
-            label={t('more.theme')}
-            value={t(`more.themes.${theme}`)}
-            onPress={() => navigation.navigate('Theme')}
-          />
-        </RowGroup>
-      </ScreenContent>
-    </TabScreen>
+    <View style={styles.screen}>
+      <MoreHeader />
+      <View style={styles.sheet}>
+        <ScreenContent contentContainerStyle={styles.content}>
+          <ProfileRows />
+          <DataRows />
+          <PreferenceRows />
+          <AccountRows />
+          <AboutRows />
+        </ScreenContent>
+      </View>
+    </View>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    screen: { flex: 1 },
+    sheet: {
+      flex: 1,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colors.background,
+      overflow: 'hidden',
+    },
+    content: { gap: spacing.md, paddingTop: spacing.xl },
+  }),
+);

@@ -1,0 +1,69 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import { BaseballOutline } from '@/components/illustrations/BaseballOutline';
+import { useSelectedPlayer } from '@/hooks/usePlayers';
+import { usePlayerTeam } from '@/hooks/useTeams';
+import { getTeamColors } from '@/theme/teamColors';
+import { fontFamily, radius, SCREEN_MARGIN, spacing } from '@/theme/tokens';
+
+/** Extends by one sheet radius behind the content that follows it. */
+export function MoreHeader(): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const player = useSelectedPlayer();
+  const team = usePlayerTeam(player.id);
+  const { background, text, statusBarStyle } = getTeamColors(team?.color);
+  const details = team
+    ? [team.name, t(`team.roles.${team.role}`)]
+    : player.positions.map(position => t(`player.positionNames.${position}`));
+
+  return (
+    <View
+      style={[
+        styles.header,
+        { backgroundColor: background, paddingTop: insets.top + spacing.lg },
+      ]}
+    >
+      {/* A tab stays mounted in the background, where it must not style the bar. */}
+      {isFocused && <StatusBar barStyle={statusBarStyle} />}
+      <BaseballOutline size={168} color={text} style={styles.baseball} />
+      <View style={styles.titleRow}>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          style={[styles.name, { color: text }]}
+        >
+          {player.name}
+        </AppText>
+        {player.number !== null && (
+          <AppText variant="title" style={[styles.number, { color: text }]}>
+            {`#${player.number}`}
+          </AppText>
+        )}
+      </View>
+      <AppText numberOfLines={1} style={{ color: text }}>
+        {details.join(' · ')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    marginBottom: -radius.sheet,
+    paddingBottom: radius.sheet + spacing.lg,
+    paddingHorizontal: SCREEN_MARGIN,
+    overflow: 'hidden',
+  },
+  baseball: { position: 'absolute', right: -28, bottom: -26 },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  name: { flexShrink: 1 },
+  number: { fontFamily: fontFamily.numeric, fontSize: 28, flexShrink: 0 },
+});
