@@ -1,6 +1,11 @@
 import { QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 
+import {
+  type AccountSession,
+  createAccountSession,
+} from '@/account/accountSession';
+import { type ApiClient, createApiClient } from '@/api/apiClient';
 import { createI18n } from '@/i18n/createI18n';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import { createDatabase, type Database } from '@/storage/database';
@@ -22,6 +27,8 @@ export interface AppContext {
   queryClient: QueryClient;
   settingsStore: SettingsStore;
   sessionStore: SessionStore;
+  accountSession: AccountSession;
+  api: ApiClient;
   i18n: I18n;
 }
 
@@ -55,12 +62,20 @@ export function createAppContext(platform: PlatformServices): AppContext {
       void i18n.changeLanguage(language);
     }
   });
+  const sessionStore = createSessionStore();
+  const accountSession = createAccountSession(
+    platform.secureStorage,
+    sessionStore,
+  );
+  const api = createApiClient(platform.api, accountSession);
   return {
     platform,
     database,
     queryClient: createQueryClient(database),
     settingsStore,
-    sessionStore: createSessionStore(),
+    sessionStore,
+    accountSession,
+    api,
     i18n,
   };
 }
@@ -69,6 +84,7 @@ export function createAppContext(platform: PlatformServices): AppContext {
 export async function startApp(context: AppContext): Promise<void> {
   await context.settingsStore.persist.rehydrate();
   await migrateDatabase(context.database);
+  await context.accountSession.restoreSession();
   // The purge needs free disk space, and reading the records must not depend on
   // that. After a failure it runs again at the next start.
   await context.database.write(purgeExpiredRecords).catch(() => undefined);

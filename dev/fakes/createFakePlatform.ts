@@ -4,6 +4,7 @@ import type { PlatformServices } from '@/platform/PlatformServices';
 
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeClock } from './FakeClock';
+import { FakeNetwork } from './FakeNetwork';
 import { FakeNotificationService } from './FakeNotificationService';
 import {
   createInMemoryFileStorage,
@@ -14,6 +15,7 @@ import { createSqlJsDriver } from './sqlJsDriver';
 export interface FakePlatform extends PlatformServices {
   clock: FakeClock;
   lifecycle: FakeAppLifecycle;
+  network: FakeNetwork;
   notifications: FakeNotificationService;
 }
 
@@ -23,6 +25,7 @@ export interface FakePlatform extends PlatformServices {
  */
 export async function createFakePlatform(): Promise<FakePlatform> {
   const sqlJs = await initSqlJs();
+  const network = new FakeNetwork();
   return {
     clock: new FakeClock(),
     lifecycle: new FakeAppLifecycle(),
@@ -33,6 +36,13 @@ export async function createFakePlatform(): Promise<FakePlatform> {
       openSettings: async () => {},
       playHapticTick: () => {},
       hideSplashScreen: async () => {},
+    },
+    network,
+    api: {
+      baseUrl: 'https://api.test',
+      adapter: network.wrapAdapter(() =>
+        Promise.reject(new Error('The fake platform has no server.')),
+      ),
     },
     sqlDriver: createSqlJsDriver(new sqlJs.Database()),
     keyValueStorage: createInMemoryKeyValueStorage(),

@@ -1,6 +1,9 @@
+import axios from 'axios';
+
 import type { PlatformServices } from '@/platform/PlatformServices';
 
 import { version } from '../../package.json';
+import { FakeNetwork } from '../fakes/FakeNetwork';
 import { FakeNotificationService } from '../fakes/FakeNotificationService';
 import { BrowserDateTimePicker } from './services/BrowserDateTimePicker';
 import {
@@ -18,12 +21,19 @@ import {
 } from './services/browserStorage';
 
 export interface BrowserPlatform extends PlatformServices {
+  network: FakeNetwork;
   sqlDriver: BrowserSqlDriver;
   photoPicker: BrowserPhotoPicker;
   notifications: FakeNotificationService;
 }
 
+const API_BASE_URL: string =
+  import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:3000';
+
 export function createBrowserPlatform(): BrowserPlatform {
+  const network = new FakeNetwork();
+  window.addEventListener('online', () => network.setOnline(true));
+  window.addEventListener('offline', () => network.setOnline(false));
   return {
     clock: { getTime: () => Date.now() },
     lifecycle: {
@@ -39,6 +49,11 @@ export function createBrowserPlatform(): BrowserPlatform {
       openSettings: async () => console.info('The phone would open Settings.'),
       playHapticTick: () => {},
       hideSplashScreen: async () => {},
+    },
+    network,
+    api: {
+      baseUrl: API_BASE_URL,
+      adapter: network.wrapAdapter(axios.getAdapter('xhr')),
     },
     sqlDriver: new BrowserSqlDriver(),
     keyValueStorage: createBrowserKeyValueStorage('keyValue'),

@@ -1,4 +1,5 @@
 import type { AppLifecycle, Clock, Device } from './deviceServices';
+import type { ApiEndpoint, Network } from './networkServices';
 import type { NotificationService } from './notificationService';
 import type {
   DateTimePicker,
@@ -17,6 +18,8 @@ export interface PlatformServices {
   clock: Clock;
   lifecycle: AppLifecycle;
   device: Device;
+  network: Network;
+  api: ApiEndpoint;
   sqlDriver: SqlDriver;
   keyValueStorage: KeyValueStorage;
   secureStorage: KeyValueStorage;

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { Account } from '@/api/apiTypes';
+
 export interface SnackbarMessage {
   text: string;
   action?: { label: string; onPress(): void };
@@ -7,6 +9,10 @@ export interface SnackbarMessage {
 
 /** State that lasts until the app is closed. */
 export interface Session {
+  /** Null when signed out. Only `AccountSession` writes it. */
+  account: Account | null;
+  /** Whether the last session ended without the user signing out. */
+  isSessionExpired: boolean;
   /** Null selects the default player. */
   selectedPlayerId: string | null;
   snackbar: (SnackbarMessage & { id: string }) | null;
@@ -16,6 +22,8 @@ export type SessionStore = StoreApi<Session>;
 
 export function createSessionStore(): SessionStore {
   return createStore<Session>(() => ({
+    account: null,
+    isSessionExpired: false,
     selectedPlayerId: null,
     snackbar: null,
   }));

@@ -1,11 +1,14 @@
-import { nativeAppLifecycle } from './appLifecycle';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+import releaseConfigJson from '../../../release.config.json';
 import type { PlatformServices } from '../PlatformServices';
+import { releaseConfigSchema } from '../releaseConfig';
+import { nativeAppLifecycle } from './appLifecycle';
 import { createDateTimePicker } from './dateTimePicker';
 import { createDevice } from './device';
 import { documentPicker } from './documentPicker';
 import { createFileStorage } from './fileStorage';
+import { createNetwork } from './network';
 import { createNotificationService } from './notifications';
 import { photoPicker } from './photoPicker';
 import { createSecureStorage } from './secureStorage';
@@ -15,12 +18,15 @@ import { viewCapture } from './viewCapture';
 
 /** Call once, while the bundle loads: it registers the background notification handler. */
 export function createNativePlatformServices(): PlatformServices {
+  const releaseConfig = releaseConfigSchema.parse(releaseConfigJson);
   const keyValueStorage = createAsyncStorage('settings');
 
   return {
     clock: { getTime: () => Date.now() },
     lifecycle: nativeAppLifecycle,
     device: createDevice(),
+    network: createNetwork(),
+    api: { baseUrl: releaseConfig.apiBaseUrl },
     sqlDriver: createSqlDriver(),
     keyValueStorage,
     secureStorage: createSecureStorage(keyValueStorage),
