@@ -1,8 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar } from 'react-native';
+import { Appearance, StatusBar } from 'react-native';
 import { PaperProvider, Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 
@@ -17,6 +17,11 @@ import { THEMES } from '@/theme/themes';
 /** The whole app. Each entry point renders it with its own context. */
 export function AppShell({ context }: { context: AppContext }): ReactElement {
   const theme = THEMES[useStore(context.settingsStore, state => state.theme)];
+  // The system's own dialogs and sheets follow the app's theme.
+  useEffect(() => {
+    Appearance.setColorScheme(theme.dark ? 'dark' : 'light');
+  }, [theme.dark]);
+
   return (
     <AppReactContext value={context}>
       <QueryClientProvider client={context.queryClient}>
