@@ -56,7 +56,7 @@ function generatePitchingLine(
   scores: { teamScore: number; oppScore: number },
 ): PitchingLine {
   const outs = random.getInteger(7, 19);
-  const r = random.getInteger(0, Math.min(4, scores.oppScore));
+  const r = Math.min(random.getInteger(1, 4), scores.oppScore);
   const result = getGameResult(scores);
   return {
     outs,

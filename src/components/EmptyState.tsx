@@ -62,7 +62,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderRadius: radius.pill,
       backgroundColor: colors.primaryContainer,
     },
-    text: { gap: spacing.sm, maxWidth: 300 },
+    text: { gap: spacing.sm, maxWidth: 264 },
     actions: { alignSelf: 'stretch', gap: spacing.sm },
   }),
 );

@@ -43,7 +43,7 @@ export function Stepper({
           label={t('common.decrease', { name })}
           color="onSurfaceVariant"
           size={18}
-          disabled={props.value === 0}
+          disabled={props.value === 0 || props.value === null}
           onPress={() => changeCount(-step)}
         />
       }

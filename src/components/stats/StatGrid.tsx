@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/theme/tokens';
+import { MAX_FONT_SCALE, spacing } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
 
@@ -19,42 +19,73 @@ interface StatGridProps {
   variant: 'headline' | 'counts';
 }
 
-/** A headline row with more characters than this gets a smaller font. */
-const MAX_HEADLINE_LENGTH = 19;
-/** A count with more characters than this widens the cells. */
-const MAX_COUNT_LENGTH = 3;
+/** The grid's width on a 390 pt phone, assumed until it is measured. */
+const INITIAL_WIDTH = 332;
+/** Approximate widths of one digit in `number` and `numberLarge`, in points. */
+const DIGIT_WIDTH = 10;
+const LARGE_DIGIT_WIDTH = 13.5;
+const MIN_COLUMN_WIDTH = 41;
+const MAX_COLUMN_COUNT = 8;
+
+/** Returns the fewest columns that hold `stats` in the fewest rows. */
+function getColumnCount(stats: Stat[], width: number): number {
+  const longestLength = Math.max(...stats.map(stat => stat.value.length));
+  const columnWidth = Math.max(
+    MIN_COLUMN_WIDTH,
+    longestLength * DIGIT_WIDTH + spacing.md,
+  );
+  const fittingCount = Math.min(
+    MAX_COLUMN_COUNT,
+    Math.max(1, Math.floor(width / columnWidth)),
+  );
+  const rowCount = Math.ceil(stats.length / fittingCount);
+  return Math.ceil(stats.length / rowCount);
+}
+
+function canFitLargeValues(stats: Stat[], width: number): boolean {
+  const characterCount = stats.map(stat => stat.value).join('').length;
+  return (
+    characterCount * LARGE_DIGIT_WIDTH + stats.length * spacing.sm <= width
+  );
+}
 
 export function StatGrid({ stats, variant }: StatGridProps): ReactElement {
   const { t } = useTranslation();
+  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const textWidth = width / Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
   const isHeadline = variant === 'headline';
-  const longestLength = Math.max(...stats.map(stat => stat.value.length));
-  const rowLength = stats.map(stat => stat.value).join('').length;
-  const headlineVariant =
-    rowLength > MAX_HEADLINE_LENGTH ? 'number' : 'numberLarge';
-  const countCellStyle =
-    longestLength > MAX_COUNT_LENGTH ? styles.wideCountCell : styles.countCell;
+  const isLarge = isHeadline && canFitLargeValues(stats, textWidth);
+  const cellStyle = isHeadline
+    ? styles.headlineCell
+    : {
+        width: `${
+          Math.floor(1000 / getColumnCount(stats, textWidth)) / 10
+        }%` as const,
+      };
 
   return (
-    <View style={styles.grid}>
+    <View
+      // A hidden screen reports a width of 0.
+      onLayout={({ nativeEvent }) =>
+        setWidth(nativeEvent.layout.width || width)
+      }
+      style={styles.grid}
+    >
       {stats.map(({ label, name, value }) => (
         <View
           key={name}
           accessible
           role="group"
           aria-label={t('common.labeledValue', { label: name, value })}
-          style={[
-            styles.cell,
-            isHeadline ? styles.headlineCell : countCellStyle,
-          ]}
+          style={[styles.cell, cellStyle]}
         >
           <AppText variant="micro" color="onSurfaceVariant" numberOfLines={1}>
             {label}
           </AppText>
           <AppText
-            variant={isHeadline ? headlineVariant : 'number'}
+            variant={isLarge ? 'numberLarge' : 'number'}
             color={isHeadline ? 'statValue' : 'onSurface'}
             numberOfLines={1}
-            adjustsFontSizeToFit
           >
             {value}
           </AppText>
@@ -73,6 +104,4 @@ const styles = StyleSheet.create({
   },
   cell: { alignItems: 'center' },
   headlineCell: { flexGrow: 1, paddingHorizontal: 2 },
-  countCell: { width: '12.5%', minWidth: 40 },
-  wideCountCell: { width: '16.66%', minWidth: 64 },
 });

@@ -44,7 +44,10 @@ export function BattingSection({ editor }: GameSectionProps): ReactElement {
             {field => (
               <Stepper
                 {...field}
-                label={t(`statNames.batting.${name}.label`)}
+                label={t(
+                  'statNames.fieldLabel',
+                  t(`statNames.batting.${name}`, { returnObjects: true }),
+                )}
                 fullName={t(`statNames.batting.${name}.name`)}
               />
             )}

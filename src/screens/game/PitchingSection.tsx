@@ -53,7 +53,10 @@ function PitchingFields({ editor }: GameSectionProps): ReactElement {
             {field => (
               <Stepper
                 {...field}
-                label={t(`statNames.pitching.${name}.label`)}
+                label={t(
+                  'statNames.fieldLabel',
+                  t(`statNames.pitching.${name}`, { returnObjects: true }),
+                )}
                 fullName={t(`statNames.pitching.${name}.name`)}
                 emptyValue={name === 'pitches' ? null : 0}
               />
