@@ -1,0 +1,106 @@
+import { utf8fromString } from '@exodus/bytes/utf8.js';
+
+import type { AppContext } from '@/appContext';
+import { toCalendarDate } from '@/domain/calendarDate';
+import { listPhotoUris } from '@/storage/backupQueries';
+import type { Connection } from '@/storage/database';
+
+import { assertWithinLimit } from './BackupFileError';
+import {
+  BACKUP_FORMAT,
+  DATA_ENTRY,
+  MANIFEST_ENTRY,
+  MAX_ENTRY_COUNT,
+  MAX_EXPANDED_BYTES,
+  MAX_FILE_BYTES,
+} from './backupFormat';
+import {
+  createProgressReporter,
+  type ProgressListener,
+  type ProgressReporter,
+  scaleProgress,
+} from './progress';
+import { serializeData } from './serializeData';
+import { writeZip } from './zipWriter';
+
+export type BackupContext = Pick<
+  AppContext,
+  'database' | 'platform' | 'settingsStore'
+>;
+
+export interface BackupFile {
+  exportedAt: string;
+  bytes: Uint8Array;
+}
+
+async function readSnapshot(
+  { platform, settingsStore }: BackupContext,
+  connection: Connection,
+  reportProgress: ProgressReporter,
+): Promise<{ exportedAt: string; entries: Map<string, Uint8Array> }> {
+  const exportedAt = new Date(platform.clock.getTime()).toISOString();
+  const settings = settingsStore.getState();
+  const data = await serializeData(connection, settings, reportProgress);
+  const manifest = {
+    format: BACKUP_FORMAT,
+    exportedAt,
+    appVersion: platform.device.appVersion,
+    counts: data.counts,
+  };
+  const entries = new Map<string, Uint8Array>([
+    [MANIFEST_ENTRY, utf8fromString(JSON.stringify(manifest, null, 2))],
+    [DATA_ENTRY, data.bytes],
+  ]);
+  for (const photoUri of await listPhotoUris(connection)) {
+    // A synced player can arrive before its photo.
+    if (await platform.files.hasFile(photoUri)) {
+      entries.set(photoUri, await platform.files.readFile(photoUri));
+    }
+  }
+  return { exportedAt, entries };
+}
+
+/** Throws `BackupFileError` instead of returning a file that restore would refuse. */
+export async function createBackup(
+  context: BackupContext,
+  reportProgress: ProgressReporter = createProgressReporter(),
+): Promise<BackupFile> {
+  // One database task, so that no write or photo cleanup runs between its reads.
+  const { exportedAt, entries } = await context.database.read(connection =>
+    readSnapshot(context, connection, scaleProgress(reportProgress, 0, 0.4)),
+  );
+  const expandedByteCount = [...entries.values()].reduce(
+    (sum, bytes) => sum + bytes.length,
+    0,
+  );
+  assertWithinLimit(entries.size, MAX_ENTRY_COUNT, 'tooManyEntries');
+  assertWithinLimit(expandedByteCount, MAX_EXPANDED_BYTES, 'contentTooLarge');
+  const bytes = await writeZip(
+    entries,
+    new Date(exportedAt),
+    scaleProgress(reportProgress, 0.4, 1),
+  );
+  assertWithinLimit(bytes.length, MAX_FILE_BYTES, 'fileTooLarge');
+  return { exportedAt, bytes };
+}
+
+/** Creates a backup and opens the share sheet. Only a shared file sets `lastBackupAt`. */
+export async function shareBackup(
+  context: BackupContext,
+  onProgress?: ProgressListener,
+): Promise<'shared' | 'dismissed'> {
+  const { exportedAt, bytes } = await createBackup(
+    context,
+    createProgressReporter(onProgress),
+  );
+  onProgress?.(1);
+  const outcome = await context.platform.shareSheet.shareFile({
+    fileName: `dugout-notes-backup-${toCalendarDate(exportedAt)}.zip`,
+    mimeType: 'application/zip',
+    bytes,
+  });
+  if (outcome === 'shared') {
+    context.settingsStore.setState({ lastBackupAt: exportedAt });
+  }
+  return outcome;
+}
