@@ -5,4 +5,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     ['module-resolver', { cwd: __dirname, alias: { '@': './src' } }],
   ],
+  // Metro and Vite implement `import()`; Jest's CommonJS runtime does not.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };
