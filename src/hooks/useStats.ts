@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { getYear } from '@/domain/calendarDate';
-import type { SeasonTotals, Totals } from '@/domain/totals';
+import type { Totals } from '@/domain/totals';
 import { type GameFilter, listGameSeasons } from '@/storage/gameRepository';
 import { getHomeSummary, type HomeSummary } from '@/storage/homeQueries';
-import { getTotals, listSeasonTotals } from '@/storage/statsQueries';
+import { getStats, getTotals, type Stats } from '@/storage/statsQueries';
 
 import { useToday } from './useClock';
 import { useStorageQuery } from './useStorage';
@@ -28,10 +28,8 @@ export function useTotals(filter: GameFilter): UseQueryResult<Totals> {
   );
 }
 
-export function useSeasonTotals(
-  filter: GameFilter,
-): UseQueryResult<SeasonTotals[]> {
-  return useStorageQuery(['seasonTotals', filter], connection =>
-    listSeasonTotals(connection, filter),
+export function useStats(filter: GameFilter): UseQueryResult<Stats> {
+  return useStorageQuery(['stats', filter], connection =>
+    getStats(connection, filter),
   );
 }

@@ -1,11 +1,17 @@
 import { count, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { STANDARD_INNINGS_PER_GAME } from '@/domain/team';
-import type { SeasonTotals, Totals } from '@/domain/totals';
+import {
+  findSharedValue,
+  type SeasonTotals,
+  sumTotals,
+  type Totals,
+} from '@/domain/totals';
 
 import type { Connection } from './database';
 import { type GameFilter, getGameCondition } from './gameRepository';
-import { games, teams } from './schema';
+import { games } from './schema';
+import { listTeams } from './teamRepository';
 
 /** Sums `value`, skipping nulls; a condition counts the rows that match it. */
 function sumValues(value: SQLWrapper): SQL<number> {
@@ -18,12 +24,8 @@ export const TEAM_RECORD_SELECTION = {
   ties: sumValues(sql`${games.teamScore} = ${games.oppScore}`),
 };
 
-const gameLength = sql`coalesce(
-  (select inningsPerGame from ${teams} where teams.id = games.teamId),
-  ${STANDARD_INNINGS_PER_GAME})`;
-
-/** Aggregates a group of `games` rows into `Totals`. */
-export const TOTALS_SELECTION = {
+/** Aggregates a group of `games` rows into the counts of `Totals`. */
+export const COUNTS_SELECTION = {
   gameCount: count(),
   teamRecord: TEAM_RECORD_SELECTION,
   batting: {
@@ -59,31 +61,54 @@ export const TOTALS_SELECTION = {
     saves: sumValues(sql`${games.decision} = 'S'`),
     holds: sumValues(sql`${games.decision} = 'H'`),
   },
-  inningsPerGame: sql<number | null>`
-    case when min(${gameLength}) = max(${gameLength}) then min(${gameLength}) end`,
 };
-
-export async function getTotals(
-  connection: Connection,
-  filter: GameFilter,
-): Promise<Totals> {
-  const [totals] = await connection
-    .select(TOTALS_SELECTION)
-    .from(games)
-    .where(await getGameCondition(connection, filter));
-  // An aggregate without GROUP BY always returns one row.
-  return totals!;
-}
 
 /** Returns the totals of each season that has a matching game, newest first. */
 export async function listSeasonTotals(
   connection: Connection,
   filter: GameFilter,
 ): Promise<SeasonTotals[]> {
-  return connection
-    .select({ season: games.season, ...TOTALS_SELECTION })
+  const rows = await connection
+    .select({
+      season: games.season,
+      teamIds: sql`json_group_array(distinct ${games.teamId})`.mapWith(
+        (json): (string | null)[] => JSON.parse(json),
+      ),
+      ...COUNTS_SELECTION,
+    })
     .from(games)
     .where(await getGameCondition(connection, filter))
     .groupBy(games.season)
     .orderBy(desc(games.season));
+
+  const teams = await listTeams(connection);
+  function getGameLength(teamId: string | null): number {
+    const team = teams.find(({ id }) => id === teamId);
+    return team?.inningsPerGame ?? STANDARD_INNINGS_PER_GAME;
+  }
+  return rows.map(({ teamIds, ...counts }) => ({
+    ...counts,
+    inningsPerGame: findSharedValue(teamIds.map(getGameLength)),
+  }));
+}
+
+export interface Stats {
+  totals: Totals;
+  seasons: SeasonTotals[];
+}
+
+/** Scans the matching games once: the overall totals are the sum of the seasons. */
+export async function getStats(
+  connection: Connection,
+  filter: GameFilter,
+): Promise<Stats> {
+  const seasons = await listSeasonTotals(connection, filter);
+  return { totals: sumTotals(seasons), seasons };
+}
+
+export async function getTotals(
+  connection: Connection,
+  filter: GameFilter,
+): Promise<Totals> {
+  return (await getStats(connection, filter)).totals;
 }

@@ -13,7 +13,7 @@ import { getYear } from '@/domain/calendarDate';
 import { GAME_TYPES, type GameType } from '@/domain/game';
 import { getCurrentSeason } from '@/domain/totals';
 import { useToday } from '@/hooks/useClock';
-import { useTotals } from '@/hooks/useStats';
+import { useStats } from '@/hooks/useStats';
 import { useTeams } from '@/hooks/useTeams';
 import { spacing } from '@/theme/tokens';
 
@@ -42,7 +42,7 @@ export function FilteredStats({
   const teamId = teams.find(team => team.id === chosenTeamId)?.id;
   const season = period === 'career' ? undefined : period;
   const filter = { playerId, season, teamId, gameType };
-  const totalsQuery = useTotals(filter);
+  const statsQuery = useStats(filter);
 
   return (
     <>
@@ -79,8 +79,8 @@ export function FilteredStats({
             onChange={setGameType}
           />
         </View>
-        <QueryContent query={totalsQuery}>
-          {totals =>
+        <QueryContent query={statsQuery}>
+          {({ totals, seasons: seasonTotals }) =>
             totals.gameCount === 0 ? (
               <EmptyState
                 icon={SearchX}
@@ -91,7 +91,10 @@ export function FilteredStats({
               <>
                 <TotalsCards totals={totals} />
                 {period === 'career' && (
-                  <SeasonBreakdown filter={filter} onSelectSeason={setPeriod} />
+                  <SeasonBreakdown
+                    seasons={seasonTotals}
+                    onSelectSeason={setPeriod}
+                  />
                 )}
               </>
             )

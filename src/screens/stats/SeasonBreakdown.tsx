@@ -3,20 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { QueryContent } from '@/components/QueryContent';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Touchable } from '@/components/Touchable';
 import { getAvg, getEra } from '@/domain/rates';
 import { formatBattingRate, formatEra } from '@/domain/statFormat';
 import type { SeasonTotals } from '@/domain/totals';
-import { useSeasonTotals } from '@/hooks/useStats';
 import {
   describeHits,
   describePitching,
   joinParts,
 } from '@/i18n/describeLines';
-import type { GameFilter } from '@/storage/gameRepository';
 import { spacing } from '@/theme/tokens';
 
 function RateColumn(props: { label: string; value: string }): ReactElement {
@@ -74,32 +71,27 @@ function SeasonRow({
 }
 
 interface SeasonBreakdownProps {
-  filter: GameFilter;
+  seasons: SeasonTotals[];
   onSelectSeason(season: number): void;
 }
 
 export function SeasonBreakdown({
-  filter,
+  seasons,
   onSelectSeason,
 }: SeasonBreakdownProps): ReactElement {
   const { t } = useTranslation();
-  const seasonsQuery = useSeasonTotals(filter);
   return (
     <View style={styles.section}>
       <SectionHeader title={t('stats.bySeason')} />
-      <QueryContent query={seasonsQuery}>
-        {seasons => (
-          <RowGroup>
-            {seasons.map(totals => (
-              <SeasonRow
-                key={totals.season}
-                totals={totals}
-                onPress={() => onSelectSeason(totals.season)}
-              />
-            ))}
-          </RowGroup>
-        )}
-      </QueryContent>
+      <RowGroup>
+        {seasons.map(totals => (
+          <SeasonRow
+            key={totals.season}
+            totals={totals}
+            onPress={() => onSelectSeason(totals.season)}
+          />
+        ))}
+      </RowGroup>
     </View>
   );
 }
