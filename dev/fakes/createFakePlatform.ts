@@ -2,6 +2,8 @@ import initSqlJs from 'sql.js';
 
 import type { PlatformServices } from '@/platform/PlatformServices';
 
+import type { InMemoryConnection } from '../inMemoryServer/InMemoryConnection';
+import { InMemoryServer } from '../inMemoryServer/InMemoryServer';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeClock } from './FakeClock';
 import { FakeNetwork } from './FakeNetwork';
@@ -16,18 +18,27 @@ export interface FakePlatform extends PlatformServices {
   clock: FakeClock;
   lifecycle: FakeAppLifecycle;
   network: FakeNetwork;
+  server: InMemoryServer;
+  /** This phone's path to `server`, with its request log and fault switches. */
+  connection: InMemoryConnection;
   notifications: FakeNotificationService;
 }
 
 /**
  * A phone in memory, for Jest and the benchmarks. Its pickers are cancelled by
  * default; a test replaces the method that it needs with `jest.spyOn`.
+ * Phones that are given the same `sharedServer` can sync with each other.
  */
-export async function createFakePlatform(): Promise<FakePlatform> {
+export async function createFakePlatform(
+  sharedServer?: InMemoryServer,
+): Promise<FakePlatform> {
   const sqlJs = await initSqlJs();
+  const clock = new FakeClock();
+  const server = sharedServer ?? new InMemoryServer(clock);
+  const connection = server.createConnection();
   const network = new FakeNetwork();
   return {
-    clock: new FakeClock(),
+    clock,
     lifecycle: new FakeAppLifecycle(),
     device: {
       appVersion: '1.0.0',
@@ -38,11 +49,11 @@ export async function createFakePlatform(): Promise<FakePlatform> {
       hideSplashScreen: async () => {},
     },
     network,
+    server,
+    connection,
     api: {
       baseUrl: 'https://api.test',
-      adapter: network.wrapAdapter(() =>
-        Promise.reject(new Error('The fake platform has no server.')),
-      ),
+      adapter: network.wrapAdapter(connection.adapter),
     },
     sqlDriver: createSqlJsDriver(new sqlJs.Database()),
     keyValueStorage: createInMemoryKeyValueStorage(),

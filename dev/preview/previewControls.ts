@@ -1,3 +1,4 @@
+import type { ApiSchemas } from '@/api/apiTypes';
 import type { AppContext } from '@/appContext';
 import type { Settings } from '@/domain/settings';
 
@@ -10,6 +11,8 @@ export interface PreviewControls {
   loadSampleData(): Promise<void>;
   seedRecords(records: RecordInputs): Promise<void>;
   setSettings(settings: Partial<Settings>): void;
+  startSession(credentials: ApiSchemas['SignInResponse']): Promise<void>;
+  setOffline(isOffline: boolean): void;
   setPermissionsDenied(isDenied: boolean): void;
   /** Makes every SQL statement fail, to show the error states. */
   setDatabaseFailing(isFailing: boolean): void;
@@ -29,6 +32,8 @@ export function createPreviewControls(
     loadSampleData: () => loadSampleData(context),
     seedRecords: records => seedRecords(context.database, records),
     setSettings: settings => context.settingsStore.setState(settings),
+    startSession: context.accountSession.startSession,
+    setOffline: isOffline => platform.network.setOnline(!isOffline),
     setPermissionsDenied(isDenied) {
       platform.photoPicker.isPermissionDenied = isDenied;
       platform.notifications.isPermissionDenied = isDenied;

@@ -6,9 +6,18 @@ import which from 'which';
 export const PROJECT_ROOT = path.resolve(__dirname, '../..');
 
 const port = Number(process.env.E2E_PORT ?? 4173);
+const apiPort = port - 1000;
+export const API_URL = `http://127.0.0.1:${apiPort}`;
+
+// One database for each port, so that parallel runs share nothing.
+const databaseUrl = new URL(
+  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432',
+);
+databaseUrl.pathname = `/dugout_notes_e2e_${apiPort}`;
+
 const viteOptions = '--config dev/preview/vite.config.mts --logLevel error';
 
-/** Builds the preview, serves it, and drives it in the installed Chromium. */
+/** Starts the development API and the built preview, for the installed Chromium. */
 export const baseConfig = {
   outputDir: path.join(PROJECT_ROOT, 'output/playwright'),
   reporter: 'list',
@@ -27,8 +36,16 @@ export const baseConfig = {
   },
   webServer: [
     {
+      command: 'npm run --silent dev --prefix server',
+      cwd: PROJECT_ROOT,
+      env: { PORT: String(apiPort), DATABASE_URL: databaseUrl.href },
+      url: `${API_URL}/health`,
+      timeout: 180_000,
+    },
+    {
       command: `vite build ${viteOptions} && vite preview ${viteOptions} --host 127.0.0.1 --port ${port} --strictPort`,
       cwd: PROJECT_ROOT,
+      env: { VITE_API_URL: API_URL },
       port,
       timeout: 180_000,
     },
