@@ -9,6 +9,8 @@ import { LanguageScreen } from '@/screens/more/LanguageScreen';
 import { ThemeScreen } from '@/screens/more/ThemeScreen';
 import { FirstPlayerScreen } from '@/screens/onboarding/FirstPlayerScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
+import { PracticeDetailScreen } from '@/screens/practice/PracticeDetailScreen';
+import { PracticeEditorScreen } from '@/screens/practice/PracticeEditorScreen';
 import { toNavigationTheme } from '@/theme/navigationTheme';
 import { useAppTheme } from '@/theme/useAppTheme';
 
@@ -36,6 +38,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Group>
             <Stack.Screen name="GameEditor" component={GameEditorScreen} />
             <Stack.Screen name="GameDetail" component={GameDetailScreen} />
+<Stack.Screen name="PracticeEditor" component={PracticeEditorScreen} />
+<Stack.Screen name="PracticeDetail" component={PracticeDetailScreen} />
             <Stack.Screen name="Language" component={LanguageScreen} />
             <Stack.Screen name="Theme" component={ThemeScreen} />
           </Stack.Group>

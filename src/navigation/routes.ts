@@ -15,6 +15,9 @@ export type RootStackParamList = {
   /** Edits `gameId`, or creates a game, prefilled from `scheduleId` if given. */
   GameEditor: { gameId?: string; scheduleId?: string } | undefined;
   GameDetail: { gameId: string };
+  /** Edits `practiceId`, or creates a practice, prefilled from `scheduleId` if given. */
+  PracticeEditor: { practiceId?: string; scheduleId?: string } | undefined;
+  PracticeDetail: { practiceId: string };
   Language: undefined;
   Theme: undefined;
 };

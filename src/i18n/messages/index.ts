@@ -5,6 +5,7 @@ export { line } from './line';
 export { more } from './more';
 export { onboarding } from './onboarding';
 export { player } from './player';
+export { practice } from './practice';
 export { records } from './records';
 export { startup } from './startup';
 export { statNames } from './statNames';

@@ -6,6 +6,7 @@ import { Divider } from '@/components/Divider';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useFormatters } from '@/hooks/useFormatters';
 import { describeTeamRecord } from '@/i18n/describeLines';
+import { PracticeRow } from '@/screens/practice/PracticeRow';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
@@ -43,7 +44,7 @@ export function RecordListRow({
       ]}
     >
       {!isFirstInMonth && <Divider />}
-      {activity.type === 'game' && <GameRow game={activity.record} />}
+      {activity.type === 'game' ? <GameRow game={activity.record} /> : <PracticeRow practice={activity.record} />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
@@ -93,6 +94,7 @@ export function RecordsScreen(): ReactElement {
               label: t('records.newGame'),
               onPress: () => navigation.navigate('GameEditor'),
             },
+            {icon: Dumbbell, label: t('practice.newTitle'), onPress: () => navigation.navigate('PracticeEditor')},
           ]}
           onDismiss={() => setIsAddMenuOpen(false)}
         />

@@ -1,0 +1,81 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+
+import { EditorLoader } from '@/components/EditorLoader';
+import { EditorScreen } from '@/components/form/EditorScreen';
+import type { PracticeFields } from '@/domain/practice';
+import { useToday } from '@/hooks/useClock';
+import { useEditor } from '@/hooks/useEditor';
+import { useSelectedPlayer } from '@/hooks/usePlayers';
+import { usePracticeFields, useSavePractice } from '@/hooks/usePractices';
+import { useSnackbar } from '@/hooks/useSnackbar';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { createPracticeFormSchema } from './practiceForm';
+import { SessionSection } from './SessionSection';
+import { WorkloadSection } from './WorkloadSection';
+
+interface PracticeFormProps {
+  title: string;
+  practiceId: string;
+  initialFields: PracticeFields;
+  onSaved(): void;
+}
+
+function PracticeForm({
+  title,
+  practiceId,
+  initialFields,
+  onSaved,
+}: PracticeFormProps): ReactElement {
+  const { mutateAsync: savePractice } = useSavePractice();
+  const editor = useEditor(createPracticeFormSchema(useToday()), initialFields);
+  return (
+    <EditorScreen
+      editor={editor}
+      title={title}
+      onSave={fields => savePractice({ ...fields, id: practiceId })}
+      onSaved={onSaved}
+    >
+      <SessionSection editor={editor} />
+      <WorkloadSection editor={editor} />
+    </EditorScreen>
+  );
+}
+
+export function PracticeEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'PracticeEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
+  const { practiceId: storedPracticeId, scheduleId } = route.params ?? {};
+  const [practiceId] = useState(() => storedPracticeId ?? createUuid());
+  const fieldsQuery = usePracticeFields(storedPracticeId, {
+    playerId: useSelectedPlayer().id,
+    today: useToday(),
+    scheduleId,
+  });
+  const title = t(
+    storedPracticeId ? 'practice.editTitle' : 'practice.newTitle',
+  );
+
+  function showSavedPractice(): void {
+    showSnackbar({ text: t('practice.saved') });
+    navigation.popTo('PracticeDetail', { practiceId });
+  }
+
+  return (
+    <EditorLoader title={title} query={fieldsQuery}>
+      {fields => (
+        <PracticeForm
+          title={title}
+          practiceId={practiceId}
+          initialFields={fields}
+          onSaved={showSavedPractice}
+        />
+      )}
+    </EditorLoader>
+  );
+}
