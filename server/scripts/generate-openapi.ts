@@ -4,10 +4,12 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { Global, Module } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import { z } from 'zod';
 
 import { AppModule } from '../src/app.module.js';
 import { EXTERNAL_SERVICES } from '../src/config/external-services.js';
 import { SERVER_CONFIG } from '../src/config/server-config.js';
+import { pushRequestSchema } from '../src/sync/sync.dto.js';
 
 const outputPath = 'openapi.json';
 
@@ -37,6 +39,13 @@ const baseDocument = new DocumentBuilder()
   .build();
 const document = SwaggerModule.createDocument(app, baseDocument, {
   operationIdFactory: (_controllerName, methodName) => methodName,
+});
+// A worker thread validates the push body, so no `@Body` declares its schema.
+Object.assign(document.components?.schemas ?? {}, {
+  PushRequest: z.toJSONSchema(pushRequestSchema, {
+    target: 'openapi-3.0',
+    io: 'input',
+  }),
 });
 const documentJson = `${JSON.stringify(document, null, 2)}\n`;
 

@@ -2,17 +2,15 @@ import {
   type MiddlewareConsumer,
   Module,
   type NestModule,
-  StandardSchemaValidationPipe,
 } from '@nestjs/common';
 import { APP_FILTER, APP_PIPE } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
 import { json, raw } from 'express';
-import { z } from 'zod';
 
 import { AccountModule } from './account/account.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { ApiExceptionFilter } from './common/api-exception.filter.js';
-import { ApiException } from './common/api.exception.js';
+import { ValidationPipe } from './common/validation.pipe.js';
 import { DatabaseModule } from './database/database.module.js';
 import { FeedbackModule } from './feedback/feedback.module.js';
 import { HealthModule } from './health/health.module.js';
@@ -20,11 +18,6 @@ import { MediaModule } from './media/media.module.js';
 import { SessionModule } from './session/session.module.js';
 import { SubscriptionModule } from './subscription/subscription.module.js';
 import { SyncModule } from './sync/sync.module.js';
-
-const validationPipe = new StandardSchemaValidationPipe({
-  exceptionFactory: issues =>
-    new ApiException('invalid_request', z.prettifyError({ issues })),
-});
 
 @Module({
   imports: [
@@ -41,7 +34,7 @@ const validationPipe = new StandardSchemaValidationPipe({
   ],
   providers: [
     { provide: APP_FILTER, useClass: ApiExceptionFilter },
-    { provide: APP_PIPE, useValue: validationPipe },
+    { provide: APP_PIPE, useClass: ValidationPipe },
   ],
 })
 export class AppModule implements NestModule {
@@ -49,7 +42,9 @@ export class AppModule implements NestModule {
   configure(consumer: MiddlewareConsumer): void {
     consumer.apply(raw({ type: () => true, limit: '5mb' })).forRoutes('media');
     // Holds a full batch of the largest valid records.
-    consumer.apply(json({ limit: '8mb' })).forRoutes('sync/push');
+    consumer
+      .apply(raw({ type: 'application/json', limit: '8mb' }))
+      .forRoutes('sync/push');
     consumer.apply(json({ limit: '32kb' })).forRoutes('{*path}');
   }
 }

@@ -1,5 +1,8 @@
+import { createServer } from 'node:net';
+
 import { expect, test } from 'vitest';
 
+import { listenOnLoopback, LOOPBACK_HOST } from '../dev/loopback-server.js';
 import { createErrorResponse } from './support/api-error.js';
 import {
   createEmailAddress,
@@ -196,4 +199,19 @@ test('an SMTP failure keeps the previous code valid', async () => {
   await server.requestCode(email);
 
   expect((await server.verifyCode(email, code)).status).toBe(200);
+});
+
+test('an SMTP server that does not answer is reported', async () => {
+  const port = await listenOnLoopback(createServer().unref());
+  const instance = await startServer({
+    SMTP_URL: `smtp://${LOOPBACK_HOST}:${port}`,
+  });
+
+  const response = await instance
+    .requestCode(createEmailAddress())
+    .timeout(20_000);
+
+  expect(response).toMatchObject(
+    createErrorResponse(503, 'email_delivery_failed'),
+  );
 });

@@ -49,6 +49,20 @@ test('quotes, escapes and emoji are stored as text', async () => {
   expect(await client.pullRecords()).toEqual([game]);
 });
 
+test('unknown fields are dropped, including __proto__', async () => {
+  const client = await server.signInSubscriber();
+  const game = createGame();
+  const unknownFields = JSON.parse(
+    '{"weather": "rain", "__proto__": {"isAdmin": true}}',
+  );
+
+  await client.pushRecords([{ ...game, ...unknownFields }]);
+
+  expect(JSON.stringify(await client.pullRecords())).toBe(
+    JSON.stringify([game]),
+  );
+});
+
 test('an empty batch is accepted', async () => {
   const client = await server.signInSubscriber();
 
@@ -199,10 +213,14 @@ test.each(['0000-01-01T00:00:00.000Z', '9999-12-31T23:59:59.999Z'])(
   },
 );
 
-test('a body without records is refused', async () => {
+test.each([
+  ['no records', '{}'],
+  ['malformed JSON', '{"records":['],
+  ['no content', ''],
+])('a body with %s is refused', async (_description, body) => {
   const client = await server.signInSubscriber();
 
-  expect(await client.http.post('/sync/push').send({})).toMatchObject(
-    createErrorResponse(400, 'invalid_request'),
-  );
+  expect(
+    await client.http.post('/sync/push').type('json').send(body),
+  ).toMatchObject(createErrorResponse(400, 'invalid_request'));
 });

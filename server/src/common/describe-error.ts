@@ -1,10 +1,18 @@
 export interface ErrorDescription {
   name: string;
-  code?: unknown;
-  status?: unknown;
+  codes?: Record<string, unknown>;
   stackFrames?: string[];
   cause?: ErrorDescription;
 }
+
+/** Where Node, `pg`, Nodemailer and the store SDKs report the kind of failure. */
+const CODE_PROPERTIES = [
+  'code',
+  'status',
+  'responseCode',
+  'httpStatusCode',
+  'apiError',
+];
 
 /**
  * Returns the parts of an error that are safe to log. The message is left out:
@@ -16,8 +24,9 @@ export function describeError(error: unknown): ErrorDescription {
   }
   return {
     name: error.constructor.name,
-    code: 'code' in error ? error.code : undefined,
-    status: 'status' in error ? error.status : undefined,
+    codes: Object.fromEntries(
+      Object.entries(error).filter(([key]) => CODE_PROPERTIES.includes(key)),
+    ),
     stackFrames:
       error.stack?.replace(error.message, '').match(/(?<=^ {4}at ).+/gm) ?? [],
     cause: error.cause === undefined ? undefined : describeError(error.cause),

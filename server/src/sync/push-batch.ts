@@ -1,9 +1,14 @@
+import { z } from 'zod';
+
 import {
   liveRecordSchema,
   type SyncRecord,
   tombstoneSchema,
 } from './record.schemas.js';
 import type { RejectedRecord } from './sync.dto.js';
+
+// Uncompiled, validation takes most of a push's CPU time.
+const compiledLiveRecordSchema = z.compile(liveRecordSchema);
 
 function isDeleted(value: unknown): boolean {
   return (
@@ -22,7 +27,9 @@ export function validateBatch(values: unknown[]): {
   const validRecords: SyncRecord[] = [];
   const rejected: RejectedRecord[] = [];
   values.forEach((value, index) => {
-    const schema = isDeleted(value) ? tombstoneSchema : liveRecordSchema;
+    const schema = isDeleted(value)
+      ? tombstoneSchema
+      : compiledLiveRecordSchema;
     const result = schema.safeParse(value);
     if (result.success) {
       validRecords.push(result.data);

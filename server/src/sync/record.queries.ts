@@ -3,6 +3,24 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { User } from '../database/schema.js';
 import type { SyncRecord } from './record.schemas.js';
 
+/** The parameters of the upsert, one element for each record. */
+export interface EncodedBatch {
+  types: string[];
+  ids: string[];
+  updateTimes: number[];
+  /** A JSON array in UTF-8. */
+  bodies: Uint8Array;
+}
+
+export function encodeBatch(records: SyncRecord[]): EncodedBatch {
+  return {
+    types: records.map(record => record.type),
+    ids: records.map(record => record.id),
+    updateTimes: records.map(record => Date.parse(record.updatedAt)),
+    bodies: Buffer.from(JSON.stringify(records)),
+  };
+}
+
 export type UpsertResult = { recordCount: number };
 
 /**
@@ -12,11 +30,8 @@ export type UpsertResult = { recordCount: number };
  */
 export function buildUpsertQuery(
   user: Pick<User, 'id' | 'revision'>,
-  records: SyncRecord[],
+  { types, ids, updateTimes, bodies }: EncodedBatch,
 ): SQL {
-  const types = records.map(record => record.type);
-  const ids = records.map(record => record.id);
-  const updateTimes = records.map(record => Date.parse(record.updatedAt));
   // `xmax` is 0 in a row that the upsert inserted, and not in one it updated.
   return sql`
     with stored as (
@@ -28,7 +43,7 @@ export function buildUpsertQuery(
         unnest(${sql.param(types)}::record_type[]),
         unnest(${sql.param(ids)}::uuid[]),
         unnest(${sql.param(updateTimes)}::bigint[]),
-        json_array_elements(${JSON.stringify(records)}::json)
+        json_array_elements(${bodies}::json)
       ) with ordinality as batch (type, id, updated_at_ms, body, ordinal)
       on conflict (user_id, type, id) do update
       set updated_at_ms = excluded.updated_at_ms,

@@ -7,7 +7,7 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiBody, ApiOkResponse, getSchemaPath } from '@nestjs/swagger';
 
 import { ApiErrors } from '../common/api-errors.decorator.js';
 import type { User } from '../database/schema.js';
@@ -17,9 +17,6 @@ import {
   type PullQuery,
   pullQuerySchema,
   pullResponseSchema,
-  type PushRequest,
-  pushRequestSchema,
-  type PushResponse,
   pushResponseSchema,
 } from './sync.dto.js';
 import { SyncService } from './sync.service.js';
@@ -42,6 +39,8 @@ export class SyncController {
 
   @Post('push')
   @HttpCode(200)
+  @Header('Content-Type', 'application/json')
+  @ApiBody({ schema: { $ref: getSchemaPath('PushRequest') } })
   @ApiOkResponse({ standardSchema: pushResponseSchema })
   @ApiErrors(
     'invalid_request',
@@ -51,8 +50,8 @@ export class SyncController {
   )
   pushRecords(
     @CurrentUser() user: User,
-    @Body({ schema: pushRequestSchema }) body: PushRequest,
-  ): Promise<PushResponse> {
-    return this.sync.pushRecords(user.id, body.records);
+    @Body() body: Buffer | undefined,
+  ): Promise<string> {
+    return this.sync.pushRecords(user.id, body ?? Buffer.alloc(0));
   }
 }

@@ -5,15 +5,12 @@ import { recordTypeSchema, syncRecordSchema } from './record.schemas.js';
 
 export const MAX_BATCH_SIZE = 500;
 
-export const pushRequestSchema = z
-  .object({
-    // Each element is validated separately, so that one cannot fail the batch.
-    records: z
-      .array(z.unknown().meta({ $ref: '#/components/schemas/SyncRecord' }))
-      .meta({ maxItems: MAX_BATCH_SIZE }),
-  })
-  .meta({ id: 'PushRequest' });
-export type PushRequest = z.infer<typeof pushRequestSchema>;
+export const pushRequestSchema = z.object({
+  // Each element is validated separately, so that one cannot fail the batch.
+  records: z
+    .array(z.unknown().meta({ $ref: '#/components/schemas/SyncRecord' }))
+    .meta({ maxItems: MAX_BATCH_SIZE }),
+});
 
 const acceptedRecordSchema = z
   .object({ type: recordTypeSchema, id: idSchema, updatedAt: timestampSchema })

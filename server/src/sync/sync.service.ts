@@ -1,6 +1,7 @@
 import assert from 'node:assert';
 
-import { Inject, Injectable } from '@nestjs/common';
+import { Inject, Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { Piscina } from 'piscina';
 
 import { ApiException } from '../common/api.exception.js';
 import { SERVER_CONFIG, type ServerConfig } from '../config/server-config.js';
@@ -8,42 +9,39 @@ import { DatabaseService } from '../database/database.service.js';
 import { lockUser } from '../database/lock-user.js';
 import type { User } from '../database/schema.js';
 import { formatCursor, parseCursor } from './cursor.js';
-import { selectNewestVersions, validateBatch } from './push-batch.js';
+import type { PreparedPush } from './push.worker.js';
 import {
   buildPageQuery,
   buildUpsertQuery,
+  type EncodedBatch,
   type PageResult,
   type UpsertResult,
 } from './record.queries.js';
-import type { SyncRecord } from './record.schemas.js';
-import {
-  MAX_BATCH_SIZE,
-  type PullQuery,
-  type PushResponse,
-} from './sync.dto.js';
+import type { PullQuery } from './sync.dto.js';
+
+const WORKER_COUNT = 2;
 
 @Injectable()
-export class SyncService {
+export class SyncService implements OnApplicationShutdown {
+  private readonly workerPool = new Piscina<Buffer, PreparedPush>({
+    filename: new URL('push.worker.js', import.meta.url).href,
+    minThreads: WORKER_COUNT,
+    maxThreads: WORKER_COUNT,
+  });
+
   constructor(
     private readonly database: DatabaseService,
     @Inject(SERVER_CONFIG) private readonly config: ServerConfig,
   ) {}
 
-  async pushRecords(userId: string, values: unknown[]): Promise<PushResponse> {
-    if (values.length > MAX_BATCH_SIZE) {
-      throw new ApiException(
-        'batch_too_large',
-        `records has ${values.length} elements; the limit is ${MAX_BATCH_SIZE}.`,
-      );
+  /** Takes a serialized `PushRequest` and returns a serialized `PushResponse`. */
+  async pushRecords(userId: string, body: Buffer): Promise<string> {
+    const push = await this.workerPool.run(body);
+    if ('errorCode' in push) {
+      throw new ApiException(push.errorCode, push.message);
     }
-    const { validRecords, rejected } = validateBatch(values);
-    await this.storeRecords(userId, selectNewestVersions(validRecords));
-    const accepted = validRecords.map(({ type, id, updatedAt }) => ({
-      type,
-      id,
-      updatedAt,
-    }));
-    return { accepted, rejected };
+    await this.storeBatch(userId, push.batch);
+    return push.responseJson;
   }
 
   /** Returns a serialized `PullResponse`. The stored JSON is not parsed on the way. */
@@ -59,18 +57,19 @@ export class SyncService {
     return `{"records":${page.recordsJson},"cursor":"${cursor}","remainingCount":${page.remainingCount}}`;
   }
 
+  async onApplicationShutdown(): Promise<void> {
+    await this.workerPool.destroy();
+  }
+
   /** An account at its limit can still edit and delete the records that it has. */
-  private async storeRecords(
-    userId: string,
-    records: SyncRecord[],
-  ): Promise<void> {
+  private async storeBatch(userId: string, batch: EncodedBatch): Promise<void> {
     const limit = this.config.MAX_RECORDS_PER_ACCOUNT;
     await this.database.runTransaction(async transaction => {
       const user = await lockUser(transaction, userId);
       const {
         rows: [result],
       } = await transaction.execute<UpsertResult>(
-        buildUpsertQuery(user, records),
+        buildUpsertQuery(user, batch),
       );
       if (result && result.recordCount > Math.max(limit, user.recordCount)) {
         throw new ApiException(
