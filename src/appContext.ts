@@ -6,6 +6,7 @@ import {
   createAccountSession,
 } from '@/account/accountSession';
 import { type ApiClient, createApiClient } from '@/api/apiClient';
+import { writeAutomaticBackup } from '@/backup/automaticBackups';
 import { createI18n } from '@/i18n/createI18n';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import { createDatabase, type Database } from '@/storage/database';
@@ -16,6 +17,7 @@ import {
   createSettingsStore,
   type SettingsStore,
 } from '@/stores/settingsStore';
+import { SyncEngine } from '@/sync/SyncEngine';
 
 /** The first key element of every query that reads the database. */
 export const STORAGE_QUERY_SCOPE = 'storage';
@@ -29,6 +31,7 @@ export interface AppContext {
   sessionStore: SessionStore;
   accountSession: AccountSession;
   api: ApiClient;
+  syncEngine: SyncEngine;
   i18n: I18n;
 }
 
@@ -68,14 +71,27 @@ export function createAppContext(platform: PlatformServices): AppContext {
     sessionStore,
   );
   const api = createApiClient(platform.api, accountSession);
+  const queryClient = createQueryClient(database);
+  const syncEngine = new SyncEngine({
+    platform,
+    database,
+    api,
+    queryClient,
+    sessionStore,
+    writeAutomaticBackup: () =>
+      writeAutomaticBackup({ platform, database, settingsStore }),
+    notifyPhotoDownloaded: () =>
+      queryClient.invalidateQueries({ queryKey: [STORAGE_QUERY_SCOPE] }),
+  });
   return {
     platform,
     database,
-    queryClient: createQueryClient(database),
+    queryClient,
     settingsStore,
     sessionStore,
     accountSession,
     api,
+    syncEngine,
     i18n,
   };
 }
@@ -88,4 +104,5 @@ export async function startApp(context: AppContext): Promise<void> {
   // The purge needs free disk space, and reading the records must not depend on
   // that. After a failure it runs again at the next start.
   await context.database.write(purgeExpiredRecords).catch(() => undefined);
+  await context.syncEngine.startSyncing();
 }

@@ -2,6 +2,7 @@ import axios, {
   type AxiosAdapter,
   AxiosError,
   type AxiosResponse,
+  CanceledError,
   type InternalAxiosRequestConfig,
 } from 'axios';
 
@@ -41,6 +42,22 @@ function toRouteRequest(config: InternalAxiosRequestConfig): RouteRequest {
 
 function createNetworkError(config: InternalAxiosRequestConfig): AxiosError {
   return new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+}
+
+/** Settles like `work`, or rejects as soon as the request's signal aborts. */
+function raceWithAbort(
+  { signal }: InternalAxiosRequestConfig,
+  work: unknown,
+): Promise<unknown> {
+  let handleAbort = (): void => {};
+  return new Promise((resolve, reject) => {
+    handleAbort = () => reject(new CanceledError());
+    signal?.addEventListener?.('abort', handleAbort);
+    if (signal?.aborted) {
+      handleAbort();
+    }
+    Promise.resolve(work).then(resolve, reject);
+  }).finally(() => signal?.removeEventListener?.('abort', handleAbort));
 }
 
 /** The path from a client to the in-memory server, with switches for its faults. */
@@ -90,9 +107,9 @@ export class InMemoryConnection {
     const fault = this.takeFault(request.route);
     const response = this.createResponse(config, request, fault);
     if (fault?.kind === 'hook') {
-      await fault.task();
+      await raceWithAbort(config, fault.task());
     }
-    await this.waitForDelay(config);
+    await raceWithAbort(config, this.waitForDelay(config));
     if (fault?.kind === 'lostResponse') {
       throw createNetworkError(config);
     }

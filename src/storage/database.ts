@@ -12,6 +12,9 @@ export interface Transaction {
   now: string;
 }
 
+/** Tells a commit of the sync engine from one that the engine must send. */
+export type CommitOrigin = 'local' | 'sync';
+
 /**
  * Runs tasks one at a time on the single SQLite connection, so each task sees a
  * consistent snapshot. A task must use only the handle it is given: awaiting
@@ -24,14 +27,15 @@ export interface Database {
   /** Commits when `task` resolves and rolls back when it rejects. */
   write<Result>(
     task: (transaction: Transaction) => Promise<Result>,
+    origin?: CommitOrigin,
   ): Promise<Result>;
   /** Calls `listener` after each commit. Returns an unsubscribe function. */
-  subscribeToCommits(listener: () => void): () => void;
+  subscribeToCommits(listener: (origin: CommitOrigin) => void): () => void;
 }
 
 export function createDatabase(driver: SqlDriver, clock: Clock): Database {
   const enqueueTask = pLimit(1);
-  const commitListeners = new Set<() => void>();
+  const commitListeners = new Set<(origin: CommitOrigin) => void>();
   const connection = drizzle(async (sql, parameters, method) => {
     const rows = await driver.executeStatement(sql, parameters);
     // For `get`, drizzle expects the row itself, or undefined when there is none.
@@ -57,9 +61,9 @@ export function createDatabase(driver: SqlDriver, clock: Clock): Database {
 
   return {
     read: task => enqueueTask(() => task(connection)),
-    async write(task) {
+    async write(task, origin = 'local') {
       const result = await enqueueTask(() => runTransaction(task));
-      commitListeners.forEach(listener => listener());
+      commitListeners.forEach(listener => listener(origin));
       return result;
     },
     subscribeToCommits(listener) {

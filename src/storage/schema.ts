@@ -217,6 +217,18 @@ export const syncState = sqliteTable('syncState', {
   cursor: text(),
 });
 
+/** Pulled records that failed validation, kept until this app can read them. */
+export const unreadableRecords = sqliteTable(
+  'unreadableRecords',
+  {
+    type: text().notNull(),
+    id: text().notNull(),
+    /** The JSON that the server sent. */
+    body: text().notNull(),
+  },
+  table => [primaryKey({ columns: [table.type, table.id] })],
+);
+
 export const feedbackItems = sqliteTable('feedbackItems', {
   id: text().primaryKey(),
   category: text().$type<FeedbackItem['category']>().notNull(),

@@ -22,5 +22,8 @@ export const MIGRATIONS: string[][] = [
     "CREATE TABLE `teams` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`createdAt` text NOT NULL,\n\t`updatedAt` text NOT NULL,\n\t`deletedAt` text,\n\t`pending` integer NOT NULL,\n\t`name` text NOT NULL,\n\t`shortName` text,\n\t`color` text NOT NULL,\n\t`league` text,\n\t`role` text NOT NULL,\n\t`archived` integer NOT NULL,\n\t`inningsPerGame` integer NOT NULL\n);",
     "CREATE TABLE `tombstones` (\n\t`type` text NOT NULL,\n\t`id` text NOT NULL,\n\t`createdAt` text NOT NULL,\n\t`updatedAt` text NOT NULL,\n\t`deletedAt` text NOT NULL,\n\t`pending` integer NOT NULL,\n\tPRIMARY KEY(`type`, `id`)\n);",
     "CREATE INDEX `tombstonesPending` ON `tombstones` (`id`) WHERE pending = 1;"
+  ],
+  [
+    "CREATE TABLE `unreadableRecords` (\n\t`type` text NOT NULL,\n\t`id` text NOT NULL,\n\t`body` text NOT NULL,\n\tPRIMARY KEY(`type`, `id`)\n);"
   ]
 ];

@@ -1,0 +1,74 @@
+import type { PulledRecords, UnreadableRecord } from '@/storage/pulledRecords';
+import type { SyncRecord } from '@/storage/syncRecord';
+
+import { parsePulledRecords } from './parsePulledRecords';
+import { isCursorInvalid, pullPages } from './pullChanges';
+import type { SyncScope } from './syncScope';
+import type { DownloadProgress } from './syncStatus';
+
+export interface CloudSnapshot extends PulledRecords {
+  cursor: string;
+}
+
+function getKey({ type, id }: UnreadableRecord): string {
+  return `${type}:${id}`;
+}
+
+/**
+ * All of an account's records, held in memory so that they can commit in one
+ * transaction. After a failed page, the next `fetchSnapshot` resumes from it.
+ */
+export class FullDownload {
+  private readonly validByKey = new Map<string, SyncRecord>();
+  private readonly unreadableByKey = new Map<string, UnreadableRecord>();
+  private cursor = '';
+
+  async fetchSnapshot(
+    scope: SyncScope,
+    reportProgress: (progress: DownloadProgress) => void,
+  ): Promise<CloudSnapshot> {
+    try {
+      await pullPages(scope, this.cursor || undefined, page => {
+        this.addRecords(page.records);
+        this.cursor = page.cursor;
+        const receivedCount = this.validByKey.size + this.unreadableByKey.size;
+        const totalCount = receivedCount + page.remainingCount;
+        reportProgress({ receivedCount, totalCount });
+      });
+    } catch (error) {
+      if (this.cursor && isCursorInvalid(error)) {
+        this.clearRecords();
+        return this.fetchSnapshot(scope, reportProgress);
+      }
+      throw error;
+    }
+    return this.getSnapshot();
+  }
+
+  getSnapshot(): CloudSnapshot {
+    return {
+      valid: [...this.validByKey.values()],
+      unreadable: [...this.unreadableByKey.values()],
+      cursor: this.cursor,
+    };
+  }
+
+  clearRecords(): void {
+    this.validByKey.clear();
+    this.unreadableByKey.clear();
+    this.cursor = '';
+  }
+
+  /** A record that changes during the download comes again, and replaces itself. */
+  private addRecords(values: SyncRecord[]): void {
+    const { valid, unreadable } = parsePulledRecords(values);
+    for (const record of valid) {
+      this.validByKey.set(getKey(record), record);
+      this.unreadableByKey.delete(getKey(record));
+    }
+    for (const record of unreadable) {
+      this.unreadableByKey.set(getKey(record), record);
+      this.validByKey.delete(getKey(record));
+    }
+  }
+}

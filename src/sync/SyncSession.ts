@@ -1,0 +1,122 @@
+import { removeUnusedPhotos } from '@/storage/photoStorage';
+import { findCursor } from '@/storage/syncStateRepository';
+
+import { applySnapshot, findMergeQuestion } from './firstSync';
+import { type CloudSnapshot, FullDownload } from './FullDownload';
+import { downloadMissingPhotos } from './photoTransfer';
+import {
+  isCursorInvalid,
+  pullChanges,
+  recoverUnreadableRecords,
+} from './pullChanges';
+import { pushChanges } from './pushChanges';
+import { type SyncScope, writeInScope } from './syncScope';
+import type { MergeChoice, SyncStatus, SyncStatusStore } from './syncStatus';
+
+/**
+ * The steps of a sync with one account, until `scope.signal` aborts. The engine
+ * decides when they run, and runs one method at a time.
+ */
+export class SyncSession {
+  private readonly download = new FullDownload();
+
+  constructor(
+    readonly scope: SyncScope,
+    private readonly statusStore: SyncStatusStore,
+  ) {}
+
+  /** Returns false if the merge question must be answered first. */
+  async runSync(): Promise<boolean> {
+    const { database, userId } = this.scope;
+    const cursor =
+      (await database.read(connection => findCursor(connection, userId))) ??
+      (await this.runFirstSync());
+    if (cursor === null) {
+      return false;
+    }
+    try {
+      await this.exchangeChanges(cursor);
+    } catch (error) {
+      if (!isCursorInvalid(error)) {
+        throw error;
+      }
+      const snapshot = await this.fetchSnapshot();
+      await this.storeSnapshot(snapshot, 'merge');
+      await this.exchangeChanges(snapshot.cursor);
+    }
+    return true;
+  }
+
+  /** Applies the download that the question was about. It needs no network. */
+  answerQuestion(choice: MergeChoice): Promise<void> {
+    return this.storeSnapshot(this.download.getSnapshot(), choice);
+  }
+
+  updateStatus(change: Partial<SyncStatus>): void {
+    if (!this.scope.signal.aborted) {
+      this.statusStore.setState(change);
+    }
+  }
+
+  /** Returns the first cursor, or null after asking the merge question. */
+  private async runFirstSync(): Promise<string | null> {
+    const { userId } = this.scope;
+    this.updateStatus({ lastPulledAt: null });
+    const snapshot = await this.fetchSnapshot();
+    // One transaction, so that no save lands between the decision and the merge.
+    const question = await writeInScope(this.scope, async transaction => {
+      const { connection } = transaction;
+      const result = await findMergeQuestion(connection, userId, snapshot);
+      if (result === null) {
+        await applySnapshot(transaction, userId, snapshot, 'merge');
+      }
+      return result;
+    });
+    this.updateStatus({ download: null, question });
+    if (question !== null) {
+      return null;
+    }
+    this.download.clearRecords();
+    return snapshot.cursor;
+  }
+
+  private fetchSnapshot(): Promise<CloudSnapshot> {
+    const { download, question } = this.statusStore.getState();
+    if (question !== null) {
+      // The download is complete, and this only adds the changes since.
+      return this.download.fetchSnapshot(this.scope, () => {});
+    }
+    this.updateStatus({
+      download: download ?? { receivedCount: 0, totalCount: 0 },
+    });
+    return this.download.fetchSnapshot(this.scope, progress =>
+      this.updateStatus({ download: progress }),
+    );
+  }
+
+  private async storeSnapshot(
+    snapshot: CloudSnapshot,
+    choice: MergeChoice,
+  ): Promise<void> {
+    await writeInScope(this.scope, transaction =>
+      applySnapshot(transaction, this.scope.userId, snapshot, choice),
+    );
+    this.download.clearRecords();
+    this.updateStatus({ download: null, question: null });
+  }
+
+  /** Pushes first, so that the pull brings the winner of each conflict. */
+  private async exchangeChanges(cursor: string): Promise<void> {
+    const { scope } = this;
+    await recoverUnreadableRecords(scope);
+    const { rejections, errors } = await pushChanges(scope);
+    this.updateStatus({ rejections });
+    await pullChanges(scope, cursor);
+    await removeUnusedPhotos(scope.database, scope.files);
+    const missingPhotoCount = await downloadMissingPhotos(scope);
+    this.updateStatus({ missingPhotoCount });
+    if (errors.length > 0) {
+      throw errors[0];
+    }
+  }
+}
