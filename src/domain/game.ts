@@ -21,13 +21,15 @@ export type HomeAway = (typeof HOME_AWAY_VALUES)[number];
 
 export type GameResult = 'W' | 'L' | 'T' | 'none';
 
+export const MAX_OPPONENT_LENGTH = 40;
+
 export const gameFieldsSchema = z.object({
   playerId: idSchema,
   teamId: idSchema.nullable(),
   scheduleId: idSchema.nullable(),
   date: calendarDateSchema,
   season: z.int().min(1950).max(2100),
-  opponent: createRequiredTextSchema(40),
+  opponent: createRequiredTextSchema(MAX_OPPONENT_LENGTH),
   venue: createOptionalTextSchema(MAX_LABEL_LENGTH),
   homeAway: z.enum(HOME_AWAY_VALUES),
   gameType: z.enum(GAME_TYPES),

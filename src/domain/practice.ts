@@ -20,11 +20,13 @@ export const PRACTICE_FOCUSES = [
 ] as const;
 export type PracticeFocus = (typeof PRACTICE_FOCUSES)[number];
 
+export const MAX_PRACTICE_TITLE_LENGTH = 60;
+
 export const practiceFieldsSchema = z.object({
   playerId: idSchema,
   scheduleId: idSchema.nullable(),
   date: calendarDateSchema,
-  title: createRequiredTextSchema(60),
+  title: createRequiredTextSchema(MAX_PRACTICE_TITLE_LENGTH),
   minutes: z.int().min(1).max(600),
   focus: z.array(z.enum(PRACTICE_FOCUSES)).max(PRACTICE_FOCUSES.length),
   swings: countSchema.nullable(),

@@ -4,6 +4,7 @@ export type ValidationRule =
   | 'extraBaseHitsExceedHits'
   | 'outcomesExceedPlateAppearances'
   | 'earnedRunsExceedRuns'
+  | 'repeatOutOfRange'
   | 'dateTooFarAhead';
 
 /** Options for zod's `refine` that report `rule` under `field`. */

@@ -7,6 +7,8 @@ import type { ReactElement } from 'react';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 import { RecordsScreen } from '@/screens/records/RecordsScreen';
+import { useReminderPresses } from '@/screens/reminders/useReminderPresses';
+import { ScheduleScreen } from '@/screens/schedule/ScheduleScreen';
 import { StatsScreen } from '@/screens/stats/StatsScreen';
 
 import type { TabParamList } from './routes';
@@ -19,6 +21,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function MainTabs(): ReactElement {
+  useReminderPresses();
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
@@ -26,6 +29,7 @@ export function MainTabs(): ReactElement {
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Records" component={RecordsScreen} />
+      <Tabs.Screen name="Schedule" component={ScheduleScreen} />
       <Tabs.Screen name="Stats" component={StatsScreen} />
       <Tabs.Screen name="More" component={MoreScreen} />
     </Tabs.Navigator>

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { usePlayers } from '@/hooks/usePlayers';
+import { useReminderScheduler } from '@/hooks/useReminders';
 import { GameDetailScreen } from '@/screens/game/GameDetailScreen';
 import { GameEditorScreen } from '@/screens/game/GameEditorScreen';
 import { LanguageScreen } from '@/screens/more/LanguageScreen';
@@ -11,6 +12,8 @@ import { FirstPlayerScreen } from '@/screens/onboarding/FirstPlayerScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
 import { PracticeDetailScreen } from '@/screens/practice/PracticeDetailScreen';
 import { PracticeEditorScreen } from '@/screens/practice/PracticeEditorScreen';
+import { RemindersScreen } from '@/screens/reminders/RemindersScreen';
+import { ScheduleEditorScreen } from '@/screens/schedule/ScheduleEditorScreen';
 import { toNavigationTheme } from '@/theme/navigationTheme';
 import { useAppTheme } from '@/theme/useAppTheme';
 
@@ -26,6 +29,7 @@ function MainScreen(): ReactElement {
 export function RootNavigator(): ReactElement {
   const theme = useAppTheme();
   const hasPlayer = usePlayers().length > 0;
+  useReminderScheduler();
   return (
     <NavigationContainer
       theme={toNavigationTheme(theme)}
@@ -38,8 +42,19 @@ export function RootNavigator(): ReactElement {
           <Stack.Group>
             <Stack.Screen name="GameEditor" component={GameEditorScreen} />
             <Stack.Screen name="GameDetail" component={GameDetailScreen} />
-<Stack.Screen name="PracticeEditor" component={PracticeEditorScreen} />
-<Stack.Screen name="PracticeDetail" component={PracticeDetailScreen} />
+            <Stack.Screen
+              name="PracticeEditor"
+              component={PracticeEditorScreen}
+            />
+            <Stack.Screen
+              name="PracticeDetail"
+              component={PracticeDetailScreen}
+            />
+            <Stack.Screen
+              name="ScheduleEditor"
+              component={ScheduleEditorScreen}
+            />
+            <Stack.Screen name="Reminders" component={RemindersScreen} />
             <Stack.Screen name="Language" component={LanguageScreen} />
             <Stack.Screen name="Theme" component={ThemeScreen} />
           </Stack.Group>

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import House from 'lucide-react-native/icons/house';
@@ -19,6 +20,7 @@ import type { TabParamList } from './routes';
 const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Home: House,
   Records: NotebookPen,
+  Schedule: CalendarDays,
   Stats: ChartNoAxesColumn,
   More: Ellipsis,
 };
@@ -47,7 +49,7 @@ export function TabBar({
             key={route.key}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, route.params)}
             style={styles.tab}
           >
             <View style={[styles.icon, isSelected && styles.selectedIcon]}>

@@ -4,6 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParamList = {
   Home: undefined;
   Records: undefined;
+  /** `date` is the selected day. Without it the selection follows today. */
+  Schedule: { date?: string } | undefined;
   Stats: undefined;
   More: undefined;
 };
@@ -18,6 +20,9 @@ export type RootStackParamList = {
   /** Edits `practiceId`, or creates a practice, prefilled from `scheduleId` if given. */
   PracticeEditor: { practiceId?: string; scheduleId?: string } | undefined;
   PracticeDetail: { practiceId: string };
+  /** Edits `scheduleId`, or creates a schedule on `date`, by default today. */
+  ScheduleEditor: { scheduleId?: string; date?: string } | undefined;
+  Reminders: undefined;
   Language: undefined;
   Theme: undefined;
 };

@@ -13,7 +13,7 @@ export interface GameDraftSource {
 }
 
 /** The team of the player's latest game if it is active, else the only active team. */
-async function getLikelyTeamId(
+export async function getLikelyTeamId(
   connection: Connection,
   playerId: string,
 ): Promise<string | null> {

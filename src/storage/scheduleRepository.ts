@@ -1,11 +1,28 @@
-import { and, asc, eq, isNotNull, isNull } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  gt,
+  gte,
+  isNotNull,
+  isNull,
+  lt,
+  lte,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import { resolveSchedule, type Schedule } from '@/domain/schedule';
+import { addToDate, toTimestamp } from '@/domain/scheduleTimes';
 
 import type { Connection } from './database';
 import { listLiveRecords, type RecordQuery } from './recordReads';
 import { isOneOf } from './recordTables';
 import { games, practices, schedules } from './schema';
+
+/** The search for an unrecorded schedule covers this many, which bounds its cost. */
+export const RECENT_SCHEDULE_COUNT = 20;
 
 /** Returns, by schedule id, the id of the earliest live record linked to it. */
 async function getLinkedRecordIds(
@@ -65,4 +82,55 @@ export async function findSchedule(
   const where = eq(schedules.id, scheduleId);
   const [schedule] = await listSchedules(connection, { where });
   return schedule ?? null;
+}
+
+/** Returns the schedules that start in the local `YYYY-MM` `month`. */
+export function listMonthSchedules(
+  connection: Connection,
+  month: string,
+): Promise<Schedule[]> {
+  const firstDate = `${month}-01`;
+  const nextFirstDate = addToDate(firstDate, 1, 'month');
+  return listSchedules(connection, {
+    where: and(
+      gte(schedules.startsAt, toTimestamp(firstDate, '00:00')),
+      lt(schedules.startsAt, toTimestamp(nextFirstDate, '00:00')),
+    ),
+  });
+}
+
+function hasNoLinkedRecord(table: typeof games | typeof practices): SQL {
+  return sql`not exists (
+    select 1 from ${table}
+    where ${table.scheduleId} = ${schedules.id} and ${table.deletedAt} is null)`;
+}
+
+/** Returns the first `limit` planned schedules that start after `timestamp`. */
+export function listPlannedSchedules(
+  connection: Connection,
+  timestamp: string,
+  limit: number,
+): Promise<Schedule[]> {
+  return listSchedules(connection, {
+    where: and(
+      gt(schedules.startsAt, timestamp),
+      eq(schedules.cancelled, false),
+      hasNoLinkedRecord(games),
+      hasNoLinkedRecord(practices),
+    ),
+    limit,
+  });
+}
+
+/** Returns the latest recent schedule that has started and is still planned. */
+export async function findUnrecordedSchedule(
+  connection: Connection,
+  now: string,
+): Promise<Schedule | null> {
+  const recentSchedules = await listSchedules(connection, {
+    where: lte(schedules.startsAt, now),
+    orderBy: [desc(schedules.startsAt)],
+    limit: RECENT_SCHEDULE_COUNT,
+  });
+  return recentSchedules.find(({ status }) => status === 'planned') ?? null;
 }

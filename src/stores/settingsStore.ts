@@ -20,6 +20,8 @@ export function createSettingsStore(
         language: defaultLanguage,
         theme: 'classic',
         lastBackupAt: null,
+        areRemindersEnabled: false,
+        reminderLeadMinutes: 120,
       }),
       {
         name: 'settings',

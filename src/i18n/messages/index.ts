@@ -7,6 +7,8 @@ export { onboarding } from './onboarding';
 export { player } from './player';
 export { practice } from './practice';
 export { records } from './records';
+export { reminders } from './reminders';
+export { schedule } from './schedule';
 export { startup } from './startup';
 export { statNames } from './statNames';
 export { stats } from './stats';

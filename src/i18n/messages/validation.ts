@@ -15,6 +15,7 @@ export const validation = defineMessages({
     outcomesExceedPlateAppearances:
       "AB + BB + HBP + SF + SH can't be more than PA.",
     earnedRunsExceedRuns: "Earned runs can't be more than runs.",
+    repeatOutOfRange: 'Pick a day from a week to a year after the first one.',
     dateTooFarAhead: "The date can't be more than a year ahead.",
   },
   ko: {
@@ -31,6 +32,7 @@ export const validation = defineMessages({
     outcomesExceedPlateAppearances:
       '타수, 볼넷, 사구, 희비, 희타의 합이 타석보다 많아요.',
     earnedRunsExceedRuns: '자책점은 실점보다 많을 수 없어요.',
+    repeatOutOfRange: '첫 일정의 1주 뒤부터 1년 뒤 사이로 골라 주세요.',
     dateTooFarAhead: '1년 뒤까지의 날짜만 고를 수 있어요.',
   },
 });

@@ -18,6 +18,11 @@ export function HomeEmptyState(): ReactElement {
           label={t('home.addGame')}
           onPress={() => navigation.navigate('GameEditor')}
         />
+        <Button
+          variant="secondary"
+          label={t('schedule.add')}
+          onPress={() => navigation.navigate('ScheduleEditor')}
+        />
       </EmptyState>
     </Card>
   );

@@ -10,7 +10,12 @@ import { TabScreen } from '@/components/TabScreen';
 import { useToday } from '@/hooks/useClock';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSelectedPlayer } from '@/hooks/usePlayers';
+import { useHomeAgenda } from '@/hooks/useSchedules';
 import { useHomeSummary } from '@/hooks/useStats';
+import { LastPracticeSection } from '@/screens/practice/LastPracticeSection';
+import { RecordPrompt } from '@/screens/schedule/RecordPrompt';
+import { UpNextSection } from '@/screens/schedule/UpNextSection';
+import { isAgendaEmpty } from '@/storage/homeAgenda';
 
 import { HomeEmptyState } from './HomeEmptyState';
 import { LastGameCard } from './LastGameCard';
@@ -23,6 +28,13 @@ export function HomeScreen(): ReactElement {
   const today = useToday();
   const player = useSelectedPlayer();
   const summaryQuery = useHomeSummary(player.id);
+  const agendaQuery = useHomeAgenda(player.id);
+  const homeQuery = {
+    data: summaryQuery.data &&
+      agendaQuery.data && { ...summaryQuery.data, agenda: agendaQuery.data },
+    isError: summaryQuery.isError || agendaQuery.isError,
+    refetch: () => Promise.all([summaryQuery.refetch(), agendaQuery.refetch()]),
+  };
 
   return (
     <TabScreen
@@ -30,12 +42,19 @@ export function HomeScreen(): ReactElement {
       title={t('home.title', { name: player.name })}
     >
       <ScreenContent>
-        <QueryContent query={summaryQuery}>
-          {({ season, totals, latestGame }) =>
-            latestGame ? (
+        <QueryContent query={homeQuery}>
+          {({ season, totals, latestGame, agenda }) =>
+            latestGame || !isAgendaEmpty(agenda) ? (
               <>
+                {agenda.unrecordedSchedule && (
+                  <RecordPrompt schedule={agenda.unrecordedSchedule} />
+                )}
                 <SeasonTiles season={season} totals={totals} />
-                <LastGameCard game={latestGame} />
+                {latestGame && <LastGameCard game={latestGame} />}
+                {!latestGame && agenda.latestPractice && (
+                  <LastPracticeSection practice={agenda.latestPractice} />
+                )}
+                <UpNextSection schedules={agenda.upcomingSchedules} />
                 <Button
                   icon={Plus}
                   label={t('home.addGame')}

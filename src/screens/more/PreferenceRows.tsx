@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/MenuRow';
 import { RowGroup } from '@/components/RowGroup';
 import { useSetting } from '@/hooks/useSetting';
+import { RemindersRow } from '@/screens/reminders/RemindersRow';
 
 export function PreferenceRows(): ReactElement {
   const { t } = useTranslation();
@@ -15,6 +16,7 @@ export function PreferenceRows(): ReactElement {
   const [theme] = useSetting('theme');
   return (
     <RowGroup>
+      <RemindersRow />
       <MenuRow
         icon={Languages}
         label={t('more.language')}

@@ -44,7 +44,11 @@ export function RecordListRow({
       ]}
     >
       {!isFirstInMonth && <Divider />}
-      {activity.type === 'game' ? <GameRow game={activity.record} /> : <PracticeRow practice={activity.record} />}
+      {activity.type === 'game' ? (
+        <GameRow game={activity.record} />
+      ) : (
+        <PracticeRow practice={activity.record} />
+      )}
     </View>
   );
 }

@@ -94,7 +94,11 @@ export function RecordsScreen(): ReactElement {
               label: t('records.newGame'),
               onPress: () => navigation.navigate('GameEditor'),
             },
-            {icon: Dumbbell, label: t('practice.newTitle'), onPress: () => navigation.navigate('PracticeEditor')},
+            {
+              icon: Dumbbell,
+              label: t('practice.newTitle'),
+              onPress: () => navigation.navigate('PracticeEditor'),
+            },
           ]}
           onDismiss={() => setIsAddMenuOpen(false)}
         />

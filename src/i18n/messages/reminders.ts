@@ -1,0 +1,56 @@
+import { defineMessages } from '../defineMessages';
+
+export const reminders = defineMessages({
+  en: {
+    title: 'Reminders',
+    states: {
+      on: 'On',
+      off: 'Off',
+      denied: 'Blocked',
+    },
+    enable: 'Remind me',
+    enableDescription:
+      'Once before each game or practice, and once {{hours}} hours after it starts to write your record.',
+    leadTime: 'Before it starts',
+    leadTimes: {
+      minutes30: '30 minutes',
+      minutes60: '1 hour',
+      minutes120: '2 hours',
+      minutes1440: '1 day',
+    },
+    deniedTitle: 'Notifications are blocked',
+    deniedBody:
+      "Your phone isn't letting Dugout Notes send notifications, so no reminder will arrive until you allow them.",
+    openSettings: 'Allow access in Settings',
+    upcoming: 'Next reminders',
+    noneUpcoming: 'Add a schedule and its reminders show up here.',
+    followUpTitle: 'How did it go?',
+    followUpBody: "{{title}} · Write your record while it's fresh.",
+  },
+  ko: {
+    title: '알림',
+    states: {
+      on: '켜짐',
+      off: '꺼짐',
+      denied: '차단됨',
+    },
+    enable: '일정 알림 받기',
+    enableDescription:
+      '경기나 훈련 전에 한 번, 시작 {{hours}}시간 뒤 기록할 때 한 번 알려 드려요.',
+    leadTime: '미리 알림',
+    leadTimes: {
+      minutes30: '30분 전',
+      minutes60: '1시간 전',
+      minutes120: '2시간 전',
+      minutes1440: '하루 전',
+    },
+    deniedTitle: '알림이 차단되어 있어요',
+    deniedBody:
+      '휴대폰 설정에서 더그아웃 노트의 알림을 허용해야 알림을 받을 수 있어요.',
+    openSettings: '설정에서 접근 허용',
+    upcoming: '예정된 알림',
+    noneUpcoming: '일정을 추가하면 알림이 여기에 표시돼요.',
+    followUpTitle: '오늘 어땠나요?',
+    followUpBody: '{{title}} · 잊기 전에 기록을 남겨 보세요.',
+  },
+});

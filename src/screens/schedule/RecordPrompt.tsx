@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Touchable } from '@/components/Touchable';
+import type { Schedule } from '@/domain/schedule';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinParts } from '@/i18n/describeLines';
+import { getScheduleTitle } from '@/i18n/describeSchedule';
+import { spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/useAppTheme';
+
+import { ScheduleMenu } from './ScheduleMenu';
+import { createRecordAction } from './scheduleNavigation';
+
+/** Asks for the record of a past schedule. Pressing its text opens its menu. */
+export function RecordPrompt({
+  schedule,
+}: {
+  schedule: Schedule;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormatters();
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <ScheduleMenu schedule={schedule}>
+        {openMenu => (
+          <Touchable onPress={openMenu} style={styles.text}>
+            <AppText variant="caption" color="onPrimaryContainer">
+              {joinParts([
+                formatDate(schedule.startsAt, 'monthDay'),
+                t('schedule.prompt'),
+              ])}
+            </AppText>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {getScheduleTitle(schedule, t)}
+            </AppText>
+          </Touchable>
+        )}
+      </ScheduleMenu>
+      <Button
+        isCompact
+        label={t('schedule.writeRecord')}
+        onPress={() => navigation.dispatch(createRecordAction(schedule))}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    card: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingVertical: spacing.md,
+      borderColor: colors.primaryContainer,
+      backgroundColor: colors.primaryContainer,
+    },
+    text: { flex: 1, justifyContent: 'center', gap: 2 },
+  }),
+);

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { DatedRow } from '@/components/DatedRow';
+import { RowGroup } from '@/components/RowGroup';
+import { SectionHeader } from '@/components/SectionHeader';
+import { toCalendarDate } from '@/domain/calendarDate';
+import type { Schedule } from '@/domain/schedule';
+import { countDaysBetween } from '@/domain/scheduleTimes';
+import { useToday } from '@/hooks/useClock';
+import { useFormatters } from '@/hooks/useFormatters';
+import {
+  describeTimeAndVenue,
+  getScheduleTitle,
+} from '@/i18n/describeSchedule';
+import { spacing } from '@/theme/tokens';
+
+import { ScheduleDot } from './ScheduleDot';
+import { ScheduleMenu } from './ScheduleMenu';
+import { createCalendarAction } from './scheduleNavigation';
+
+function UpcomingRow({ schedule }: { schedule: Schedule }): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const date = toCalendarDate(schedule.startsAt);
+  const days = countDaysBetween(useToday(), date);
+  const dayName = [t('schedule.today'), t('schedule.tomorrow')][days];
+
+  return (
+    <ScheduleMenu schedule={schedule}>
+      {openMenu => (
+        <DatedRow
+          date={date}
+          title={getScheduleTitle(schedule, t)}
+          titleAccessory={<ScheduleDot type={schedule.kind} />}
+          subtitle={describeTimeAndVenue(schedule, formatters)}
+          onPress={openMenu}
+        >
+          <AppText
+            variant="captionStrong"
+            color={dayName ? 'primary' : 'onSurfaceVariant'}
+          >
+            {dayName ?? t('schedule.inDays', { days })}
+          </AppText>
+        </DatedRow>
+      )}
+    </ScheduleMenu>
+  );
+}
+
+export function UpNextSection({
+  schedules,
+}: {
+  schedules: Schedule[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.section}>
+      <SectionHeader title={t('schedule.upNext')}>
+        <Button
+          isCompact
+          variant="text"
+          label={t('schedule.seeAll')}
+          onPress={() => navigation.dispatch(createCalendarAction())}
+        />
+      </SectionHeader>
+      <RowGroup>
+        {schedules.map(schedule => (
+          <UpcomingRow key={schedule.id} schedule={schedule} />
+        ))}
+        {schedules.length === 0 && (
+          <View style={styles.emptyRow}>
+            <AppText color="onSurfaceVariant" style={styles.emptyText}>
+              {t('schedule.nothingUpcoming')}
+            </AppText>
+            <Button
+              isCompact
+              variant="text"
+              icon={Plus}
+              label={t('schedule.add')}
+              onPress={() => navigation.navigate('ScheduleEditor')}
+            />
+          </View>
+        )}
+      </RowGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The header's button is taller than its text.
+  section: { marginTop: -spacing.sm },
+  emptyRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  emptyText: { flex: 1 },
+});
