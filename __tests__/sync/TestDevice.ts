@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { v4 as createUuid } from 'uuid';
 
 import { startApp } from '@/appContext';
@@ -17,6 +18,14 @@ import {
 
 export const EMAIL = 'jiho@example.com';
 export const OTHER_EMAIL = 'mina@example.com';
+
+// React Query does not clear the delay of a cancelled retry, which would keep Jest alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: timer => clearInterval(timer),
+});
 
 /** Returns a server on which both test accounts are subscribed. */
 export function createServer() {
@@ -79,6 +88,13 @@ export class TestDevice {
 
   syncNow() {
     return this.engine.syncNow();
+  }
+
+  /** Waits for the syncs that triggers have started. It starts none itself. */
+  async waitUntilIdle() {
+    do {
+      await new Promise(setImmediate);
+    } while (this.status.isRunning);
   }
 
   async answerQuestion(choice) {
