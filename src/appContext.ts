@@ -5,6 +5,14 @@ import {
   type AccountSession,
   createAccountSession,
 } from '@/account/accountSession';
+import {
+  createFeedbackQueue,
+  type FeedbackQueue,
+} from '@/account/feedbackQueue';
+import {
+  createSubscriptionService,
+  type SubscriptionService,
+} from '@/account/subscriptionService';
 import { type ApiClient, createApiClient } from '@/api/apiClient';
 import { writeAutomaticBackup } from '@/backup/automaticBackups';
 import { createI18n } from '@/i18n/createI18n';
@@ -31,6 +39,8 @@ export interface AppContext {
   sessionStore: SessionStore;
   accountSession: AccountSession;
   api: ApiClient;
+  subscriptionService: SubscriptionService;
+  feedbackQueue: FeedbackQueue;
   syncEngine: SyncEngine;
   i18n: I18n;
 }
@@ -91,6 +101,12 @@ export function createAppContext(platform: PlatformServices): AppContext {
     sessionStore,
     accountSession,
     api,
+    subscriptionService: createSubscriptionService(
+      platform.billing,
+      api,
+      accountSession,
+    ),
+    feedbackQueue: createFeedbackQueue(database, api, platform.device),
     syncEngine,
     i18n,
   };

@@ -5,6 +5,7 @@ import type { PlatformServices } from '@/platform/PlatformServices';
 import type { InMemoryConnection } from '../inMemoryServer/InMemoryConnection';
 import { InMemoryServer } from '../inMemoryServer/InMemoryServer';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
+import { FakeBilling } from './FakeBilling';
 import { FakeClock } from './FakeClock';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeNotificationService } from './FakeNotificationService';
@@ -18,6 +19,7 @@ export interface FakePlatform extends PlatformServices {
   clock: FakeClock;
   lifecycle: FakeAppLifecycle;
   network: FakeNetwork;
+  billing: FakeBilling;
   server: InMemoryServer;
   /** This phone's path to `server`, with its request log and fault switches. */
   connection: InMemoryConnection;
@@ -55,6 +57,11 @@ export async function createFakePlatform(
       baseUrl: 'https://api.test',
       adapter: network.wrapAdapter(connection.adapter),
     },
+    appleSignIn: {
+      SystemButton: null,
+      requestCredential: async () => server.issueAppleCredential(),
+    },
+    billing: new FakeBilling(),
     sqlDriver: createSqlJsDriver(new sqlJs.Database()),
     keyValueStorage: createInMemoryKeyValueStorage(),
     secureStorage: createInMemoryKeyValueStorage(),
@@ -62,7 +69,10 @@ export async function createFakePlatform(
     photoPicker: { pickPhoto: async () => ({ status: 'cancelled' }) },
     documentPicker: { pickDocument: async () => null },
     dateTimePicker: { presentation: 'dialog', pickValue: async () => null },
-    shareSheet: { shareFile: async () => 'shared' },
+    shareSheet: {
+      shareFile: async () => 'shared',
+      deleteSharedFiles: async () => {},
+    },
     viewCapture: { captureView: async () => new Uint8Array() },
     notifications: new FakeNotificationService(),
   };

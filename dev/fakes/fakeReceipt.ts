@@ -1,5 +1,12 @@
 import type { SubscriptionStatus } from '@/api/apiTypes';
 
+export const SUBSCRIPTION_STATUSES = [
+  'none',
+  'active',
+  'grace',
+  'expired',
+] as const;
+
 /** Fixed, because the app's clock is set in tests and the server's is not. */
 export const EXPIRY_BY_STATUS: Record<SubscriptionStatus, string | null> = {
   none: null,

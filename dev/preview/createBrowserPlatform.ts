@@ -3,8 +3,10 @@ import axios from 'axios';
 import type { PlatformServices } from '@/platform/PlatformServices';
 
 import { version } from '../../package.json';
+import { FakeBilling } from '../fakes/FakeBilling';
 import { FakeNetwork } from '../fakes/FakeNetwork';
 import { FakeNotificationService } from '../fakes/FakeNotificationService';
+import { createBrowserAppleSignIn } from './services/browserAppleSignIn';
 import { BrowserDateTimePicker } from './services/BrowserDateTimePicker';
 import {
   BrowserPhotoPicker,
@@ -22,6 +24,7 @@ import {
 
 export interface BrowserPlatform extends PlatformServices {
   network: FakeNetwork;
+  billing: FakeBilling;
   sqlDriver: BrowserSqlDriver;
   photoPicker: BrowserPhotoPicker;
   notifications: FakeNotificationService;
@@ -55,6 +58,8 @@ export function createBrowserPlatform(): BrowserPlatform {
       baseUrl: API_BASE_URL,
       adapter: network.wrapAdapter(axios.getAdapter('xhr')),
     },
+    appleSignIn: createBrowserAppleSignIn(API_BASE_URL),
+    billing: new FakeBilling(),
     sqlDriver: new BrowserSqlDriver(),
     keyValueStorage: createBrowserKeyValueStorage('keyValue'),
     secureStorage: createBrowserKeyValueStorage('secure'),

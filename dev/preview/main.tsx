@@ -28,6 +28,6 @@ createRoot(document.getElementById('root')!).render(
         </SafeAreaInsetsContext>
       </SafeAreaFrameContext>
     </main>
-    <ControlPanel controls={controls} />
+    <ControlPanel controls={controls} sessionStore={context.sessionStore} />
   </>,
 );

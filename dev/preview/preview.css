@@ -75,6 +75,14 @@ body,
   margin: 0;
   font: 16px 'Pretendard-Bold';
 }
+.panel p {
+  margin: 0;
+  color: #555;
+}
+.panel .select {
+  display: grid;
+  gap: 4px;
+}
 .panel button,
 .panel select {
   padding: 8px;

@@ -1,7 +1,8 @@
-import type { ApiSchemas } from '@/api/apiTypes';
+import type { ApiSchemas, SubscriptionStatus } from '@/api/apiTypes';
 import type { AppContext } from '@/appContext';
 import type { Settings } from '@/domain/settings';
 
+import type { PurchaseOutcome } from '../fakes/FakeBilling';
 import { type RecordInputs, seedRecords } from '../fakes/seedRecords';
 import { loadSampleData } from '../sampleData/loadSampleData';
 import type { BrowserPlatform } from './createBrowserPlatform';
@@ -13,6 +14,9 @@ export interface PreviewControls {
   setSettings(settings: Partial<Settings>): void;
   startSession(credentials: ApiSchemas['SignInResponse']): Promise<void>;
   setOffline(isOffline: boolean): void;
+  /** Has no effect while signed out. */
+  setBillingStatus(status: SubscriptionStatus): void;
+  setPurchaseOutcome(outcome: PurchaseOutcome): void;
   setPermissionsDenied(isDenied: boolean): void;
   /** Makes every SQL statement fail, to show the error states. */
   setDatabaseFailing(isFailing: boolean): void;
@@ -34,6 +38,15 @@ export function createPreviewControls(
     setSettings: settings => context.settingsStore.setState(settings),
     startSession: context.accountSession.startSession,
     setOffline: isOffline => platform.network.setOnline(!isOffline),
+    setBillingStatus(status) {
+      const { account } = context.sessionStore.getState();
+      if (account) {
+        platform.billing.setStatus(account.userId, status);
+      }
+    },
+    setPurchaseOutcome(outcome) {
+      platform.billing.purchaseOutcome = outcome;
+    },
     setPermissionsDenied(isDenied) {
       platform.photoPicker.isPermissionDenied = isDenied;
       platform.notifications.isPermissionDenied = isDenied;

@@ -11,7 +11,13 @@ export const MAX_FEEDBACK_LENGTH = 2000;
 export const feedbackItemSchema = z.object({
   id: idSchema,
   category: z.enum(FEEDBACK_CATEGORIES),
-  message: z.string().trim().min(MIN_FEEDBACK_LENGTH).max(MAX_FEEDBACK_LENGTH),
+  // The server refuses U+0000 and lone surrogates.
+  message: z
+    .string()
+    .trim()
+    .min(MIN_FEEDBACK_LENGTH)
+    .max(MAX_FEEDBACK_LENGTH)
+    .regex(/^[^\0\uD800-\uDFFF]*$/u),
   appVersion: z.string(),
   deviceModel: z.string(),
   status: z.enum(FEEDBACK_STATUSES),

@@ -2,8 +2,13 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { useAccountServices } from '@/hooks/useAccount';
 import { usePlayers } from '@/hooks/usePlayers';
 import { useReminderScheduler } from '@/hooks/useReminders';
+import { AccountScreen } from '@/screens/account/AccountScreen';
+import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
+import { EmailCodeScreen } from '@/screens/account/EmailCodeScreen';
+import { FeedbackScreen } from '@/screens/feedback/FeedbackScreen';
 import { GameDetailScreen } from '@/screens/game/GameDetailScreen';
 import { GameEditorScreen } from '@/screens/game/GameEditorScreen';
 import { LanguageScreen } from '@/screens/more/LanguageScreen';
@@ -14,6 +19,7 @@ import { PracticeDetailScreen } from '@/screens/practice/PracticeDetailScreen';
 import { PracticeEditorScreen } from '@/screens/practice/PracticeEditorScreen';
 import { RemindersScreen } from '@/screens/reminders/RemindersScreen';
 import { ScheduleEditorScreen } from '@/screens/schedule/ScheduleEditorScreen';
+import { SubscriptionScreen } from '@/screens/subscription/SubscriptionScreen';
 import { toNavigationTheme } from '@/theme/navigationTheme';
 import { useAppTheme } from '@/theme/useAppTheme';
 
@@ -30,6 +36,7 @@ export function RootNavigator(): ReactElement {
   const theme = useAppTheme();
   const hasPlayer = usePlayers().length > 0;
   useReminderScheduler();
+  useAccountServices();
   return (
     <NavigationContainer
       theme={toNavigationTheme(theme)}
@@ -38,6 +45,11 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Main" component={MainScreen} />
         <Stack.Screen name="FirstPlayer" component={FirstPlayerScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="EmailCode" component={EmailCodeScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+        <Stack.Screen name="Feedback" component={FeedbackScreen} />
         {hasPlayer && (
           <Stack.Group>
             <Stack.Screen name="GameEditor" component={GameEditorScreen} />

@@ -10,6 +10,9 @@ export type TabParamList = {
   More: undefined;
 };
 
+/** The screen that a finished sign-in returns to. */
+export type SignInOrigin = 'Account' | 'Subscription';
+
 export type RootStackParamList = {
   /** The tabs, or the welcome screen while there is no player. */
   Main: NavigatorScreenParams<TabParamList> | undefined;
@@ -23,6 +26,11 @@ export type RootStackParamList = {
   /** Edits `scheduleId`, or creates a schedule on `date`, by default today. */
   ScheduleEditor: { scheduleId?: string; date?: string } | undefined;
   Reminders: undefined;
+  Account: { origin: SignInOrigin } | undefined;
+  EmailCode: { email: string; origin: SignInOrigin };
+  DeleteAccount: undefined;
+  Subscription: undefined;
+  Feedback: undefined;
   Language: undefined;
   Theme: undefined;
 };

@@ -1,3 +1,5 @@
+import type { AppleSignIn } from './appleSignIn';
+import type { Billing } from './billing';
 import type { AppLifecycle, Clock, Device } from './deviceServices';
 import type { ApiEndpoint, Network } from './networkServices';
 import type { NotificationService } from './notificationService';
@@ -20,6 +22,8 @@ export interface PlatformServices {
   device: Device;
   network: Network;
   api: ApiEndpoint;
+  appleSignIn: AppleSignIn;
+  billing: Billing;
   sqlDriver: SqlDriver;
   keyValueStorage: KeyValueStorage;
   secureStorage: KeyValueStorage;

@@ -8,6 +8,8 @@ export interface SharedFile {
 
 export interface ShareSheet {
   shareFile(file: SharedFile): Promise<'shared' | 'dismissed'>;
+  /** Removes the copy that the last share may have left on the device. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 export interface ViewCapture {

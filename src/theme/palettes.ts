@@ -34,6 +34,9 @@ export const classicPalette = {
   scoreboardLabel: '#F7F3E3',
   scoreboardMutedText: '#C4C8AE',
   cardTape: '#E8D3A2',
+  /** Apple allows its sign-in button in black and white only. */
+  appleButton: '#000000',
+  onAppleButton: '#FFFFFF',
   fieldGrass: '#E1EFC8',
   fieldDirt: '#DDBB82',
 };
@@ -75,6 +78,8 @@ export const stadiumPalette: Palette = {
   scoreboardLabel: '#F2F6FA',
   scoreboardMutedText: '#B4BBC4',
   cardTape: 'transparent',
+  appleButton: '#FFFFFF',
+  onAppleButton: '#000000',
   fieldGrass: '#163D2E',
   fieldDirt: '#A98D5B',
 };

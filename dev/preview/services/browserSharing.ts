@@ -6,6 +6,7 @@ import { readBlob } from './browserPickers';
 
 /** Downloads the file. */
 export const browserShareSheet: ShareSheet = {
+  deleteSharedFiles: async () => {},
   async shareFile({ fileName, mimeType, bytes }) {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(

@@ -1,4 +1,6 @@
+export { account } from './account';
 export { common } from './common';
+export { feedback } from './feedback';
 export { game } from './game';
 export { home } from './home';
 export { line } from './line';
@@ -12,5 +14,6 @@ export { schedule } from './schedule';
 export { startup } from './startup';
 export { statNames } from './statNames';
 export { stats } from './stats';
+export { subscription } from './subscription';
 export { team } from './team';
 export { validation } from './validation';

@@ -3,7 +3,9 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import releaseConfigJson from '../../../release.config.json';
 import type { PlatformServices } from '../PlatformServices';
 import { releaseConfigSchema } from '../releaseConfig';
+import { createAppleSignIn } from './appleSignIn';
 import { nativeAppLifecycle } from './appLifecycle';
+import { createBilling } from './billing';
 import { createDateTimePicker } from './dateTimePicker';
 import { createDevice } from './device';
 import { documentPicker } from './documentPicker';
@@ -27,6 +29,8 @@ export function createNativePlatformServices(): PlatformServices {
     device: createDevice(),
     network: createNetwork(),
     api: { baseUrl: releaseConfig.apiBaseUrl },
+    appleSignIn: createAppleSignIn(releaseConfig),
+    billing: createBilling(releaseConfig.subscriptionProductId),
     sqlDriver: createSqlDriver(),
     keyValueStorage,
     secureStorage: createSecureStorage(keyValueStorage),

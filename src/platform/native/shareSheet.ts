@@ -8,10 +8,15 @@ import { convertPathToUri, deleteIfPresent, writeBytes } from './fileSystem';
 /** Invalid in file names, or parsed as URI syntax by react-native-fs on Android. */
 const RESERVED_CHARACTERS = /[/\\:*?"<>|#%]/g;
 
+/** The library's Android FileProvider serves the cache directory only. */
+function getSharedDirectory(): string {
+  return `${RNFS.CachesDirectoryPath}/shared`;
+}
+
 export const shareSheet: ShareSheet = {
+  deleteSharedFiles: () => deleteIfPresent(getSharedDirectory()),
   async shareFile({ fileName, mimeType, bytes }) {
-    // The library's Android FileProvider serves the cache directory only.
-    const directory = `${RNFS.CachesDirectoryPath}/shared`;
+    const directory = getSharedDirectory();
     const path = `${directory}/${fileName.replace(RESERVED_CHARACTERS, '_')}`;
     await deleteIfPresent(directory);
     await writeBytes(path, bytes);

@@ -56,6 +56,11 @@ export function WelcomeScreen(): ReactElement {
           label={t('onboarding.next')}
           onPress={() => navigation.navigate('FirstPlayer')}
         />
+        <Button
+          label={t('account.newPhone.signIn')}
+          variant="text"
+          onPress={() => navigation.navigate('Account')}
+        />
       </View>
     </ScreenBackground>
   );

@@ -1,0 +1,51 @@
+import type { AppContext } from '@/appContext';
+
+import { runOnRetryTriggers } from './retryTriggers';
+
+/** A failure leaves the status as it was, and the next trigger tries again. */
+function watchSubscription({
+  platform,
+  subscriptionService,
+}: AppContext): () => void {
+  const unsubscribeFromStore = platform.billing.subscribeToStatus(update => {
+    subscriptionService.submitReceipt(update).catch(() => undefined);
+  });
+  const stopRefreshing = runOnRetryTriggers(platform, () => {
+    subscriptionService.refreshStatus().catch(() => undefined);
+  });
+  return () => {
+    unsubscribeFromStore();
+    stopRefreshing();
+    subscriptionService.receiptStore.setState({ hasUnsentReceipt: false });
+  };
+}
+
+/**
+ * Sends queued feedback and, while signed in, keeps the subscription status
+ * current. With neither, it makes no request. Returns a function that stops it.
+ */
+export function startAccountServices(context: AppContext): () => void {
+  const { platform, sessionStore, feedbackQueue } = context;
+  let watchedUserId: string | undefined;
+  let stopWatching: (() => void) | undefined;
+
+  function followAccount(): void {
+    const userId = sessionStore.getState().account?.userId;
+    if (userId !== watchedUserId) {
+      watchedUserId = userId;
+      stopWatching?.();
+      stopWatching = userId ? watchSubscription(context) : undefined;
+    }
+  }
+
+  followAccount();
+  const unsubscribeFromSession = sessionStore.subscribe(followAccount);
+  const stopSendingFeedback = runOnRetryTriggers(platform, () => {
+    void feedbackQueue.sendQueuedFeedback();
+  });
+  return () => {
+    unsubscribeFromSession();
+    stopWatching?.();
+    stopSendingFeedback();
+  };
+}

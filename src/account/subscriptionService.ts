@@ -1,0 +1,95 @@
+import pLimit from 'p-limit';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { ApiClient } from '@/api/apiClient';
+import { ApiError } from '@/api/ApiError';
+import type { Account } from '@/api/apiTypes';
+import type { Billing, StoreSubscription } from '@/platform/billing';
+
+import { type AccountSession, hasActiveSubscription } from './accountSession';
+
+export interface SubscriptionService {
+  /** `hasUnsentReceipt`: the store has charged, and the server has not heard of it. */
+  receiptStore: StoreApi<{ hasUnsentReceipt: boolean }>;
+  purchasePlan(): Promise<void>;
+  restorePurchases(): Promise<void>;
+  /** Sends `subscription` to the server, then finishes its transaction. */
+  submitReceipt(subscription: StoreSubscription): Promise<void>;
+  /** Sends the store's unfinished purchases, then reads the account. */
+  refreshStatus(): Promise<void>;
+}
+
+export function createSubscriptionService(
+  billing: Billing,
+  api: ApiClient,
+  session: AccountSession,
+): SubscriptionService {
+  const receiptStore = createStore(() => ({ hasUnsentReceipt: false }));
+  // One request at a time, so that an older account never replaces a newer one.
+  const enqueueRequest = pLimit(1);
+
+  async function sendReceipt(subscription: StoreSubscription): Promise<void> {
+    const { receipt, status } = subscription;
+    try {
+      session.updateAccount(
+        await api.submitReceipt({ store: billing.store, receipt }),
+      );
+    } catch (error) {
+      const canRetry =
+        error instanceof ApiError &&
+        error.isTransient &&
+        error.kind !== 'aborted';
+      receiptStore.setState({
+        hasUnsentReceipt: canRetry && status === 'active',
+      });
+      throw error;
+    }
+    receiptStore.setState({ hasUnsentReceipt: false });
+    // A pending payment cannot be finished. If finishing fails, the store lists
+    // the purchase again at the next refresh.
+    if (status !== 'none') {
+      await subscription.finishTransaction().catch(() => undefined);
+    }
+  }
+
+  function submitReceipt(subscription: StoreSubscription): Promise<void> {
+    return enqueueRequest(sendReceipt, subscription);
+  }
+
+  function refreshAccount(): Promise<Account> {
+    return enqueueRequest(async () => {
+      const account = await api.getAccount();
+      session.updateAccount(account);
+      return account;
+    });
+  }
+
+  async function sendUnfinishedPurchases(): Promise<void> {
+    const subscriptions = await billing.listUnfinishedPurchases();
+    if (subscriptions.length === 0) {
+      receiptStore.setState({ hasUnsentReceipt: false });
+    }
+    await Promise.allSettled(subscriptions.map(submitReceipt));
+  }
+
+  return {
+    receiptStore,
+    submitReceipt,
+    async purchasePlan() {
+      // Nobody is charged while the server is unreachable, or twice for an
+      // account that has just subscribed on another phone.
+      const account = await refreshAccount();
+      if (!hasActiveSubscription(account)) {
+        await submitReceipt(await billing.purchase(account.userId));
+      }
+    },
+    async restorePurchases() {
+      await Promise.all((await billing.restore()).map(submitReceipt));
+    },
+    async refreshStatus() {
+      // An unreachable store must not hide the status that the server holds.
+      await sendUnfinishedPurchases().catch(() => undefined);
+      await refreshAccount();
+    },
+  };
+}

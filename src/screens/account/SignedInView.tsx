@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { signOutAccount } from '@/account/accountActions';
+import type { Account } from '@/api/apiTypes';
+import { Card } from '@/components/Card';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { MenuRow } from '@/components/MenuRow';
+import { RowGroup } from '@/components/RowGroup';
+import { StackScreen } from '@/components/StackScreen';
+import { useAccountAction } from '@/hooks/useAccount';
+import { useSnackbar } from '@/hooks/useSnackbar';
+
+import { SubscriptionRow } from '../subscription/SubscriptionRow';
+import { IconRow } from './IconRow';
+import { NewPhoneCard } from './NewPhoneCard';
+
+interface SignedInViewProps {
+  account: Account;
+  isNewPhone: boolean;
+}
+
+export function SignedInView({
+  account,
+  isNewPhone,
+}: SignedInViewProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+  const signOut = useAccountAction(signOutAccount, {
+    onSuccess: () => showSnackbar({ text: t('account.signOut.done') }),
+  });
+
+  return (
+    <StackScreen title={t('account.title')}>
+      <Card isTaped>
+        <IconRow
+          icon={CircleUser}
+          title={account.email ?? t('account.appleAccount')}
+          body={t(`account.providers.${account.provider}`)}
+        />
+      </Card>
+      {isNewPhone && <NewPhoneCard account={account} />}
+      <RowGroup>
+        <SubscriptionRow />
+      </RowGroup>
+      <RowGroup>
+        <MenuRow
+          icon={LogOut}
+          label={t('account.signOut.label')}
+          onPress={() => setIsConfirmingSignOut(true)}
+        />
+        <MenuRow
+          icon={Trash}
+          label={t('account.deletion.title')}
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </RowGroup>
+      {isConfirmingSignOut && (
+        <ConfirmSheet
+          title={t('account.signOut.title')}
+          body={t('account.signOut.body')}
+          confirmLabel={t('account.signOut.label')}
+          variant="primary"
+          onConfirm={() => signOut.mutate()}
+          onDismiss={() => setIsConfirmingSignOut(false)}
+        />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { DashedDivider } from '@/components/Divider';
+
+import { IconRow } from '../account/IconRow';
+import { PlanPrice } from './PlanPrice';
+
+const BENEFITS = [
+  { name: 'devices', icon: RefreshCw },
+  { name: 'recovery', icon: Smartphone },
+  { name: 'offline', icon: WifiOff },
+] as const;
+
+export function PlanCard(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card isTaped>
+      <PlanPrice />
+      <DashedDivider />
+      {BENEFITS.map(({ name, icon }) => (
+        <IconRow
+          key={name}
+          icon={icon}
+          title={t(`subscription.benefits.${name}Title`)}
+          body={t(`subscription.benefits.${name}Body`)}
+        />
+      ))}
+    </Card>
+  );
+}

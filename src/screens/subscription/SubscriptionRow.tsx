@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import Cloud from 'lucide-react-native/icons/cloud';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuRow } from '@/components/MenuRow';
+import { useAccount } from '@/hooks/useAccount';
+
+export function SubscriptionRow(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const status = useAccount()?.subscriptionStatus ?? 'none';
+  return (
+    <MenuRow
+      icon={Cloud}
+      label={t('subscription.title')}
+      value={
+        status === 'none'
+          ? t('subscription.planName')
+          : t(`subscription.statuses.${status}`)
+      }
+      onPress={() => navigation.navigate('Subscription')}
+    />
+  );
+}
