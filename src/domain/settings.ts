@@ -11,6 +11,7 @@ export interface Settings {
   language: Language;
   theme: ThemeName;
   lastBackupAt: string | null;
+  backupReminderDismissedAt: string | null;
   areRemindersEnabled: boolean;
   reminderLeadMinutes: ReminderLeadMinutes;
 }

@@ -9,6 +9,8 @@ import { AccountScreen } from '@/screens/account/AccountScreen';
 import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
 import { EmailCodeScreen } from '@/screens/account/EmailCodeScreen';
 import { FeedbackScreen } from '@/screens/feedback/FeedbackScreen';
+import { BackupScreen } from '@/screens/backup/BackupScreen';
+import { RestoreScreen } from '@/screens/backup/RestoreScreen';
 import { GameDetailScreen } from '@/screens/game/GameDetailScreen';
 import { GameEditorScreen } from '@/screens/game/GameEditorScreen';
 import { LanguageScreen } from '@/screens/more/LanguageScreen';
@@ -50,6 +52,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="Subscription" component={SubscriptionScreen} />
         <Stack.Screen name="Feedback" component={FeedbackScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
         {hasPlayer && (
           <Stack.Group>
             <Stack.Screen name="GameEditor" component={GameEditorScreen} />
@@ -67,6 +70,7 @@ export function RootNavigator(): ReactElement {
               component={ScheduleEditorScreen}
             />
             <Stack.Screen name="Reminders" component={RemindersScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="Language" component={LanguageScreen} />
             <Stack.Screen name="Theme" component={ThemeScreen} />
           </Stack.Group>

@@ -31,6 +31,8 @@ export type RootStackParamList = {
   DeleteAccount: undefined;
   Subscription: undefined;
   Feedback: undefined;
+  Backup: undefined;
+  Restore: undefined;
   Language: undefined;
   Theme: undefined;
 };

@@ -20,6 +20,7 @@ export function createSettingsStore(
         language: defaultLanguage,
         theme: 'classic',
         lastBackupAt: null,
+        backupReminderDismissedAt: null,
         areRemindersEnabled: false,
         reminderLeadMinutes: 120,
       }),

@@ -1,4 +1,6 @@
 export { account } from './account';
+export { backup } from './backup';
+export { backupProblems } from './backupProblems';
 export { common } from './common';
 export { feedback } from './feedback';
 export { game } from './game';
@@ -10,6 +12,7 @@ export { player } from './player';
 export { practice } from './practice';
 export { records } from './records';
 export { reminders } from './reminders';
+export { restore } from './restore';
 export { schedule } from './schedule';
 export { startup } from './startup';
 export { statNames } from './statNames';

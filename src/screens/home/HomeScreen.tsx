@@ -12,6 +12,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useSelectedPlayer } from '@/hooks/usePlayers';
 import { useHomeAgenda } from '@/hooks/useSchedules';
 import { useHomeSummary } from '@/hooks/useStats';
+import { BackupReminder } from '@/screens/backup/BackupReminder';
+import { RestoreLink } from '@/screens/backup/RestoreLink';
 import { LastPracticeSection } from '@/screens/practice/LastPracticeSection';
 import { RecordPrompt } from '@/screens/schedule/RecordPrompt';
 import { UpNextSection } from '@/screens/schedule/UpNextSection';
@@ -55,6 +57,7 @@ export function HomeScreen(): ReactElement {
                   <LastPracticeSection practice={agenda.latestPractice} />
                 )}
                 <UpNextSection schedules={agenda.upcomingSchedules} />
+                <BackupReminder />
                 <Button
                   icon={Plus}
                   label={t('home.addGame')}
@@ -62,7 +65,10 @@ export function HomeScreen(): ReactElement {
                 />
               </>
             ) : (
-              <HomeEmptyState />
+              <>
+                <HomeEmptyState />
+                <RestoreLink label={t('restore.fromHome')} />
+              </>
             )
           }
         </QueryContent>

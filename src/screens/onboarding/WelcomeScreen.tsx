@@ -15,6 +15,7 @@ import { ScreenContent } from '@/components/ScreenContent';
 import { ThemeChoice } from '@/components/ThemeChoice';
 import { LANGUAGES } from '@/domain/settings';
 import { useSetting } from '@/hooks/useSetting';
+import { RestoreLink } from '@/screens/backup/RestoreLink';
 import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 
 export function WelcomeScreen(): ReactElement {
@@ -56,6 +57,7 @@ export function WelcomeScreen(): ReactElement {
           label={t('onboarding.next')}
           onPress={() => navigation.navigate('FirstPlayer')}
         />
+        <RestoreLink label={t('restore.fromWelcome')} />
         <Button
           label={t('account.newPhone.signIn')}
           variant="text"

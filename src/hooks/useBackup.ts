@@ -1,0 +1,84 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { shareBackup } from '@/backup/createBackup';
+import {
+  countRecordsByType,
+  countRecordsChangedSince,
+  listPhotoUris,
+  type RecordCounts,
+} from '@/storage/backupQueries';
+
+import { useAppContext } from './useAppContext';
+import { useSetting } from './useSetting';
+import { useStorageQuery } from './useStorage';
+
+const REMINDER_RECORD_COUNT = 10;
+
+export type ContentCounts = RecordCounts & { photo: number };
+
+export interface BackupSummary {
+  counts: ContentCounts;
+  /** Records that are newer than the last backup. */
+  changedCount: number;
+}
+
+export function useBackupSummary(): UseQueryResult<BackupSummary> {
+  const [lastBackupAt] = useSetting('lastBackupAt');
+  return useStorageQuery(['backupSummary', lastBackupAt], async connection => ({
+    counts: {
+      ...(await countRecordsByType(connection)),
+      photo: (await listPhotoUris(connection)).length,
+    },
+    changedCount: await countRecordsChangedSince(connection, lastBackupAt),
+  }));
+}
+
+export function useShareBackup(): {
+  sharing: UseMutationResult<'shared' | 'dismissed', Error, void>;
+  progress: number;
+} {
+  const context = useAppContext();
+  const [progress, setProgress] = useState(0);
+  const sharing = useMutation({
+    onMutate: () => setProgress(0),
+    mutationFn: () => shareBackup(context, setProgress),
+  });
+  return { sharing, progress };
+}
+
+export interface BackupReminder {
+  changedCount: number;
+  dismissReminder(): void;
+}
+
+/** Returns null unless enough records are newer than both the last backup and the last dismissal. */
+export function useBackupReminder(): BackupReminder | null {
+  const { clock } = useAppContext().platform;
+  const [lastBackupAt] = useSetting('lastBackupAt');
+  const [dismissedAt, setDismissedAt] = useSetting('backupReminderDismissedAt');
+  const { data } = useStorageQuery(
+    ['backupReminder', lastBackupAt, dismissedAt],
+    async connection => ({
+      sinceBackup: await countRecordsChangedSince(connection, lastBackupAt),
+      sinceDismissal: dismissedAt
+        ? await countRecordsChangedSince(connection, dismissedAt)
+        : Infinity,
+    }),
+  );
+  if (
+    !data ||
+    Math.min(data.sinceBackup, data.sinceDismissal) < REMINDER_RECORD_COUNT
+  ) {
+    return null;
+  }
+  return {
+    changedCount: data.sinceBackup,
+    dismissReminder: () =>
+      setDismissedAt(new Date(clock.getTime()).toISOString()),
+  };
+}
