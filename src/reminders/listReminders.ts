@@ -12,7 +12,7 @@ import type { Connection } from '@/storage/database';
 import { listPlannedSchedules } from '@/storage/scheduleRepository';
 
 /** iOS keeps no more pending notifications than this. */
-export const MAX_REMINDER_COUNT = 64;
+const MAX_REMINDER_COUNT = 64;
 
 /** The time from a schedule's start to the reminder that asks for its record. */
 export const FOLLOW_UP_DELAY_HOURS = 3;

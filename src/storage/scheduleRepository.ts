@@ -22,7 +22,7 @@ import { isOneOf } from './recordTables';
 import { games, practices, schedules } from './schema';
 
 /** The search for an unrecorded schedule covers this many, which bounds its cost. */
-export const RECENT_SCHEDULE_COUNT = 20;
+const RECENT_SCHEDULE_COUNT = 20;
 
 /** Returns, by schedule id, the id of the earliest live record linked to it. */
 async function getLinkedRecordIds(

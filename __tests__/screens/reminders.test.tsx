@@ -1,0 +1,111 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  openTab,
+  pressButton,
+  renderApp,
+  renderContext,
+} from '../support/renderApp';
+import { buildScheduleAt } from '../support/schedules';
+import { buildGame, createTestContext } from '../support/testContext';
+
+const schedule = buildScheduleAt('2026-09-20T09:30');
+
+async function turnOnReminders() {
+  await openTab('More');
+  await pressButton(/^Reminders/);
+  const toggle = await screen.findByLabelText('Remind me');
+  await act(async () => fireEvent(toggle, 'valueChange', true));
+}
+
+async function turnOnRemindersWithoutPermission() {
+  const { platform } = await renderApp({ schedule: [schedule] });
+  platform.notifications.isPermissionDenied = true;
+  await turnOnReminders();
+  await screen.findByText('Notifications are blocked');
+  return platform;
+}
+
+/** Presses a reminder while the app is not running, then launches the app. */
+async function launchFromReminder(type, records) {
+  const context = await createTestContext(records);
+  context.platform.notifications.pressNotification({
+    data: { scheduleId: schedule.id, type },
+  });
+  renderContext(context);
+}
+
+test('turning reminders on schedules them', async () => {
+  const { platform } = await renderApp({ schedule: [schedule] });
+
+  await turnOnReminders();
+
+  await waitFor(() => expect(platform.notifications.scheduled).toHaveLength(2));
+});
+
+test('a denied permission is explained, with a way to Settings', async () => {
+  const platform = await turnOnRemindersWithoutPermission();
+  const openSettingsSpy = jest.spyOn(platform.device, 'openSettings');
+
+  await pressButton('Allow access in Settings');
+
+  expect(openSettingsSpy).toHaveBeenCalled();
+});
+
+test('reminders start once the permission is allowed in Settings', async () => {
+  const { notifications, lifecycle } = await turnOnRemindersWithoutPermission();
+  notifications.isPermissionDenied = false;
+
+  await act(async () => lifecycle.enterForeground());
+
+  expect(await screen.findByText('Next reminders')).toBeOnTheScreen();
+  expect(notifications.scheduled).toHaveLength(2);
+});
+
+test('pressing a scheduled follow-up opens the prefilled editor', async () => {
+  const { platform } = await renderApp({ schedule: [schedule] });
+  await turnOnReminders();
+  await screen.findByText('How did it go?');
+  const [, followUp] = platform.notifications.scheduled;
+
+  await act(async () => platform.notifications.pressNotification(followUp));
+
+  expect(await screen.findByDisplayValue('River Cats')).toBeOnTheScreen();
+});
+
+describe('from a cold start', () => {
+  test('a follow-up opens the prefilled editor', async () => {
+    await launchFromReminder('followUp', { schedule: [schedule] });
+
+    expect(await screen.findByDisplayValue('River Cats')).toBeOnTheScreen();
+  });
+
+  test('a follow-up opens the record if there is one', async () => {
+    await launchFromReminder('followUp', {
+      schedule: [schedule],
+      game: [buildGame({ scheduleId: schedule.id })],
+    });
+
+    expect(await screen.findByText('Delete game')).toBeOnTheScreen();
+  });
+
+  test('a follow-up of a cancelled schedule opens its day', async () => {
+    await launchFromReminder('followUp', {
+      schedule: [{ ...schedule, cancelled: true }],
+    });
+
+    expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+  });
+
+  test('a reminder before the start opens its day', async () => {
+    await launchFromReminder('lead', { schedule: [schedule] });
+
+    expect(await screen.findByText('Sunday, September 20')).toBeOnTheScreen();
+  });
+
+  test('a reminder of a deleted schedule opens the calendar', async () => {
+    await launchFromReminder('followUp', {});
+
+    expect(await screen.findByText('An off day')).toBeOnTheScreen();
+  });
+});
