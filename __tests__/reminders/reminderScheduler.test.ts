@@ -1,3 +1,4 @@
+import { eraseDevice } from '@/account/eraseDevice';
 import { startReminderScheduler } from '@/reminders/reminderScheduler';
 import { deleteRecords } from '@/storage/recordWrites';
 
@@ -124,10 +125,10 @@ test('reminders follow the language', async () => {
   expect(reminder.body).toBe('9월 20일 (일) · 오전 9:30 · Nanji');
 });
 
-test('resetting the settings clears the reminders', async () => {
+test('erasing the device clears the reminders', async () => {
   const context = await startScheduler();
 
-  context.settingsStore.setState(context.settingsStore.getInitialState());
+  await eraseDevice(context);
 
   expect(await getScheduled(context)).toEqual([]);
 });

@@ -5,6 +5,7 @@ import {
   pressButton,
   renderApp,
   renderContext,
+  typeText,
 } from '../support/renderApp';
 import { buildScheduleAt } from '../support/schedules';
 import { buildGame, createTestContext } from '../support/testContext';
@@ -69,6 +70,20 @@ test('pressing a scheduled follow-up opens the prefilled editor', async () => {
   const [, followUp] = platform.notifications.scheduled;
 
   await act(async () => platform.notifications.pressNotification(followUp));
+
+  expect(await screen.findByDisplayValue('River Cats')).toBeOnTheScreen();
+});
+
+test('a follow-up opens its own editor above an open one', async () => {
+  const { platform } = await renderApp({ schedule: [schedule] });
+  await pressButton('Add game');
+  await typeText('Opponent', 'Comets');
+
+  await act(async () =>
+    platform.notifications.pressNotification({
+      data: { scheduleId: schedule.id, type: 'followUp' },
+    }),
+  );
 
   expect(await screen.findByDisplayValue('River Cats')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import {
   and,
   asc,
+  between,
   desc,
   eq,
   gt,
@@ -8,7 +9,6 @@ import {
   isNotNull,
   isNull,
   lt,
-  lte,
   type SQL,
   sql,
 } from 'drizzle-orm';
@@ -22,7 +22,7 @@ import { isOneOf } from './recordTables';
 import { games, practices, schedules } from './schema';
 
 /** The search for an unrecorded schedule covers this many, which bounds its cost. */
-const RECENT_SCHEDULE_COUNT = 20;
+const RECENT_SCHEDULE_COUNT = 50;
 
 /** Returns, by schedule id, the id of the earliest live record linked to it. */
 async function getLinkedRecordIds(
@@ -105,21 +105,20 @@ function hasNoLinkedRecord(table: typeof games | typeof practices): SQL {
     where ${table.scheduleId} = ${schedules.id} and ${table.deletedAt} is null)`;
 }
 
+const isPlanned = and(
+  eq(schedules.cancelled, false),
+  hasNoLinkedRecord(games),
+  hasNoLinkedRecord(practices),
+);
+
 /** Returns the first `limit` planned schedules that start after `timestamp`. */
 export function listPlannedSchedules(
   connection: Connection,
   timestamp: string,
   limit: number,
 ): Promise<Schedule[]> {
-  return listSchedules(connection, {
-    where: and(
-      gt(schedules.startsAt, timestamp),
-      eq(schedules.cancelled, false),
-      hasNoLinkedRecord(games),
-      hasNoLinkedRecord(practices),
-    ),
-    limit,
-  });
+  const where = and(gt(schedules.startsAt, timestamp), isPlanned);
+  return listSchedules(connection, { where, limit });
 }
 
 /** Returns the latest recent schedule that has started and is still planned. */
@@ -127,10 +126,18 @@ export async function findUnrecordedSchedule(
   connection: Connection,
   now: string,
 ): Promise<Schedule | null> {
-  const recentSchedules = await listSchedules(connection, {
-    where: lte(schedules.startsAt, now),
+  const earliestRecentStart = sql`(
+    select min(startsAt) from (
+      select startsAt from ${schedules}
+      where deletedAt is null and startsAt <= ${now}
+      order by startsAt desc limit ${RECENT_SCHEDULE_COUNT}))`;
+  const [schedule] = await listSchedules(connection, {
+    where: and(
+      between(schedules.startsAt, earliestRecentStart, now),
+      isPlanned,
+    ),
     orderBy: [desc(schedules.startsAt)],
-    limit: RECENT_SCHEDULE_COUNT,
+    limit: 1,
   });
-  return recentSchedules.find(({ status }) => status === 'planned') ?? null;
+  return schedule ?? null;
 }

@@ -10,7 +10,10 @@ export const reminders = defineMessages({
     },
     enable: 'Remind me',
     enableDescription:
-      'Once before each game or practice, and once {{hours}} hours after it starts to write your record.',
+      'Before each game or practice, and {{hours}} hours after it starts.',
+    offTitle: 'Never miss first pitch',
+    offBody:
+      'Get a heads-up before you play, and a nudge to write it down afterwards.',
     leadTime: 'Before it starts',
     leadTimes: {
       minutes30: '30 minutes',
@@ -36,7 +39,9 @@ export const reminders = defineMessages({
     },
     enable: '일정 알림 받기',
     enableDescription:
-      '경기나 훈련 전에 한 번, 시작 {{hours}}시간 뒤 기록할 때 한 번 알려 드려요.',
+      '경기나 훈련 전에 한 번, 시작 {{hours}}시간 뒤에 한 번 보내요.',
+    offTitle: '플레이볼을 놓치지 마세요',
+    offBody: '시작 전에는 일정을, 끝난 뒤에는 기록할 때를 알려 드려요.',
     leadTime: '미리 알림',
     leadTimes: {
       minutes30: '30분 전',

@@ -1,4 +1,5 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -51,6 +52,13 @@ export function RemindersScreen(): ReactElement {
           </>
         )}
       </Card>
+      {state === 'off' && (
+        <EmptyState
+          icon={BellRing}
+          title={t('reminders.offTitle')}
+          body={t('reminders.offBody')}
+        />
+      )}
       {state === 'on' && <UpcomingReminders />}
       {state === 'denied' && (
         <Card>

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useAppContext } from '@/hooks/useAppContext';
 import {
   createCalendarAction,
-  createRecordAction,
+  getRecordRoute,
 } from '@/screens/schedule/scheduleNavigation';
 import { findSchedule } from '@/storage/scheduleRepository';
 
@@ -24,13 +24,13 @@ export function useReminderPresses(): void {
       const schedule = await database.read(connection =>
         findSchedule(connection, scheduleId),
       );
-      const isRecordRequested =
-        type === 'followUp' && schedule && schedule.status !== 'cancelled';
-      navigation.dispatch(
-        isRecordRequested
-          ? createRecordAction(schedule)
-          : createCalendarAction(schedule?.startsAt),
-      );
+      if (type === 'followUp' && schedule && schedule.status !== 'cancelled') {
+        const [name, params] = getRecordRoute(schedule);
+        // `navigate` would reuse an open editor of another record.
+        navigation.dispatch(StackActions.push(name, params));
+      } else {
+        navigation.dispatch(createCalendarAction(schedule?.startsAt));
+      }
     }
 
     return platform.notifications.subscribeToPresses(data => {

@@ -105,7 +105,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       minWidth: 0,
       alignSelf: 'stretch',
       alignItems: 'center',
-      gap: 2,
+      gap: 1,
       paddingVertical: 3,
     },
     circle: {

@@ -15,7 +15,7 @@ import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
 import { ScheduleMenu } from './ScheduleMenu';
-import { createRecordAction } from './scheduleNavigation';
+import { getRecordRoute } from './scheduleNavigation';
 
 /** Asks for the record of a past schedule. Pressing its text opens its menu. */
 export function RecordPrompt({
@@ -29,7 +29,7 @@ export function RecordPrompt({
   const styles = useStyles();
   return (
     <Card style={styles.card}>
-      <ScheduleMenu schedule={schedule}>
+      <ScheduleMenu key={schedule.id} schedule={schedule}>
         {openMenu => (
           <Touchable onPress={openMenu} style={styles.text}>
             <AppText variant="caption" color="onPrimaryContainer">
@@ -47,7 +47,7 @@ export function RecordPrompt({
       <Button
         isCompact
         label={t('schedule.writeRecord')}
-        onPress={() => navigation.dispatch(createRecordAction(schedule))}
+        onPress={() => navigation.navigate(...getRecordRoute(schedule))}
       />
     </Card>
   );

@@ -23,7 +23,7 @@ import { spacing } from '@/theme/tokens';
 
 import { getDotType, ScheduleDot } from './ScheduleDot';
 import { ScheduleMenu } from './ScheduleMenu';
-import { createRecordAction } from './scheduleNavigation';
+import { getRecordRoute } from './scheduleNavigation';
 
 function StatusLabel({ status }: { status: ScheduleStatus }): ReactNode {
   const { t } = useTranslation();
@@ -56,7 +56,7 @@ export function ScheduleRow({
   const isCancelled = schedule.status === 'cancelled';
 
   function openRecord(): void {
-    navigation.dispatch(createRecordAction(schedule));
+    navigation.navigate(...getRecordRoute(schedule));
   }
 
   return (

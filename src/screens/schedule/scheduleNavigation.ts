@@ -4,27 +4,21 @@ import { toCalendarDate } from '@/domain/calendarDate';
 import type { Schedule } from '@/domain/schedule';
 import type { RootStackParamList } from '@/navigation/routes';
 
-/** A push leaves an editor that is already open, and what was typed in it, as it is. */
-function createPushAction<Name extends keyof RootStackParamList>(
-  name: Name,
-  params: RootStackParamList[Name],
-): NavigationAction {
-  return StackActions.push(name, params);
-}
+type RecordRoute =
+  | ['GameEditor', { scheduleId: string }]
+  | ['PracticeEditor', { scheduleId: string }]
+  | ['GameDetail', { gameId: string }]
+  | ['PracticeDetail', { practiceId: string }];
 
-/** Opens the record of `schedule`, or a prefilled editor if it has none. */
-export function createRecordAction({
-  id,
-  kind,
-  recordId,
-}: Schedule): NavigationAction {
+/** Returns the route of the record of `schedule`, or of a prefilled editor if it has none. */
+export function getRecordRoute({ id, kind, recordId }: Schedule): RecordRoute {
   if (recordId === null) {
     const editorName = kind === 'game' ? 'GameEditor' : 'PracticeEditor';
-    return createPushAction(editorName, { scheduleId: id });
+    return [editorName, { scheduleId: id }];
   }
   return kind === 'game'
-    ? createPushAction('GameDetail', { gameId: recordId })
-    : createPushAction('PracticeDetail', { practiceId: recordId });
+    ? ['GameDetail', { gameId: recordId }]
+    : ['PracticeDetail', { practiceId: recordId }];
 }
 
 /** Opens the calendar on `day`, a date or a timestamp. It defaults to today. */
