@@ -22,6 +22,8 @@ import { PracticeEditorScreen } from '@/screens/practice/PracticeEditorScreen';
 import { RemindersScreen } from '@/screens/reminders/RemindersScreen';
 import { ScheduleEditorScreen } from '@/screens/schedule/ScheduleEditorScreen';
 import { SubscriptionScreen } from '@/screens/subscription/SubscriptionScreen';
+import { FirstSyncHost } from '@/screens/sync/FirstSyncHost';
+import { SyncStatusScreen } from '@/screens/sync/SyncStatusScreen';
 import { toNavigationTheme } from '@/theme/navigationTheme';
 import { useAppTheme } from '@/theme/useAppTheme';
 
@@ -51,6 +53,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="EmailCode" component={EmailCodeScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+        <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
         <Stack.Screen name="Feedback" component={FeedbackScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
         {hasPlayer && (
@@ -76,6 +79,7 @@ export function RootNavigator(): ReactElement {
           </Stack.Group>
         )}
       </Stack.Navigator>
+      <FirstSyncHost />
     </NavigationContainer>
   );
 }

@@ -30,6 +30,7 @@ export type RootStackParamList = {
   EmailCode: { email: string; origin: SignInOrigin };
   DeleteAccount: undefined;
   Subscription: undefined;
+  SyncStatus: undefined;
   Feedback: undefined;
   Backup: undefined;
   Restore: undefined;

@@ -9,6 +9,9 @@ import { saveSyncState } from '@/storage/syncStateRepository';
 import { parsePulledRecords } from './parsePulledRecords';
 import { type SyncScope, writeInScope } from './syncScope';
 
+/** The most that the server allows. */
+export const PULL_PAGE_SIZE = 500;
+
 export type PullPage = ApiSchemas['PullResponse'];
 
 /** The server's database has been restored since the cursor was issued. */
@@ -24,7 +27,8 @@ export async function pullPages(
 ): Promise<void> {
   let page: PullPage | undefined;
   do {
-    page = await api.pullRecords({ since: page?.cursor ?? cursor }, signal);
+    const since: string | undefined = page?.cursor ?? cursor;
+    page = await api.pullRecords({ since, limit: PULL_PAGE_SIZE }, signal);
     await handlePage(page);
   } while (page.remainingCount > 0);
 }

@@ -18,5 +18,6 @@ export { startup } from './startup';
 export { statNames } from './statNames';
 export { stats } from './stats';
 export { subscription } from './subscription';
+export { sync } from './sync';
 export { team } from './team';
 export { validation } from './validation';

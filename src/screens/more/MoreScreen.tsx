@@ -5,6 +5,7 @@ import { ScreenContent } from '@/components/ScreenContent';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
+import { SyncLine } from '../sync/SyncLine';
 import { AboutRows } from './AboutRows';
 import { AccountRows } from './AccountRows';
 import { DataRows } from './DataRows';
@@ -19,6 +20,7 @@ export function MoreScreen(): ReactElement {
       <MoreHeader />
       <View style={styles.sheet}>
         <ScreenContent contentContainerStyle={styles.content}>
+          <SyncLine />
           <ProfileRows />
           <DataRows />
           <PreferenceRows />
