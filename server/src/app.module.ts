@@ -38,12 +38,17 @@ import { SyncModule } from './sync/sync.module.js';
   ],
 })
 export class AppModule implements NestModule {
-  /** The first parser that matches reads the body. */
+  /**
+   * The first parser that matches reads the body. Parsers run before the guards,
+   * so `inflate` would let an anonymous request of a few kilobytes occupy megabytes.
+   */
   configure(consumer: MiddlewareConsumer): void {
-    consumer.apply(raw({ type: () => true, limit: '5mb' })).forRoutes('media');
+    consumer
+      .apply(raw({ type: () => true, limit: '5mb', inflate: false }))
+      .forRoutes('media');
     // Holds a full batch of the largest valid records.
     consumer
-      .apply(raw({ type: 'application/json', limit: '8mb' }))
+      .apply(raw({ type: 'application/json', limit: '8mb', inflate: false }))
       .forRoutes('sync/push');
     consumer.apply(json({ limit: '32kb' })).forRoutes('{*path}');
   }

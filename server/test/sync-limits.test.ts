@@ -1,3 +1,5 @@
+import { gzipSync } from 'node:zlib';
+
 import { expect, test } from 'vitest';
 
 import {
@@ -24,6 +26,31 @@ test('a full batch of the largest records fits the body limit', async () => {
 
   expect((await client.pushRecords(practices)).body.accepted).toHaveLength(500);
 });
+
+test('a timestamp is stored with at most three fractional digits', async () => {
+  const client = await server.signInSubscriber();
+  const createdAt = `2026-05-01T09:00:00.123${'4'.repeat(100)}Z`;
+
+  await client.pushRecords([createGame({ createdAt })]);
+
+  expect(await client.pullRecords()).toMatchObject([
+    { createdAt: '2026-05-01T09:00:00.123Z' },
+  ]);
+});
+
+test.each(['/sync/push', '/media'])(
+  '%s does not decompress a body before authentication',
+  async path => {
+    const response = await server.http
+      .post(path)
+      .type('json')
+      .set('Content-Encoding', 'gzip')
+      .serialize(body => body)
+      .send(gzipSync('{"records":[]}'));
+
+    expect(response).toMatchObject(createErrorResponse(400, 'invalid_request'));
+  },
+);
 
 test('a batch of 501 records is refused', async () => {
   const client = await server.signInSubscriber();
