@@ -102,7 +102,7 @@ describe('ownership', () => {
     expect(response.body.subscriptionStatus).toBe('active');
   });
 
-  test('a purchase without a living purchaser goes to one account only', async () => {
+  test('a purchase whose purchaser has no account goes to one account only', async () => {
     const clients = [await server.signIn(), await server.signIn()];
     const ownerUserId = randomUUID();
 
@@ -188,6 +188,54 @@ describe('refresh', () => {
       expect(await client.getAccount()).toMatchObject({ subscriptionStatus });
     },
   );
+
+  test.each([
+    [59, 'active'],
+    [61, 'expired'],
+  ])(
+    'a recovered payment is read within minutes for 60 days after expiry: day %i',
+    async (dayCount, subscriptionStatus) => {
+      const client = await server.signIn();
+      await client.submitFakeReceipt('expired', {
+        expiresAt: new Date(Date.now() - dayCount * 24 * HOUR_MS),
+      });
+      await changeStoreStatus(client.userId, 'active');
+
+      advanceHours(0.1);
+
+      expect(await client.getAccount()).toMatchObject({ subscriptionStatus });
+    },
+  );
+
+  test('a slow refresh does not overwrite a newer receipt', async () => {
+    const client = await subscribeForHours(1);
+    vi.spyOn(store, 'getSubscription').mockImplementationOnce(async id => {
+      await client.submitFakeReceipt('active').expect(200);
+      return { id, ownerUserId: id, status: 'expired', expiresAt: null };
+    });
+    advanceHours(2);
+
+    await client.getAccount();
+
+    expect(await client.getAccount()).toMatchObject({
+      subscriptionStatus: 'active',
+    });
+  });
+
+  test('a store that fails is asked again after 5 minutes', async () => {
+    const client = await subscribeForHours(1);
+    vi.spyOn(store, 'getSubscription').mockRejectedValueOnce(
+      new Error('Unavailable'),
+    );
+    advanceHours(2);
+    await client.getAccount();
+
+    advanceHours(0.1);
+
+    expect(await client.getAccount()).toMatchObject({
+      subscriptionStatus: 'expired',
+    });
+  });
 
   test('a store that fails is not asked again on the next request', async () => {
     const client = await subscribeForHours(1);

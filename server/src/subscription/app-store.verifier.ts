@@ -98,6 +98,7 @@ export class AppStoreVerifier implements StoreVerifier {
     for (const { name, verifier } of this.environments) {
       try {
         const transaction = await verifier.verifyAndDecodeTransaction(receipt);
+        // Not awaited: the catch is for the receipt, not for the store's response.
         return this.getSubscription(
           `${name}:${transaction.originalTransactionId}`,
         );

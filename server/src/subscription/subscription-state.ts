@@ -2,6 +2,8 @@ import { isEntitled, type SubscriptionState } from './store-verifier.js';
 
 const REFRESH_INTERVAL_MS = 24 * 60 * 60 * 1000;
 const RETRY_INTERVAL_MS = 5 * 60 * 1000;
+/** Both stores retry a failed renewal payment for up to 60 days. */
+const RECOVERY_PERIOD_MS = 60 * 24 * 60 * 60 * 1000;
 
 const STATUS_PRECEDENCE = ['active', 'grace', 'expired', 'none'];
 
@@ -17,17 +19,20 @@ export function getRetryTime(): Date {
 export function scheduleRefresh(state: SubscriptionState): ScheduledState {
   const { status, expiresAt } = state;
   const dailyRefreshAt = new Date(Date.now() + REFRESH_INTERVAL_MS);
-  if (!isEntitled(state)) {
-    return { status, expiresAt, refreshAt: dailyRefreshAt };
+  if (isEntitled(state) && expiresAt !== null && expiresAt > new Date()) {
+    return {
+      status,
+      expiresAt,
+      refreshAt: expiresAt < dailyRefreshAt ? expiresAt : dailyRefreshAt,
+    };
   }
-  if (expiresAt === null || expiresAt <= new Date()) {
-    // The store may be about to record a renewal.
-    return { status: 'expired', expiresAt, refreshAt: getRetryTime() };
-  }
+  // A late renewal keeps its Google Play token, so the app has no new receipt to submit.
+  const canRecover =
+    expiresAt !== null && Date.now() - expiresAt.getTime() < RECOVERY_PERIOD_MS;
   return {
-    status,
+    status: status === 'none' ? 'none' : 'expired',
     expiresAt,
-    refreshAt: expiresAt < dailyRefreshAt ? expiresAt : dailyRefreshAt,
+    refreshAt: canRecover ? getRetryTime() : dailyRefreshAt,
   };
 }
 
