@@ -58,7 +58,9 @@ const validEnvironment = {
     'google.json',
     JSON.stringify({
       client_email: 'service@example.com',
-      private_key: privateKey,
+      private_key: generateKeyPairSync('rsa', {
+        modulusLength: 2048,
+      }).privateKey.export({ type: 'pkcs8', format: 'pem' }),
     }),
   ),
 };
@@ -111,6 +113,33 @@ test('it refuses to start and names each invalid variable', async () => {
   expect(exitCode).toBe(1);
   expect(output).toMatch(/SMTP_URL.+APP_STORE_KEY_FILE/);
 });
+
+test.each([
+  [
+    'APPLE_SIGN_IN_KEY_FILE',
+    generateKeyPairSync('ed25519').privateKey.export({
+      type: 'pkcs8',
+      format: 'pem',
+    }),
+  ],
+  [
+    'GOOGLE_SERVICE_ACCOUNT_FILE',
+    JSON.stringify({
+      client_email: 'service@example.com',
+      private_key: 'text',
+    }),
+  ],
+])(
+  '%s with a key that cannot sign its requests is invalid',
+  (name, content) => {
+    const { error } = productionConfigSchema.safeParse({
+      ...validEnvironment,
+      [name]: writeSecret(name, content),
+    });
+
+    expect(error?.issues).toMatchObject([{ path: [name] }]);
+  },
+);
 
 test('it has no development route and accepts no fake receipt', async () => {
   const entry = await startEntry();

@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
@@ -34,12 +35,18 @@ function createFileSchema<Content>(
 
 const requiredSchema = z.string().min(1);
 const privateKeyFileSchema = createFileSchema(
-  'PEM private key',
-  createPrivateKey,
+  'P-256 private key in PEM',
+  bytes => {
+    const key = createPrivateKey(bytes);
+    assert.equal(key.asymmetricKeyDetails?.namedCurve, 'prime256v1');
+    return key;
+  },
 );
 const serviceAccountSchema = z.object({
   client_email: z.email(),
-  private_key: requiredSchema,
+  private_key: z
+    .string()
+    .refine(pem => createPrivateKey(pem).asymmetricKeyType === 'rsa'),
 });
 
 export const productionConfigSchema = serverConfigSchema.extend({
