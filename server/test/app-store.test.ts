@@ -18,7 +18,7 @@ const invalidReceipt = createErrorResponse(400, 'receipt_invalid');
 const signer = await createAppStoreSigner();
 const apiKeys = generateKeyPairSync('ec', { namedCurve: 'P-256' });
 const transactionsByPath = new Map<string, object>();
-let storeMode: 'online' | 'failing' | 'silent';
+let storeMode: 'online' | 'failing' | 'unresponsive';
 
 const storeServer = await startHttpServer(
   express().use(async (request, response) => {
@@ -182,8 +182,8 @@ test("another account's purchase is refused", async () => {
   );
 });
 
-test.each(['failing', 'silent'] as const)(
-  'a %s store is reported',
+test.each(['failing', 'unresponsive'] as const)(
+  'a store failure is reported: %s',
   async mode => {
     storeMode = mode;
 

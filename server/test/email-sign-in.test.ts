@@ -3,6 +3,7 @@ import { createServer } from 'node:net';
 import { expect, test } from 'vitest';
 
 import { listenOnLoopback, LOOPBACK_HOST } from '../dev/loopback-server.js';
+import { SignInCodeService } from '../src/auth/sign-in-code.service.js';
 import { createErrorResponse } from './support/api-error.js';
 import {
   createEmailAddress,
@@ -118,11 +119,41 @@ test('a code works once, also in parallel', async () => {
 });
 
 test('a code does not work for another address', async () => {
+  const otherEmail = createEmailAddress();
+  await server.receiveCode(otherEmail);
   const code = await server.receiveCode(createEmailAddress());
 
-  expect(await server.verifyCode(createEmailAddress(), code)).toMatchObject(
-    createErrorResponse(400, 'code_expired'),
+  expect(await server.verifyCode(otherEmail, code)).toMatchObject(
+    createErrorResponse(400, 'code_incorrect'),
   );
+});
+
+test('a new code replaces the previous one', async () => {
+  const email = createEmailAddress();
+  const previousCode = await server.receiveCode(email);
+
+  await server.receiveCode(email);
+
+  expect(await server.verifyCode(email, previousCode)).toMatchObject(
+    createErrorResponse(400, 'code_incorrect'),
+  );
+});
+
+test('the cleanup deletes only expired codes', async () => {
+  const emails = [createEmailAddress(), createEmailAddress()];
+  await Promise.all(emails.map(email => server.receiveCode(email)));
+  await queryRows(
+    'update sign_in_codes set expires_at = now() where email = $1',
+    [emails[0]],
+  );
+
+  await server.app.get(SignInCodeService).deleteExpiredCodes();
+
+  expect(
+    await queryRows('select email from sign_in_codes where email = any($1)', [
+      emails,
+    ]),
+  ).toEqual([{ email: emails[1] }]);
 });
 
 test.each([

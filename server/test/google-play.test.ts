@@ -16,7 +16,7 @@ const invalidReceipt = createErrorResponse(400, 'receipt_invalid');
 const storeUnavailable = createErrorResponse(503, 'store_unavailable');
 
 const purchasesByToken = new Map<string, object>();
-let storeFailure: number | 'silent' | undefined;
+let storeFailure: number | 'unresponsive' | undefined;
 
 const storeServer = await startHttpServer(
   express().get(
@@ -25,7 +25,7 @@ const storeServer = await startHttpServer(
       const purchase = purchasesByToken.get(request.params.token);
       if (request.headers.authorization !== 'Bearer access-token') {
         response.sendStatus(401);
-      } else if (storeFailure !== 'silent') {
+      } else if (storeFailure !== 'unresponsive') {
         response.status(storeFailure ?? (purchase ? 200 : 400)).json(purchase);
       }
     },
@@ -112,7 +112,7 @@ test("another account's purchase is refused", async () => {
   );
 });
 
-test.each([403, 500, 'silent'] as const)(
+test.each([403, 500, 'unresponsive'] as const)(
   'a store failure is reported: %s',
   async failure => {
     storeFailure = failure;

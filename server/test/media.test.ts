@@ -81,6 +81,19 @@ test("parallel uploads cannot exceed the account's byte limit", async () => {
   ]);
 });
 
+test('an account holds at most 1,000 photos', async () => {
+  const client = await server.signInSubscriber();
+  await queryRows(
+    "insert into media (user_id, id, content_type, content) select $1, gen_random_uuid(), 'image/png', '' from generate_series(1, 999)",
+    [client.userId],
+  );
+  await client.uploadPhoto(randomUUID(), PNG).expect(204);
+
+  expect(await client.uploadPhoto(randomUUID(), PNG)).toMatchObject(
+    createErrorResponse(413, 'storage_limit_exceeded'),
+  );
+});
+
 describe('cleanup', () => {
   const player = createPlayer({ photoUri: `photos/${photoId}.png` });
 

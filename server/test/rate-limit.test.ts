@@ -85,6 +85,14 @@ describe('per client IP', () => {
     );
   });
 
+  test('/subscription/receipt is limited', async () => {
+    const client = await directServer.signInSubscriber();
+
+    expect(await client.submitFakeReceipt('active')).toMatchObject(
+      createErrorResponse(429, 'rate_limited'),
+    );
+  });
+
   test('without a trusted proxy X-Forwarded-For is ignored', async () => {
     await requestCodeFrom(directServer, '192.0.2.1');
 

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test } from 'vitest';
 
 import { createErrorResponse } from './support/api-error.js';
@@ -20,15 +18,12 @@ const PRIVATE_ROUTES = [
   ['get', '/sync/pull'],
   ['post', '/sync/push'],
   ['post', '/media'],
-  ['get', `/media/${randomUUID()}`],
+  ['get', '/media/00000000-0000-4000-8000-000000000000'],
 ] as const;
 
-test.each(PRIVATE_ROUTES)(
-  'private route %# needs a token',
-  async (method, path) => {
-    expect(await server.http[method](path)).toMatchObject(unauthenticated);
-  },
-);
+test.each(PRIVATE_ROUTES)('%s %s needs a token', async (method, path) => {
+  expect(await server.http[method](path)).toMatchObject(unauthenticated);
+});
 
 test('an unknown token is refused', async () => {
   expect(
