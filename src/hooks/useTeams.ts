@@ -1,12 +1,22 @@
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+
+import type { RecordInput } from '@/domain/records';
 import type { Team } from '@/domain/team';
+import { getLikelyTeamId } from '@/storage/gameDraft';
 import { findLatestGame } from '@/storage/gameRepository';
+import { listPlayers } from '@/storage/playerRepository';
+import { saveRecords } from '@/storage/recordWrites';
 import { listTeams } from '@/storage/teamRepository';
 
-import { useStorageQuery } from './useStorage';
+import { useStorageMutation, useStorageQuery } from './useStorage';
+
+export function useTeamsQuery(): UseQueryResult<Team[]> {
+  return useStorageQuery(['teams'], listTeams);
+}
 
 /** Includes archived teams. Empty while loading. */
 export function useTeams(): Team[] {
-  return useStorageQuery(['teams'], listTeams).data ?? [];
+  return useTeamsQuery().data ?? [];
 }
 
 export function useTeam(teamId: string | null | undefined): Team | undefined {
@@ -19,4 +29,26 @@ export function usePlayerTeam(playerId: string): Team | undefined {
     findLatestGame(connection, playerId),
   );
   return useTeam(latestGame.data?.teamId);
+}
+
+/** Returns, by player id, the team that a new game starts with. Empty while loading. */
+export function useLikelyTeamIds(): Record<string, string | null> {
+  const query = useStorageQuery(['likelyTeamIds'], async connection => {
+    const teamIds: Record<string, string | null> = {};
+    for (const { id } of await listPlayers(connection)) {
+      teamIds[id] = await getLikelyTeamId(connection, id);
+    }
+    return teamIds;
+  });
+  return query.data ?? {};
+}
+
+export function useSaveTeam(): UseMutationResult<
+  void,
+  Error,
+  RecordInput<'team'>
+> {
+  return useStorageMutation((transaction, input: RecordInput<'team'>) =>
+    saveRecords(transaction, 'team', [input]),
+  );
 }

@@ -5,6 +5,10 @@ import type { ReactElement } from 'react';
 import { useAccountServices } from '@/hooks/useAccount';
 import { usePlayers } from '@/hooks/usePlayers';
 import { useReminderScheduler } from '@/hooks/useReminders';
+import { AboutScreen } from '@/screens/about/AboutScreen';
+import { LegalScreen } from '@/screens/about/LegalScreen';
+import { LicenseListScreen } from '@/screens/about/LicenseListScreen';
+import { LicenseScreen } from '@/screens/about/LicenseScreen';
 import { AccountScreen } from '@/screens/account/AccountScreen';
 import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
 import { EmailCodeScreen } from '@/screens/account/EmailCodeScreen';
@@ -17,6 +21,9 @@ import { LanguageScreen } from '@/screens/more/LanguageScreen';
 import { ThemeScreen } from '@/screens/more/ThemeScreen';
 import { FirstPlayerScreen } from '@/screens/onboarding/FirstPlayerScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
+import { PlayerCardScreen } from '@/screens/player/PlayerCardScreen';
+import { PlayerEditorScreen } from '@/screens/player/PlayerEditorScreen';
+import { PlayerListScreen } from '@/screens/player/PlayerListScreen';
 import { PracticeDetailScreen } from '@/screens/practice/PracticeDetailScreen';
 import { PracticeEditorScreen } from '@/screens/practice/PracticeEditorScreen';
 import { RemindersScreen } from '@/screens/reminders/RemindersScreen';
@@ -24,6 +31,8 @@ import { ScheduleEditorScreen } from '@/screens/schedule/ScheduleEditorScreen';
 import { SubscriptionScreen } from '@/screens/subscription/SubscriptionScreen';
 import { FirstSyncHost } from '@/screens/sync/FirstSyncHost';
 import { SyncStatusScreen } from '@/screens/sync/SyncStatusScreen';
+import { TeamEditorScreen } from '@/screens/team/TeamEditorScreen';
+import { TeamListScreen } from '@/screens/team/TeamListScreen';
 import { toNavigationTheme } from '@/theme/navigationTheme';
 import { useAppTheme } from '@/theme/useAppTheme';
 
@@ -56,6 +65,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
         <Stack.Screen name="Feedback" component={FeedbackScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen name="Terms" component={LegalScreen} />
+        <Stack.Screen name="Privacy" component={LegalScreen} />
         {hasPlayer && (
           <Stack.Group>
             <Stack.Screen name="GameEditor" component={GameEditorScreen} />
@@ -74,6 +85,14 @@ export function RootNavigator(): ReactElement {
             />
             <Stack.Screen name="Reminders" component={RemindersScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="PlayerList" component={PlayerListScreen} />
+            <Stack.Screen name="PlayerCard" component={PlayerCardScreen} />
+            <Stack.Screen name="PlayerEditor" component={PlayerEditorScreen} />
+            <Stack.Screen name="TeamList" component={TeamListScreen} />
+            <Stack.Screen name="TeamEditor" component={TeamEditorScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="LicenseList" component={LicenseListScreen} />
+            <Stack.Screen name="License" component={LicenseScreen} />
             <Stack.Screen name="Language" component={LanguageScreen} />
             <Stack.Screen name="Theme" component={ThemeScreen} />
           </Stack.Group>

@@ -34,6 +34,18 @@ export type RootStackParamList = {
   Feedback: undefined;
   Backup: undefined;
   Restore: undefined;
+  PlayerList: undefined;
+  PlayerCard: { playerId: string };
+  /** Edits `playerId`, or creates a player. */
+  PlayerEditor: { playerId: string } | undefined;
+  TeamList: undefined;
+  /** Edits `teamId`, or creates a team, with the id `newTeamId` if given. */
+  TeamEditor: { teamId?: string; newTeamId?: string } | undefined;
+  About: undefined;
+  LicenseList: undefined;
+  License: { index: number };
+  Terms: undefined;
+  Privacy: undefined;
   Language: undefined;
   Theme: undefined;
 };

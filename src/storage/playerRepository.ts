@@ -9,17 +9,29 @@ import {
 
 import type { Connection, Transaction } from './database';
 import { getPlayerCondition } from './playerScope';
-import { countLiveRecords, listLiveRecords } from './recordReads';
+import {
+  countLiveRecords,
+  findLiveRecord,
+  listLiveRecords,
+} from './recordReads';
 import { RECORD_TABLES } from './recordTables';
 import { applyDerivedChange, deleteRecords, saveRecords } from './recordWrites';
 import { players } from './schema';
 
 const OWNED_RECORD_TYPES = ['game', 'practice'] as const;
 
+export type PlayerRecordCounts = Record<
+  (typeof OWNED_RECORD_TYPES)[number],
+  number
+>;
+
 export class PlayerDeletionError extends Error {
   name = 'PlayerDeletionError';
 
-  constructor(readonly reason: 'lastPlayer' | 'hasRecords', playerId: string) {
+  constructor(
+    readonly reason: 'lastPlayer' | 'hasRecords' | 'missingTarget',
+    playerId: string,
+  ) {
     super(`Cannot delete player ${playerId}: ${reason}.`);
   }
 }
@@ -63,7 +75,7 @@ export async function savePlayer(
 export async function countPlayerRecords(
   connection: Connection,
   playerId: string,
-): Promise<Record<'game' | 'practice', number>> {
+): Promise<PlayerRecordCounts> {
   const counts = { game: 0, practice: 0 };
   for (const type of OWNED_RECORD_TYPES) {
     const column = RECORD_TABLES[type].playerId;
@@ -73,12 +85,15 @@ export async function countPlayerRecords(
   return counts;
 }
 
-export async function reassignPlayerRecords(
+async function reassignPlayerRecords(
   transaction: Transaction,
   sourcePlayerId: string,
   targetPlayerId: string,
 ): Promise<void> {
   const { connection } = transaction;
+  if (!(await findLiveRecord(connection, 'player', targetPlayerId))) {
+    throw new PlayerDeletionError('missingTarget', sourcePlayerId);
+  }
   for (const type of OWNED_RECORD_TYPES) {
     const column = RECORD_TABLES[type].playerId;
     const where = await getPlayerCondition(connection, column, sourcePlayerId);
@@ -89,14 +104,21 @@ export async function reassignPlayerRecords(
   }
 }
 
-/** Throws `PlayerDeletionError` for the last player or one that has records. */
+/**
+ * Deletes `playerId`, after reassigning its records to `targetPlayerId` if given.
+ * Throws `PlayerDeletionError` for the last player or one that still has records.
+ */
 export async function deletePlayer(
   transaction: Transaction,
   playerId: string,
+  targetPlayerId?: string,
 ): Promise<void> {
   const { connection } = transaction;
   if ((await countLiveRecords(connection, 'player')) <= 1) {
     throw new PlayerDeletionError('lastPlayer', playerId);
+  }
+  if (targetPlayerId !== undefined) {
+    await reassignPlayerRecords(transaction, playerId, targetPlayerId);
   }
   const counts = await countPlayerRecords(connection, playerId);
   if (counts.game + counts.practice > 0) {

@@ -9,28 +9,25 @@ import { Card } from '@/components/Card';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { EditorScreen } from '@/components/form/EditorScreen';
 import { Field } from '@/components/form/Field';
-import { TextField } from '@/components/form/TextField';
-import { createOptions } from '@/components/option';
-import {
-  BATTING_SIDES,
-  playerFieldsSchema,
-  POSITIONS,
-  THROWING_HANDS,
-} from '@/domain/player';
+import { POSITIONS } from '@/domain/player';
 import { useEditor } from '@/hooks/useEditor';
 import { useSavePlayer } from '@/hooks/usePlayers';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 
-const { name, bats, throws } = playerFieldsSchema.shape;
+import {
+  BatsField,
+  createPositionOptions,
+  NameField,
+  POSITION_COLUMN_COUNT,
+  ThrowsField,
+} from '../player/playerFields';
+import { EMPTY_PLAYER_FORM, playerFormSchema } from '../player/playerForm';
+
 const position = z.enum(POSITIONS);
 
-// Nothing is preselected: each choice starts as null, which does not validate.
-const firstPlayerSchema = z.object({
-  name,
+const firstPlayerSchema = playerFormSchema.extend({
   position: position.nullable().pipe(position),
-  bats: bats.nullable().pipe(bats),
-  throws: throws.nullable().pipe(throws),
 });
 
 export function FirstPlayerScreen({
@@ -40,10 +37,8 @@ export function FirstPlayerScreen({
   const [playerId] = useState(() => createUuid());
   const { mutateAsync: savePlayer } = useSavePlayer();
   const editor = useEditor(firstPlayerSchema, {
-    name: '',
+    ...EMPTY_PLAYER_FORM,
     position: null,
-    bats: null,
-    throws: null,
   });
 
   return (
@@ -56,10 +51,6 @@ export function FirstPlayerScreen({
           ...values,
           id: playerId,
           positions: [primaryPosition],
-          number: null,
-          heightCm: null,
-          weightKg: null,
-          photoUri: null,
           isDefault: true,
         })
       }
@@ -71,50 +62,23 @@ export function FirstPlayerScreen({
       </View>
       <Card isTaped style={styles.card}>
         <Field editor={editor} name="name">
-          {field => (
-            <TextField
-              {...field}
-              label={t('player.name')}
-              autoComplete="name"
-              autoCapitalize="words"
-            />
-          )}
+          {field => <NameField {...field} />}
         </Field>
         <Field editor={editor} name="position">
           {field => (
             <ChoiceField
               {...field}
               label={t('onboarding.primaryPosition')}
-              columnCount={4}
-              options={POSITIONS.map(value => ({
-                value,
-                label: t(`player.positionLabels.${value}`),
-                accessibilityLabel: t(`player.positionNames.${value}`),
-              }))}
+              columnCount={POSITION_COLUMN_COUNT}
+              options={createPositionOptions(t)}
             />
           )}
         </Field>
         <Field editor={editor} name="bats">
-          {field => (
-            <ChoiceField
-              {...field}
-              label={t('player.bats')}
-              options={createOptions(BATTING_SIDES, side =>
-                t(`player.battingSides.${side}`),
-              )}
-            />
-          )}
+          {field => <BatsField {...field} />}
         </Field>
         <Field editor={editor} name="throws">
-          {field => (
-            <ChoiceField
-              {...field}
-              label={t('player.throws')}
-              options={createOptions(THROWING_HANDS, hand =>
-                t(`player.throwingHands.${hand}`),
-              )}
-            />
-          )}
+          {field => <ThrowsField {...field} />}
         </Field>
       </Card>
     </EditorScreen>

@@ -1,0 +1,29 @@
+import type { TFunction } from 'i18next';
+
+import type { PlayerFields } from '@/domain/player';
+
+import { joinParts } from './describeLines';
+
+/** Includes the number, which distinguishes two players with the same name. */
+export function getPlayerLabel({ name, number }: PlayerFields): string {
+  return number === null ? name : `${name} #${number}`;
+}
+
+export function describePositions(
+  { positions }: PlayerFields,
+  t: TFunction,
+): string {
+  return joinParts(
+    positions.map(position => t(`player.positionLabels.${position}`)),
+  );
+}
+
+export function describeHandedness(
+  { bats, throws }: PlayerFields,
+  t: TFunction,
+): string {
+  return t('playerCard.handedness', {
+    bats: t(`playerCard.bats.${bats}`),
+    throws: t(`playerCard.throws.${throws}`),
+  });
+}

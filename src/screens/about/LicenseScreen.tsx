@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { StackScreen } from '@/components/StackScreen';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { useLicenses } from './useLicenses';
+
+export function LicenseScreen({ route }: ScreenProps<'License'>): ReactElement {
+  const { t } = useTranslation();
+  const entry = useLicenses().data?.[route.params.index];
+  const text =
+    entry &&
+    (entry.text ?? t('about.licenseWithoutText', { license: entry.license }));
+  return (
+    <StackScreen title={entry?.name ?? t('about.licenses')}>
+      {/* One view per paragraph, because iOS cannot draw a very tall text view. */}
+      {text?.split('\n\n').map((paragraph, index) => (
+        <AppText key={index} selectable variant="caption">
+          {paragraph}
+        </AppText>
+      ))}
+    </StackScreen>
+  );
+}
