@@ -9,12 +9,13 @@ import { useToday } from '@/hooks/useClock';
 import { useEditor } from '@/hooks/useEditor';
 import { useGameFields, useSaveGame } from '@/hooks/useGames';
 import { useSelectedPlayer } from '@/hooks/usePlayers';
-import { useSnackbar } from '@/hooks/useSnackbar';
+import { useConfirmRecordSave } from '@/hooks/usePlayerSelection';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { BattingSection } from './BattingSection';
 import { DetailsSection } from './DetailsSection';
 import { createGameFormSchema, toGameFormValues } from './gameForm';
+import { GamePlayerField } from './GamePlayerField';
 import { LiveLine } from './LiveLine';
 import { MatchupSection } from './MatchupSection';
 import { PitchingSection } from './PitchingSection';
@@ -22,13 +23,15 @@ import { PitchingSection } from './PitchingSection';
 interface GameFormProps {
   title: string;
   gameId: string;
+  isNewGame: boolean;
   initialFields: GameFields;
-  onSaved(): void;
+  onSaved(fields: GameFields): void;
 }
 
 function GameForm({
   title,
   gameId,
+  isNewGame,
   initialFields,
   onSaved,
 }: GameFormProps): ReactElement {
@@ -45,6 +48,7 @@ function GameForm({
       onSave={fields => saveGame({ ...fields, id: gameId })}
       onSaved={onSaved}
     >
+      <GamePlayerField editor={editor} isNewGame={isNewGame} />
       <MatchupSection editor={editor} />
       <BattingSection editor={editor} />
       <PitchingSection editor={editor} />
@@ -58,7 +62,7 @@ export function GameEditorScreen({
   route,
 }: ScreenProps<'GameEditor'>): ReactElement {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
+  const confirmSave = useConfirmRecordSave(t('game.saved'));
   const { gameId: storedGameId, scheduleId } = route.params ?? {};
   const [gameId] = useState(() => storedGameId ?? createUuid());
   const fieldsQuery = useGameFields(storedGameId, {
@@ -68,8 +72,8 @@ export function GameEditorScreen({
   });
   const title = t(storedGameId ? 'game.editTitle' : 'game.newTitle');
 
-  function showSavedGame(): void {
-    showSnackbar({ text: t('game.saved') });
+  function showSavedGame({ playerId }: GameFields): void {
+    confirmSave(playerId);
     // Returns to the detail screen if it opened the editor, else replaces the editor.
     navigation.popTo('GameDetail', { gameId });
   }
@@ -80,6 +84,7 @@ export function GameEditorScreen({
         <GameForm
           title={title}
           gameId={gameId}
+          isNewGame={!storedGameId}
           initialFields={fields}
           onSaved={showSavedGame}
         />

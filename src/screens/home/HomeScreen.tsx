@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { PlayerAvatarButton } from '@/components/player/PlayerSwitcher';
 import { QueryContent } from '@/components/QueryContent';
 import { ScreenContent } from '@/components/ScreenContent';
 import { TabScreen } from '@/components/TabScreen';
@@ -42,6 +43,7 @@ export function HomeScreen(): ReactElement {
     <TabScreen
       overline={formatDate(today, 'longDay')}
       title={t('home.title', { name: player.name })}
+      actions={<PlayerAvatarButton />}
     >
       <ScreenContent>
         <QueryContent query={homeQuery}>

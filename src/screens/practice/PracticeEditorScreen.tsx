@@ -4,12 +4,14 @@ import { v4 as createUuid } from 'uuid';
 
 import { EditorLoader } from '@/components/EditorLoader';
 import { EditorScreen } from '@/components/form/EditorScreen';
+import { Field } from '@/components/form/Field';
+import { PlayerField } from '@/components/form/PlayerField';
 import type { PracticeFields } from '@/domain/practice';
 import { useToday } from '@/hooks/useClock';
 import { useEditor } from '@/hooks/useEditor';
 import { useSelectedPlayer } from '@/hooks/usePlayers';
+import { useConfirmRecordSave } from '@/hooks/usePlayerSelection';
 import { usePracticeFields, useSavePractice } from '@/hooks/usePractices';
-import { useSnackbar } from '@/hooks/useSnackbar';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { createPracticeFormSchema } from './practiceForm';
@@ -20,7 +22,7 @@ interface PracticeFormProps {
   title: string;
   practiceId: string;
   initialFields: PracticeFields;
-  onSaved(): void;
+  onSaved(fields: PracticeFields): void;
 }
 
 function PracticeForm({
@@ -38,6 +40,9 @@ function PracticeForm({
       onSave={fields => savePractice({ ...fields, id: practiceId })}
       onSaved={onSaved}
     >
+      <Field editor={editor} name="playerId">
+        {field => <PlayerField {...field} />}
+      </Field>
       <SessionSection editor={editor} />
       <WorkloadSection editor={editor} />
     </EditorScreen>
@@ -49,7 +54,7 @@ export function PracticeEditorScreen({
   route,
 }: ScreenProps<'PracticeEditor'>): ReactElement {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
+  const confirmSave = useConfirmRecordSave(t('practice.saved'));
   const { practiceId: storedPracticeId, scheduleId } = route.params ?? {};
   const [practiceId] = useState(() => storedPracticeId ?? createUuid());
   const fieldsQuery = usePracticeFields(storedPracticeId, {
@@ -61,8 +66,8 @@ export function PracticeEditorScreen({
     storedPracticeId ? 'practice.editTitle' : 'practice.newTitle',
   );
 
-  function showSavedPractice(): void {
-    showSnackbar({ text: t('practice.saved') });
+  function showSavedPractice({ playerId }: PracticeFields): void {
+    confirmSave(playerId);
     navigation.popTo('PracticeDetail', { practiceId });
   }
 
