@@ -19,6 +19,7 @@ import { createI18n } from '@/i18n/createI18n';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import { createDatabase, type Database } from '@/storage/database';
 import { migrateDatabase } from '@/storage/migrateDatabase';
+import { removeUnusedPhotos } from '@/storage/photoStorage';
 import { purgeExpiredRecords } from '@/storage/recordPurge';
 import { createSessionStore, type SessionStore } from '@/stores/sessionStore';
 import {
@@ -120,5 +121,8 @@ export async function startApp(context: AppContext): Promise<void> {
   // The purge needs free disk space, and reading the records must not depend on
   // that. After a failure it runs again at the next start.
   await context.database.write(purgeExpiredRecords).catch(() => undefined);
+  await removeUnusedPhotos(context.database, context.platform.files).catch(
+    () => undefined,
+  );
   await context.syncEngine.startSyncing();
 }
