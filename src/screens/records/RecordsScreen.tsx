@@ -11,6 +11,7 @@ import { ChipGroup, ChipRow } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
 import { FloatingAddButton } from '@/components/FloatingAddButton';
 import { createOptions } from '@/components/option';
+import { PlayerSwitcher } from '@/components/player/PlayerSwitcher';
 import { SelectChip } from '@/components/SelectChip';
 import { TabScreen } from '@/components/TabScreen';
 import { useActivitySeasons } from '@/hooks/useActivities';
@@ -58,7 +59,7 @@ export function RecordsScreen(): ReactElement {
     );
 
   return (
-    <TabScreen title={t('common.tabs.Records')}>
+    <TabScreen title={t('common.tabs.Records')} actions={<PlayerSwitcher />}>
       {seasons.length > 0 && (
         <ChipRow>
           <ChipGroup

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { PlayerSwitcher } from '@/components/player/PlayerSwitcher';
 import { QueryContent } from '@/components/QueryContent';
 import { ScreenContent } from '@/components/ScreenContent';
 import { TabScreen } from '@/components/TabScreen';
@@ -20,7 +21,7 @@ export function StatsScreen(): ReactElement {
   const seasons = seasonsQuery.data ?? [];
 
   return (
-    <TabScreen title={t('common.tabs.Stats')}>
+    <TabScreen title={t('common.tabs.Stats')} actions={<PlayerSwitcher />}>
       {seasons.length > 0 ? (
         <FilteredStats playerId={playerId} seasons={seasons} />
       ) : (
