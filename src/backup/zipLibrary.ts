@@ -27,9 +27,10 @@ export function consumeStream(
   processChunk: (chunk: Uint8Array) => void,
 ): Promise<void> {
   return new Promise((resolve, reject) => {
-    let hasFailed = false;
+    let state: 'running' | 'waiting' | 'failed' = 'running';
     function resumeStream(): void {
-      if (!hasFailed) {
+      if (state === 'waiting') {
+        state = 'running';
         stream.resume();
       }
     }
@@ -37,15 +38,20 @@ export function consumeStream(
       .on('data', (chunk, { percent }) => {
         stream.pause();
         // A paused stream still emits the rest of the block that it is processing.
-        if (hasFailed) {
+        if (state === 'failed') {
           return;
         }
         try {
           processChunk(chunk);
-          reportProgress(percent / 100).then(resumeStream, reject);
         } catch (error) {
-          hasFailed = true;
+          state = 'failed';
           reject(error);
+          return;
+        }
+        // One wait at a time: several would each resume a slice before the next frame.
+        if (state === 'running') {
+          state = 'waiting';
+          reportProgress(percent / 100).then(resumeStream, reject);
         }
       })
       .on('error', reject)
