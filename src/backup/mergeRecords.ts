@@ -1,7 +1,7 @@
 import type { Transaction } from '@/storage/database';
 import { reconcileIncomingPlayers } from '@/storage/incomingPlayers';
 import { putRecords, saveRecords } from '@/storage/recordWrites';
-import { syncState } from '@/storage/schema';
+import { findSyncState } from '@/storage/syncStateRepository';
 
 import type { RecordLists } from './backupFormat';
 import type { ProgressReporter } from './progress';
@@ -42,7 +42,7 @@ export async function mergeRecords(
   await reconcileIncomingPlayers(
     transaction,
     records.player.map(player => player.id),
-    { hasSynced: (await transaction.connection.$count(syncState)) > 0 },
+    { hasSynced: (await findSyncState(transaction.connection)) !== null },
   );
   return changes;
 }

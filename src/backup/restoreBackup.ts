@@ -1,3 +1,4 @@
+import type { AppContext } from '@/appContext';
 import type { FeedbackItem } from '@/domain/feedback';
 import type { FileStorage } from '@/platform/storageServices';
 import type { Transaction } from '@/storage/database';
@@ -126,11 +127,7 @@ export function reviveDeletedRecords(
   );
 }
 
-/**
- * "Replace all", after an automatic backup. `isSynced` means that a sync has just
- * succeeded. After a rejection, nothing has changed.
- */
-export async function replaceWithBackup(
+async function backUpAndReplace(
   context: BackupContext,
   backup: Backup,
   options: { isSynced: boolean },
@@ -156,4 +153,19 @@ export async function replaceWithBackup(
   });
   context.settingsStore.setState(backup.settings ?? {});
   return result;
+}
+
+/**
+ * "Replace all", after an automatic backup and with sync held off. `isSynced` means
+ * that a sync has just succeeded. After a rejection, nothing has changed.
+ */
+export function replaceWithBackup(
+  context: BackupContext & Pick<AppContext, 'syncEngine'>,
+  backup: Backup,
+  options: { isSynced: boolean },
+  onProgress?: ProgressListener,
+): Promise<RestoreResult> {
+  return context.syncEngine.runExclusively(() =>
+    backUpAndReplace(context, backup, options, onProgress),
+  );
 }

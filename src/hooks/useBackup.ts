@@ -4,7 +4,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
+import { hasActiveSubscription } from '@/account/accountSession';
 import { shareBackup } from '@/backup/createBackup';
 import {
   countRecordsByType,
@@ -56,9 +58,15 @@ export interface BackupReminder {
   dismissReminder(): void;
 }
 
-/** Returns null unless enough records are newer than both the last backup and the last dismissal. */
+/**
+ * Returns null for a user who syncs, and until enough records are newer than both
+ * the last backup and the last dismissal.
+ */
 export function useBackupReminder(): BackupReminder | null {
-  const { clock } = useAppContext().platform;
+  const { platform, sessionStore } = useAppContext();
+  const isSyncing = useStore(sessionStore, ({ account }) =>
+    hasActiveSubscription(account),
+  );
   const [lastBackupAt] = useSetting('lastBackupAt');
   const [dismissedAt, setDismissedAt] = useSetting('backupReminderDismissedAt');
   const { data } = useStorageQuery(
@@ -71,6 +79,7 @@ export function useBackupReminder(): BackupReminder | null {
     }),
   );
   if (
+    isSyncing ||
     !data ||
     Math.min(data.sinceBackup, data.sinceDismissal) < REMINDER_RECORD_COUNT
   ) {
@@ -79,6 +88,6 @@ export function useBackupReminder(): BackupReminder | null {
   return {
     changedCount: data.sinceBackup,
     dismissReminder: () =>
-      setDismissedAt(new Date(clock.getTime()).toISOString()),
+      setDismissedAt(new Date(platform.clock.getTime()).toISOString()),
   };
 }

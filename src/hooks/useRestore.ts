@@ -84,16 +84,16 @@ export function useOpenBackup(): {
   return { opening, progress };
 }
 
-/** Finds out what "Replace all" would affect, so that the user can be told first. */
+/** Tries a sync, which decides whether "Replace all" also changes the other devices. */
 export function usePrepareReplace(): UseMutationResult<
   { isSynced: boolean; hasRecords: boolean },
   Error,
   void
 > {
-  const { database } = useAppContext();
+  const { database, syncEngine } = useAppContext();
   return useMutation({
     async mutationFn() {
-      const isSynced = false;
+      const isSynced = await syncEngine.syncNow();
       const counts = await database.read(countRecordsByType);
       return { isSynced, hasRecords: sumRecordCounts(counts) > 0 };
     },

@@ -13,7 +13,7 @@ export const backup = defineMessages({
     changedRecords_one: '{{count, number}} record is newer than that.',
     changedRecords_other: '{{count, number}} records are newer than that.',
     included: 'In the file',
-    alsoIncluded: 'Batting and pitching lines, language and theme go in too.',
+    alsoIncluded: 'With every stat line, your language and theme.',
     advice:
       'Keep the file somewhere other than this phone, like a cloud drive or your email.',
     start: 'Back up now',

@@ -1,5 +1,5 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Merge from 'lucide-react-native/icons/merge';
-import Replace from 'lucide-react-native/icons/replace';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +18,7 @@ import { ContentGrid } from './CountGrid';
 
 const MODES = [
   { mode: 'merge', icon: Merge },
-  { mode: 'replace', icon: Replace },
+  { mode: 'replace', icon: ArrowLeftRight },
 ] as const;
 
 /** What `backup` holds, and what each way of restoring it does. */

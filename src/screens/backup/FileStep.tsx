@@ -76,7 +76,8 @@ export function FileStep({
               <MenuRow
                 key={automaticBackup.path}
                 icon={RotateCcw}
-                label={formatDate(automaticBackup.createdTime, 'dateTime')}
+                label={formatDate(automaticBackup.createdTime, 'date')}
+                value={formatDate(automaticBackup.createdTime, 'time')}
                 onPress={() => onOpen(automaticBackup)}
               />
             ))}
