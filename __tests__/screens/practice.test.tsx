@@ -58,7 +58,7 @@ test('a quick choice replaces the typed duration', async () => {
   await openNewPractice();
   await typeText('Minutes', '45');
 
-  await pressControl('radio', '90 min');
+  await pressControl('radio', '90');
 
   expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('90');
 });

@@ -6,7 +6,7 @@ export const practice = defineMessages({
     newTitle: 'New practice',
     editTitle: 'Edit practice',
     titleLabel: 'Title',
-    titlePlaceholder: 'Batting cage, bullpen, team practice',
+    titlePlaceholder: 'Batting cage, bullpen',
     minutesLabel: 'Minutes',
     quickDurations: 'Quick choices',
     minutes: '{{minutes}} min',

@@ -44,8 +44,8 @@ export const schedule = defineMessages({
     deleted: 'Schedule deleted',
     upNext: 'Up next',
     seeAll: 'See all',
-    nothingUpcoming: 'Nothing scheduled yet',
-    prompt: 'How did it go?',
+    nothingUpcoming: 'Nothing planned',
+    prompt: 'How was {{date}}?',
   },
   ko: {
     add: '일정 추가',
@@ -89,6 +89,6 @@ export const schedule = defineMessages({
     upNext: '다가오는 일정',
     seeAll: '전체 보기',
     nothingUpcoming: '예정된 일정이 없어요',
-    prompt: '어땠나요?',
+    prompt: '{{date}}, 어땠나요?',
   },
 });

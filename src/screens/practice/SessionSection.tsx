@@ -40,9 +40,7 @@ export function SessionSection({ editor }: PracticeSectionProps): ReactElement {
               value={field.value}
               onChange={field.onChange}
               label={t('practice.quickDurations')}
-              options={createOptions(QUICK_DURATIONS_MINUTES, minutes =>
-                t('practice.minutes', { minutes }),
-              )}
+              options={createOptions(QUICK_DURATIONS_MINUTES, String)}
             />
           </>
         )}

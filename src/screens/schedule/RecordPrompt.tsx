@@ -9,7 +9,6 @@ import { Card } from '@/components/Card';
 import { Touchable } from '@/components/Touchable';
 import type { Schedule } from '@/domain/schedule';
 import { useFormatters } from '@/hooks/useFormatters';
-import { joinParts } from '@/i18n/describeLines';
 import { getScheduleTitle } from '@/i18n/describeSchedule';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
@@ -33,12 +32,11 @@ export function RecordPrompt({
         {openMenu => (
           <Touchable onPress={openMenu} style={styles.text}>
             <AppText variant="caption" color="onPrimaryContainer">
-              {joinParts([
-                formatDate(schedule.startsAt, 'monthDay'),
-                t('schedule.prompt'),
-              ])}
+              {t('schedule.prompt', {
+                date: formatDate(schedule.startsAt, 'monthDay'),
+              })}
             </AppText>
-            <AppText variant="bodyStrong" numberOfLines={2}>
+            <AppText variant="bodyStrong" numberOfLines={1}>
               {getScheduleTitle(schedule, t)}
             </AppText>
           </Touchable>
