@@ -1,5 +1,6 @@
 const esmPackages = [
   '@exodus',
+  '@invertase',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',

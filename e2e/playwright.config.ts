@@ -5,6 +5,8 @@ import { baseConfig } from './support/baseConfig';
 export default defineConfig(baseConfig, {
   projects: [
     { name: 'acceptance', testDir: 'acceptance' },
+    // The same requests, against the real server and the in-memory one.
+    { name: 'contract', testDir: 'contract' },
     // Without a screenshot directory, each stop of a tour is checked with axe.
     { name: 'accessibility', testDir: 'tours' },
   ],

@@ -144,7 +144,13 @@ export function createBilling(productId: string): Billing {
           selectSubscriptions([purchase]).forEach(update => listener(update));
         }
       });
-      return () => registration.remove();
+      // The library buffers errors that have no listener, and would replay one,
+      // such as a failed connection, as the outcome of the next purchase.
+      const errorRegistration = purchaseErrorListener(() => undefined);
+      return () => {
+        registration.remove();
+        errorRegistration.remove();
+      };
     },
   };
 }
