@@ -205,7 +205,9 @@ describe('account deletion', () => {
 
     await confirmDeletion();
 
-    expect(await screen.findByText(/Sign in again to delete/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/Sign in again to delete/),
+    ).toBeOnTheScreen();
     await pressButton('Back');
     expect(await screen.findByRole('tab', { name: 'Records' })).toBeVisible();
   });

@@ -36,11 +36,21 @@ test('counts an emoji as one character', async () => {
   expect(screen.getByText('3 / 2,000')).toBeVisible();
 });
 
+test('shows no error while the first words are typed', async () => {
+  await openFeedback();
+
+  await typeText('Message', 'The');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 test('does not send a message under 10 characters', async () => {
   await openFeedback();
 
   await typeText('Message', 'Too short');
+  await pressButton('Send');
 
+  expect(screen.getByRole('alert')).toHaveTextContent(/at least 10/);
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 

@@ -120,7 +120,7 @@ test('sign-in on a new phone', async ({ app, page, captureState }) => {
   const { t } = app;
   await app.launchApp();
   await captureState('account-welcome');
-  await app.pressButton(t('account.newPhone.signIn'));
+  await app.pressButton(t('account.signIn'));
   await signInDevice(app, createUniqueEmail());
   await waitForText(app, 'account.newPhone.inactiveTitle');
   await captureState('account-new-phone-inactive', { isFullHeight: true });

@@ -98,15 +98,13 @@ describe('on Android', () => {
 
   test('measures a local copy when the provider reports no size', async () => {
     addFile('/cache/document', bytes);
-    jest
-      .mocked(keepLocalCopy)
-      .mockResolvedValue([
-        {
-          status: 'success',
-          sourceUri: contentUri,
-          localUri: 'file:///cache/document',
-        },
-      ]);
+    jest.mocked(keepLocalCopy).mockResolvedValue([
+      {
+        status: 'success',
+        sourceUri: contentUri,
+        localUri: 'file:///cache/document',
+      },
+    ]);
 
     const document = await pickDocument(contentUri, null);
 

@@ -22,7 +22,7 @@ export const account = defineMessages({
       heading: 'Check your e-mail',
       body: 'We sent a 6-digit code to',
       label: 'Sign-in code',
-      hint: "It works for 10 minutes. Can't find it? Look in your spam folder.",
+      hint: 'It works for 10 minutes. Check your spam folder too.',
       incomplete: 'Enter the 6 digits from the e-mail.',
       resend: 'Send a new code',
       resendIn: 'Send a new code in {{count}} s',
@@ -40,7 +40,6 @@ export const account = defineMessages({
       done: "You're signed out.",
     },
     newPhone: {
-      signIn: 'New phone? Sign in',
       downloadingTitle: 'Bringing back your records',
       downloadingBody: 'A long career can take a moment.',
       failedTitle: "Your records haven't arrived yet",
@@ -69,8 +68,7 @@ export const account = defineMessages({
       confirmation: 'Type {{word}} to confirm',
       done: 'Your account has been deleted.',
       doneErased: 'Your account is deleted and this phone is erased.',
-      eraseFailed:
-        "Your account is deleted, but this phone couldn't be fully erased. Please try again.",
+      eraseFailed: "This phone couldn't be fully erased. Please try again.",
       signedOut:
         "You've been signed out. Sign in again to delete your account.",
     },
@@ -120,7 +118,10 @@ export const account = defineMessages({
       resendIn: '{{count}}초 뒤에 새 코드 받기',
       resent: '새 코드를 보냈어요.',
     },
-    providers: { apple: 'Apple로 로그인 중', email: '이메일로 로그인 중' },
+    providers: {
+      apple: 'Apple로 로그인했어요',
+      email: '이메일로 로그인했어요',
+    },
     appleAccount: 'Apple 계정',
     signOut: {
       label: '로그아웃',
@@ -129,7 +130,6 @@ export const account = defineMessages({
       done: '로그아웃했어요.',
     },
     newPhone: {
-      signIn: '기기를 바꿨나요? 로그인',
       downloadingTitle: '기록을 가져오고 있어요',
       downloadingBody: '기록이 많으면 조금 걸릴 수 있어요.',
       failedTitle: '아직 기록을 가져오지 못했어요',
@@ -156,8 +156,7 @@ export const account = defineMessages({
       confirmation: '확인을 위해 ‘{{word}}’를 입력해 주세요',
       done: '계정을 삭제했어요.',
       doneErased: '계정을 삭제하고 이 기기의 기록도 지웠어요.',
-      eraseFailed:
-        '계정은 삭제했지만 이 기기를 다 지우지 못했어요. 다시 시도해 주세요.',
+      eraseFailed: '이 기기의 기록은 다 지우지 못했어요. 다시 시도해 주세요.',
       signedOut: '로그아웃되었어요. 계정을 삭제하려면 다시 로그인해 주세요.',
     },
     errors: {

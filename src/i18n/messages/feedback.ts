@@ -14,9 +14,8 @@ export const feedback = defineMessages({
     deviceModel: 'Device',
     privacyNote: "Your records and your account aren't attached.",
     send: 'Send',
-    queued_one: '1 message is waiting and will be sent when you’re online.',
-    queued_other:
-      '{{count}} messages are waiting and will be sent when you’re online.',
+    queued_one: '1 message is waiting for a connection.',
+    queued_other: '{{count}} messages are waiting for a connection.',
     results: {
       sent: 'Thank you! Your feedback has been sent.',
       queued: "Saved. It will be sent when you're back online.",
@@ -25,7 +24,7 @@ export const feedback = defineMessages({
   ko: {
     title: '의견 보내기',
     heading: '어떤 점이 아쉬웠나요?',
-    category: '어떤 내용인가요?',
+    category: '종류',
     categories: { bug: '오류', idea: '제안', other: '기타' },
     message: '내용',
     placeholder: '겪은 문제나 있었으면 하는 기능을 적어 주세요.',

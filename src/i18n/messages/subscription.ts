@@ -23,9 +23,9 @@ export const subscription = defineMessages({
       devicesTitle: 'The same records everywhere',
       devicesBody: 'Games, practices and schedules follow you between phones.',
       recoveryTitle: 'Ready for a new phone',
-      recoveryBody: 'Sign in, and your records and photos come back.',
-      offlineTitle: 'No signal at the field? Fine',
-      offlineBody: "Changes wait and sync when you're back online.",
+      recoveryBody: 'Your records and photos come back.',
+      offlineTitle: 'Works without a signal',
+      offlineBody: "Changes sync once you're back online.",
     },
     freeNote: 'Records, stats and file backups are always free.',
     periods: {

@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 
 import { deleteAccount } from '@/account/accountActions';
 import { eraseDevice } from '@/account/eraseDevice';
-import { ApiError } from '@/api/ApiError';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -25,7 +24,7 @@ export function DeleteAccountScreen({
   navigation,
 }: ScreenProps<'DeleteAccount'>): ReactElement {
   const { t } = useTranslation();
-  const { i18n } = useAppContext();
+  const { i18n, sessionStore } = useAppContext();
   const showSnackbar = useSnackbar();
   const [erasesDevice, setErasesDevice] = useState(false);
   const [confirmationText, setConfirmationText] = useState('');
@@ -49,8 +48,8 @@ export function DeleteAccountScreen({
         navigation.popToTop();
       }
     },
-    onError(error) {
-      if (error instanceof ApiError && error.status === 401) {
+    onError() {
+      if (sessionStore.getState().account === null) {
         showSnackbar({ text: t('account.deletion.signedOut') });
         navigation.popTo('Account');
       }

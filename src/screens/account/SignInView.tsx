@@ -21,6 +21,7 @@ import { spacing } from '@/theme/tokens';
 import { AppleSignInSection } from './AppleSignInSection';
 import { CloudHero } from './CloudHero';
 import { ErrorNotice } from './ErrorNotice';
+import { LegalLinks } from './LegalLinks';
 import { useFinishSignIn } from './useFinishSignIn';
 
 export function SignInView({ origin }: { origin: SignInOrigin }): ReactElement {
@@ -100,6 +101,7 @@ export function SignInView({ origin }: { origin: SignInOrigin }): ReactElement {
           <Notice icon={Info} text={t('account.emailHint')} />
         )}
       </View>
+      <LegalLinks />
     </StackScreen>
   );
 }

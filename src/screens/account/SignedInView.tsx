@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { signOutAccount } from '@/account/accountActions';
+import { hasActiveSubscription } from '@/account/accountSession';
 import type { Account } from '@/api/apiTypes';
 import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
@@ -16,6 +17,7 @@ import { useAccountAction } from '@/hooks/useAccount';
 import { useSnackbar } from '@/hooks/useSnackbar';
 
 import { SubscriptionRow } from '../subscription/SubscriptionRow';
+import { SyncStatusRow } from '../subscription/SyncStatusRow';
 import { IconRow } from './IconRow';
 import { NewPhoneCard } from './NewPhoneCard';
 
@@ -48,6 +50,7 @@ export function SignedInView({
       {isNewPhone && <NewPhoneCard account={account} />}
       <RowGroup>
         <SubscriptionRow />
+        {hasActiveSubscription(account) && <SyncStatusRow />}
       </RowGroup>
       <RowGroup>
         <MenuRow

@@ -46,6 +46,12 @@ export function WelcomeScreen(): ReactElement {
         <FieldFrame label={t('more.theme')}>
           <ThemeChoice />
         </FieldFrame>
+        <Button
+          label={t('account.signIn')}
+          variant="text"
+          onPress={() => navigation.navigate('Account')}
+          style={styles.signIn}
+        />
       </ScreenContent>
       <View
         style={[
@@ -58,11 +64,6 @@ export function WelcomeScreen(): ReactElement {
           onPress={() => navigation.navigate('FirstPlayer')}
         />
         <RestoreLink label={t('restore.fromWelcome')} />
-        <Button
-          label={t('account.newPhone.signIn')}
-          variant="text"
-          onPress={() => navigation.navigate('Account')}
-        />
       </View>
     </ScreenBackground>
   );
@@ -72,5 +73,6 @@ const styles = StyleSheet.create({
   content: { justifyContent: 'center', paddingBottom: spacing.md },
   hero: { alignItems: 'center', gap: spacing.xs },
   title: { marginTop: spacing.sm, fontSize: 30, lineHeight: 38 },
+  signIn: { position: 'absolute', top: 0, right: SCREEN_MARGIN },
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm },
 });

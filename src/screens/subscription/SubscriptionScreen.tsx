@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { hasActiveSubscription } from '@/account/accountSession';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { RowGroup } from '@/components/RowGroup';
 import { StackScreen } from '@/components/StackScreen';
 import { useAccount } from '@/hooks/useAccount';
 import { usePlatform } from '@/hooks/useAppContext';
@@ -11,9 +13,11 @@ import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 
 import { CloudHero } from '../account/CloudHero';
+import { LegalLinks } from '../account/LegalLinks';
 import { PlanCard } from './PlanCard';
 import { StatusCard } from './StatusCard';
 import { SubscriptionActions } from './SubscriptionActions';
+import { SyncStatusRow } from './SyncStatusRow';
 
 export function SubscriptionScreen({
   navigation,
@@ -42,6 +46,7 @@ export function SubscriptionScreen({
         body={t('subscription.tagline')}
       />
       {account && <StatusCard account={account} />}
+      <RowGroup>{hasActiveSubscription(account) && <SyncStatusRow />}</RowGroup>
       <PlanCard />
       <View style={styles.terms}>
         <AppText variant="captionStrong" align="center">
@@ -50,6 +55,7 @@ export function SubscriptionScreen({
         <AppText variant="micro" color="onSurfaceVariant" align="center">
           {t(`subscription.renewalTerms.${store}`)}
         </AppText>
+        <LegalLinks />
       </View>
     </StackScreen>
   );
