@@ -1,7 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
+import { useAppContext } from '@/hooks/useAppContext';
 import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
@@ -19,13 +21,15 @@ interface FloatingAddButtonProps {
 
 export function FloatingAddButton(props: FloatingAddButtonProps): ReactElement {
   const styles = useStyles();
+  const { sessionStore } = useAppContext();
+  const hasSnackbar = useStore(sessionStore, state => state.snackbar !== null);
   return (
     <IconButton
       {...props}
       icon={Plus}
       color="onPrimary"
       size={26}
-      style={styles.button}
+      style={[styles.button, hasSnackbar && styles.aboveSnackbar]}
     />
   );
 }
@@ -42,5 +46,6 @@ const useStyles = createThemedStyles(({ colors }) =>
       backgroundColor: colors.primary,
       boxShadow: '0 4px 10px rgba(0, 0, 0, 0.25)',
     },
+    aboveSnackbar: { bottom: 84 },
   }),
 );

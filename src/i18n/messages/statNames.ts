@@ -2,8 +2,6 @@ import { defineMessages } from '../defineMessages';
 
 export const statNames = defineMessages({
   en: {
-    // An editor has room for a Korean name in full; English keeps the abbreviation.
-    fieldLabel: '{{label}}',
     batting: {
       gameCount: {
         label: 'G',
@@ -162,7 +160,6 @@ export const statNames = defineMessages({
     },
   },
   ko: {
-    fieldLabel: '{{name}}',
     batting: {
       gameCount: {
         label: '경기',

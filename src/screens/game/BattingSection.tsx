@@ -5,13 +5,13 @@ import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { DashedDivider } from '@/components/Divider';
 import { Field } from '@/components/form/Field';
-import { Stepper } from '@/components/form/Stepper';
 import type { BattingCountName } from '@/domain/battingLine';
 import { getBattingHints } from '@/domain/lineHints';
 
 import type { GameSectionProps } from './gameForm';
 import { LineHints } from './LineHints';
 import { PlateAppearancePad } from './PlateAppearancePad';
+import { StatStepper } from './StatStepper';
 
 /** The counts that tapping a result does not fill in come first. */
 const COUNT_ORDER: BattingCountName[] = [
@@ -42,13 +42,11 @@ export function BattingSection({ editor }: GameSectionProps): ReactElement {
         {COUNT_ORDER.map(name => (
           <Field key={name} editor={editor} name={`batting.${name}`}>
             {field => (
-              <Stepper
+              <StatStepper
                 {...field}
-                label={t(
-                  'statNames.fieldLabel',
-                  t(`statNames.batting.${name}`, { returnObjects: true }),
-                )}
-                fullName={t(`statNames.batting.${name}.name`)}
+                statName={t(`statNames.batting.${name}`, {
+                  returnObjects: true,
+                })}
               />
             )}
           </Field>

@@ -19,6 +19,7 @@ import { useEditorSnapshot } from '@/hooks/useEditor';
 
 import type { GameSectionProps } from './gameForm';
 import { LineHints } from './LineHints';
+import { StatStepper } from './StatStepper';
 
 const COUNT_NAMES = [
   'r',
@@ -51,13 +52,11 @@ function PitchingFields({ editor }: GameSectionProps): ReactElement {
         {COUNT_NAMES.map(name => (
           <Field key={name} editor={editor} name={`pitching.${name}`}>
             {field => (
-              <Stepper
+              <StatStepper
                 {...field}
-                label={t(
-                  'statNames.fieldLabel',
-                  t(`statNames.pitching.${name}`, { returnObjects: true }),
-                )}
-                fullName={t(`statNames.pitching.${name}.name`)}
+                statName={t(`statNames.pitching.${name}`, {
+                  returnObjects: true,
+                })}
                 emptyValue={name === 'pitches' ? null : 0}
               />
             )}
