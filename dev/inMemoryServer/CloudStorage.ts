@@ -20,6 +20,10 @@ const envelopeSchema = recordMetadataSchema.extend({
   type: z.enum(RECORD_TYPES),
 });
 
+function getKey({ type, id }: SyncRecord): string {
+  return `${type}:${id}`;
+}
+
 function hasInvalidText(record: object): boolean {
   return Object.values(record).some(
     value => typeof value === 'string' && /[\0\ud800-\udfff]/u.test(value),
@@ -48,12 +52,12 @@ function parseRecord(value: unknown): SyncRecord | Schemas['RejectionReason'] {
 export class CloudStorage {
   readonly photos = new Map<string, Uint8Array>();
   private epoch = createUuid();
-  private revision = 0;
-  /** In revision order. */
-  private rows = new Map<string, { revision: number; record: SyncRecord }>();
+  /** Every stored write, oldest first. A cursor's revision is an index into it. */
+  private writes: SyncRecord[] = [];
+  private readonly recordsByKey = new Map<string, SyncRecord>();
 
   listRecords(): SyncRecord[] {
-    return [...this.rows.values()].map(row => row.record);
+    return [...this.recordsByKey.values()];
   }
 
   pushRecords(values: unknown[]): Schemas['PushResponse'] {
@@ -75,12 +79,18 @@ export class CloudStorage {
 
   pullRecords(since?: string, limit = MAX_BATCH_SIZE): Schemas['PullResponse'] {
     const revision = since ? this.parseCursor(since) : 0;
-    const rows = [...this.rows.values()].filter(row => row.revision > revision);
-    const page = rows.slice(0, limit);
+    const records = this.writes
+      .slice(revision)
+      .filter(record => this.recordsByKey.get(getKey(record)) === record);
+    const page = records.slice(0, limit);
+    const lastRecord = page.at(-1);
+    const lastRevision = lastRecord
+      ? this.writes.indexOf(lastRecord, revision) + 1
+      : revision;
     return {
-      records: page.map(row => row.record),
-      cursor: `${this.epoch}.${page.at(-1)?.revision ?? revision}`,
-      remainingCount: rows.length - page.length,
+      records: page,
+      cursor: `${this.epoch}.${lastRevision}`,
+      remainingCount: records.length - page.length,
     };
   }
 
@@ -112,10 +122,12 @@ export class CloudStorage {
    * present contents back and renews the sync epoch.
    */
   createRestorePoint(): () => void {
-    const rows = new Map(this.rows);
+    const writes = [...this.writes];
     const photos = new Map(this.photos);
     return () => {
-      this.rows = new Map(rows);
+      this.writes = [];
+      this.recordsByKey.clear();
+      writes.forEach(record => this.storeIfNewer(record));
       this.photos.clear();
       photos.forEach((bytes, id) => this.photos.set(id, bytes));
       this.epoch = createUuid();
@@ -123,15 +135,13 @@ export class CloudStorage {
   }
 
   private storeIfNewer(record: SyncRecord): void {
-    const key = `${record.type}:${record.id}`;
-    const stored = this.rows.get(key)?.record;
+    const stored = this.recordsByKey.get(getKey(record));
     if (
       !stored ||
       Date.parse(record.updatedAt) > Date.parse(stored.updatedAt)
     ) {
-      this.revision += 1;
-      this.rows.delete(key);
-      this.rows.set(key, { revision: this.revision, record });
+      this.writes.push(record);
+      this.recordsByKey.set(getKey(record), record);
     }
   }
 

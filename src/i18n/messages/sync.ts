@@ -9,9 +9,16 @@ export const sync = defineMessages({
     choose: 'Choose now',
     lastSync: 'Last sync',
     never: 'Not yet',
-    today: 'today at {{time}}',
-    yesterday: 'yesterday at {{time}}',
-    syncedAt: 'Synced {{time}}',
+    time: {
+      today: 'Today at {{time}}',
+      yesterday: 'Yesterday at {{time}}',
+      earlier: '{{time}}',
+    },
+    syncedTime: {
+      today: 'Synced today at {{time}}',
+      yesterday: 'Synced yesterday at {{time}}',
+      earlier: 'Synced {{time}}',
+    },
     pendingChanges: 'Pending changes',
     pendingLine_one: '{{count, number}} change waiting to sync',
     pendingLine_other: '{{count, number}} changes waiting to sync',
@@ -68,7 +75,7 @@ export const sync = defineMessages({
       },
       synced: {
         title: 'Everything is synced',
-        body: 'Your records are on this phone and in the cloud.',
+        body: 'This phone and the cloud match.',
       },
     },
     download: {
@@ -129,9 +136,12 @@ export const sync = defineMessages({
     choose: '지금 선택하기',
     lastSync: '마지막 동기화',
     never: '아직 없음',
-    today: '오늘 {{time}}',
-    yesterday: '어제 {{time}}',
-    syncedAt: '{{time}} 동기화됨',
+    time: { today: '오늘 {{time}}', yesterday: '어제 {{time}}', earlier: '{{time}}' },
+    syncedTime: {
+      today: '오늘 {{time}} 동기화 완료',
+      yesterday: '어제 {{time}} 동기화 완료',
+      earlier: '{{time}} 동기화 완료',
+    },
     pendingChanges: '보낼 변경 사항',
     pendingLine_other: '변경 사항 {{count, number}}건 대기 중',
     footnote:

@@ -48,7 +48,7 @@ export function SyncFacts({
 }: SyncFactsProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const time = useSyncTimeLabel(lastPulledAt);
+  const time = useSyncTimeLabel('time', lastPulledAt);
   return (
     <RowGroup>
       <FactRow

@@ -16,7 +16,7 @@ import { spacing } from '@/theme/tokens';
 import { APPEARANCE_BY_CONDITION } from './conditionAppearance';
 import { useSyncTimeLabel } from './useSyncTimeLabel';
 
-/** The state of sync in one line, for a subscriber or someone whose sync was stopped for them. */
+/** The state of sync in one line, for a subscriber and after an expiry or a 401. */
 export function SyncLine(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -24,7 +24,7 @@ export function SyncLine(): ReactNode {
   const isSessionExpired = useIsSessionExpired();
   const status = useSyncStatus();
   const { data: summary } = useStoredSyncSummary();
-  const time = useSyncTimeLabel(status.lastPulledAt);
+  const syncedText = useSyncTimeLabel('syncedTime', status.lastPulledAt);
   if (!summary) {
     return null;
   }
@@ -39,8 +39,8 @@ export function SyncLine(): ReactNode {
   const condition = getSyncCondition(account, status, summary);
   const { icon, color } = APPEARANCE_BY_CONDITION[condition];
   let text: string = t(`sync.conditions.${condition}.title`);
-  if (condition === 'synced' && time) {
-    text = t('sync.syncedAt', { time });
+  if (condition === 'synced' && syncedText) {
+    text = syncedText;
   } else if (pendingCount > 0 && ['pending', 'offline'].includes(condition)) {
     text = t('sync.pendingLine', { count: pendingCount });
   }

@@ -5,8 +5,11 @@ import { toCalendarDate } from '@/domain/calendarDate';
 import { useToday } from '@/hooks/useClock';
 import { useFormatters } from '@/hooks/useFormatters';
 
-/** Returns "today at 8:14 PM", the same for yesterday, or else the date and time. */
-export function useSyncTimeLabel(timestamp: string | null): string | null {
+/** Words `timestamp` with the messages under `sync.<form>`, relative to today. */
+export function useSyncTimeLabel(
+  form: 'time' | 'syncedTime',
+  timestamp: string | null,
+): string | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
@@ -16,10 +19,10 @@ export function useSyncTimeLabel(timestamp: string | null): string | null {
   const time = formatDate(timestamp, 'time');
   switch (dayjs(today).diff(toCalendarDate(timestamp), 'day')) {
     case 0:
-      return t('sync.today', { time });
+      return t(`sync.${form}.today`, { time });
     case 1:
-      return t('sync.yesterday', { time });
+      return t(`sync.${form}.yesterday`, { time });
     default:
-      return formatDate(timestamp, 'dateTime');
+      return t(`sync.${form}.earlier`, { time: formatDate(timestamp, 'dateTime') });
   }
 }
