@@ -136,7 +136,11 @@ export const sync = defineMessages({
     choose: '지금 선택하기',
     lastSync: '마지막 동기화',
     never: '아직 없음',
-    time: { today: '오늘 {{time}}', yesterday: '어제 {{time}}', earlier: '{{time}}' },
+    time: {
+      today: '오늘 {{time}}',
+      yesterday: '어제 {{time}}',
+      earlier: '{{time}}',
+    },
     syncedTime: {
       today: '오늘 {{time}} 동기화 완료',
       yesterday: '어제 {{time}} 동기화 완료',

@@ -30,8 +30,8 @@ function RejectionRow({ record, reason }: Rejection): ReactElement {
     record;
   const day = date ?? startsAt;
   const openEditor = {
-    player: () => navigate('Main', { screen: 'More' }, { pop: true }),
-    team: () => navigate('Main', { screen: 'More' }, { pop: true }),
+    player: () => navigate('PlayerEditor', { playerId: id }),
+    team: () => navigate('TeamEditor', { teamId: id }),
     schedule: () => navigate('ScheduleEditor', { scheduleId: id }),
     game: () => navigate('GameEditor', { gameId: id }),
     practice: () => navigate('PracticeEditor', { practiceId: id }),

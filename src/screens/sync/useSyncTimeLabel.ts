@@ -23,6 +23,8 @@ export function useSyncTimeLabel(
     case 1:
       return t(`sync.${form}.yesterday`, { time });
     default:
-      return t(`sync.${form}.earlier`, { time: formatDate(timestamp, 'dateTime') });
+      return t(`sync.${form}.earlier`, {
+        time: formatDate(timestamp, 'dateTime'),
+      });
   }
 }
