@@ -11,9 +11,10 @@ function readJson(filePath) {
   return JSON.parse(readFileSync(filePath, 'utf8'));
 }
 
-/** Joins hard-wrapped lines, so that each paragraph wraps at the screen's width. */
+/** Drops rules and joins hard-wrapped lines, so that each paragraph wraps at the screen's width. */
 function readLicenseText(filePath) {
   return readFileSync(filePath, 'utf8')
+    .replace(/^[-=]{10,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))

@@ -1,8 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getContrastRatio } from '@/theme/contrast';
 import { radius } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
+
+/** Below this contrast with the surface, a badge gets a stronger outline. */
+const MIN_VISIBLE_CONTRAST = 1.15;
 
 interface ColorBadgeProps {
   color: string;
@@ -10,13 +14,15 @@ interface ColorBadgeProps {
   children?: ReactNode;
 }
 
-/** A decorative circle. Its outline keeps it visible on a surface of the same color. */
+/** A decorative circle filled with `color`. */
 export function ColorBadge({
   color,
   size = 44,
   children,
 }: ColorBadgeProps): ReactElement {
   const { colors } = useAppTheme();
+  const isFaint =
+    getContrastRatio(color, colors.surface) < MIN_VISIBLE_CONTRAST;
   return (
     <View
       aria-hidden
@@ -26,7 +32,7 @@ export function ColorBadge({
           width: size,
           height: size,
           backgroundColor: color,
-          borderColor: colors.outline,
+          borderColor: isFaint ? colors.onSurfaceVariant : colors.outline,
         },
       ]}
     >

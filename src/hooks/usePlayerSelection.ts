@@ -1,25 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Player } from '@/domain/player';
-
 import { useAppContext } from './useAppContext';
-import { usePlayers, useSelectedPlayer } from './usePlayers';
+import {
+  findPlayerOrDefault,
+  usePlayers,
+  useSelectedPlayer,
+} from './usePlayers';
 import { useSnackbar } from './useSnackbar';
 
 export function useSelectPlayer(): (playerId: string) => void {
   const { sessionStore } = useAppContext();
   return selectedPlayerId => sessionStore.setState({ selectedPlayerId });
-}
-
-/** A record whose `playerId` is deleted or missing belongs to the default player. */
-export function findRecordOwner(
-  players: readonly Player[],
-  playerId: string,
-): Player | undefined {
-  return (
-    players.find(({ id }) => id === playerId) ??
-    players.find(({ isDefault }) => isDefault)
-  );
 }
 
 /**
@@ -36,7 +27,8 @@ export function useConfirmRecordSave(
   const showSnackbar = useSnackbar();
 
   return playerId => {
-    const { id, name } = findRecordOwner(players, playerId) ?? selectedPlayer;
+    const { id, name } =
+      findPlayerOrDefault(players, playerId) ?? selectedPlayer;
     if (id === selectedPlayer.id) {
       showSnackbar({ text: savedText });
     } else {

@@ -20,14 +20,23 @@ export function usePlayers(): Player[] {
   return useContext(PlayersContext);
 }
 
+/** A selection or a record whose player is deleted falls back to the default player. */
+export function findPlayerOrDefault(
+  players: readonly Player[],
+  playerId: string | null,
+): Player | undefined {
+  return (
+    players.find(({ id }) => id === playerId) ??
+    players.find(({ isDefault }) => isDefault)
+  );
+}
+
 /** Returns the player whose records are shown. Requires at least one player. */
 export function useSelectedPlayer(): Player {
   const players = usePlayers();
   const { sessionStore } = useAppContext();
   const selectedId = useStore(sessionStore, state => state.selectedPlayerId);
-  const player =
-    players.find(({ id }) => id === selectedId) ??
-    players.find(({ isDefault }) => isDefault);
+  const player = findPlayerOrDefault(players, selectedId);
   if (!player) {
     throw new Error('useSelectedPlayer requires at least one live player.');
   }

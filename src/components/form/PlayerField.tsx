@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EditorField } from '@/hooks/useEditor';
-import { usePlayers } from '@/hooks/usePlayers';
-import { findRecordOwner } from '@/hooks/usePlayerSelection';
+import { findPlayerOrDefault, usePlayers } from '@/hooks/usePlayers';
 
 import { createPlayerOptions } from '../player/playerOptions';
 import { SelectField } from './SelectField';
@@ -18,7 +17,7 @@ export function PlayerField(field: EditorField<string>): ReactNode {
         {...field}
         label={t('playerCard.owner')}
         options={createPlayerOptions(players)}
-        value={findRecordOwner(players, field.value)?.id ?? field.value}
+        value={findPlayerOrDefault(players, field.value)?.id ?? field.value}
       />
     )
   );

@@ -43,7 +43,7 @@ export function JerseyIllustration({
     >
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0.6} y2={1}>
-          <Stop offset={0.2} stopColor={colors.background} />
+          <Stop offset={0.4} stopColor={colors.background} />
           <Stop offset={1} stopColor={colors.shade} />
         </LinearGradient>
       </Defs>

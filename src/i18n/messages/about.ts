@@ -8,7 +8,7 @@ export const about = defineMessages({
     storage: {
       device: {
         title: 'On this phone',
-        body: 'Your games, practices, schedule, cards, teams and photos. No account is needed, and everything works offline.',
+        body: 'Your games, practices, schedule, cards, teams and photos. They need no account and no connection.',
       },
       backup: {
         title: 'In your backups',
@@ -31,7 +31,7 @@ export const about = defineMessages({
     storage: {
       device: {
         title: '이 휴대폰',
-        body: '경기, 연습, 일정, 선수 카드, 팀, 사진이 저장돼요. 계정이 없어도, 인터넷이 안 돼도 쓸 수 있어요.',
+        body: '경기, 훈련, 일정, 선수 카드, 팀, 사진이 저장돼요. 계정이 없어도, 인터넷이 안 돼도 쓸 수 있어요.',
       },
       backup: {
         title: '내 백업',

@@ -5,7 +5,7 @@ export const privacy = defineMessages({
   en: {
     title: 'Privacy policy',
     summary:
-      'Your records stay on your phone unless you turn on sync. There are no ads, no analytics and no tracking, and we do not sell your data.',
+      'Your records stay on your phone unless you subscribe to sync. There are no ads, no analytics and no tracking, and we do not sell your data.',
     sections: {
       device: {
         title: 'On your phone',
@@ -29,7 +29,7 @@ export const privacy = defineMessages({
       },
       deletion: {
         title: 'Deleting your data',
-        body: 'When a deleted record syncs, its contents are removed from the server; only its type, identifier and timestamps remain. A photo that no card uses is removed within about a week. Without sync, the phone clears a deleted record after 30 days.\n\nDeleting your account under More > Account removes your identity, sign-ins, synced records, photos and purchase details from our server. The records on your phone stay unless you also choose to erase this device. Backup files that you saved elsewhere are yours to delete.',
+        body: 'When a deleted record syncs, its contents are removed from the server; only its type, identifier and timestamps remain. A photo that no card uses is removed within about a week. Without sync, the phone clears a deleted record after 30 days. It can remain in backups made earlier, including the app’s automatic ones.\n\nDeleting your account under More > Account removes your identity, sign-ins, synced records, photos and purchase details from our server. The records on your phone stay unless you also choose to erase this device. Backup files that you saved elsewhere are yours to delete.',
       },
       contact: {
         title: 'Questions',
@@ -40,11 +40,11 @@ export const privacy = defineMessages({
   ko: {
     title: '개인정보 처리방침',
     summary:
-      '동기화를 켜지 않으면 기록은 내 휴대폰에만 있어요. 광고, 이용 분석, 추적이 없고 데이터를 판매하지 않아요.',
+      '동기화를 구독하지 않으면 기록은 내 휴대폰에만 있어요. 광고, 이용 분석, 추적이 없고 데이터를 판매하지 않아요.',
     sections: {
       device: {
         title: '휴대폰에 저장되는 정보',
-        body: '경기, 연습, 일정, 선수 카드, 팀, 사진, 설정은 휴대폰에 저장돼요. 알림도 휴대폰 안에서 예약돼요. 카메라와 사진 보관함은 사진을 추가할 때만 열고, 고른 사진만 보관해요.\n\n백업, 스프레드시트, 이미지는 직접 보낸 곳으로만 전달되며 앱이 따로 암호화하지 않아요. 휴대폰 자체 백업(iCloud, Google)에 앱 데이터가 포함될 수 있어요.',
+        body: '경기, 훈련, 일정, 선수 카드, 팀, 사진, 설정은 휴대폰에 저장돼요. 알림도 휴대폰 안에서 예약돼요. 카메라와 사진 보관함은 사진을 추가할 때만 열고, 고른 사진만 보관해요.\n\n백업, 스프레드시트, 이미지는 직접 보낸 곳으로만 전달되며 앱이 따로 암호화하지 않아요. 휴대폰 자체 백업(iCloud, Google)에 앱 데이터가 포함될 수 있어요.',
       },
       account: {
         title: '로그인할 때',
@@ -52,7 +52,7 @@ export const privacy = defineMessages({
       },
       sync: {
         title: '구독할 때',
-        body: '다른 기기에서도 볼 수 있도록 경기, 연습, 일정, 팀, 선수 카드(키와 몸무게 포함), 카드 사진의 사본을 서버에 보관해요. 다른 이용자는 볼 수 없어요. 구독이 끝나도 계정을 삭제할 때까지 사본은 남아 있어요.\n\n스토어 영수증은 서버로 보내 Apple 또는 Google에 확인하고, 구매할 때 계정 식별자가 스토어에 전달돼요. 구매 식별자, 구독 상태, 만료일을 보관하며 결제 수단 정보는 받지 않아요.',
+        body: '다른 기기에서도 볼 수 있도록 경기, 훈련, 일정, 팀, 선수 카드(키와 몸무게 포함), 카드 사진의 사본을 서버에 보관해요. 다른 이용자는 볼 수 없어요. 구독이 끝나도 계정을 삭제할 때까지 사본은 남아 있어요.\n\n스토어 영수증은 서버로 보내 Apple 또는 Google에 확인하고, 구매할 때 계정 식별자가 스토어에 전달돼요. 구매 식별자, 구독 상태, 만료일을 보관하며 결제 수단 정보는 받지 않아요.',
       },
       feedback: {
         title: '의견을 보낼 때',
@@ -64,7 +64,7 @@ export const privacy = defineMessages({
       },
       deletion: {
         title: '데이터 삭제',
-        body: '삭제한 기록이 동기화되면 서버에서 내용이 지워지고 종류, 식별자, 시각만 남아요. 어느 카드에서도 쓰지 않는 사진은 일주일 정도 안에 지워져요. 동기화를 쓰지 않으면 삭제한 기록은 30일 뒤 휴대폰에서 정리돼요.\n\n더보기 > 계정에서 계정을 삭제하면 계정 정보, 로그인 정보, 동기화한 기록, 사진, 구매 정보가 서버에서 지워져요. 기기 데이터 삭제를 함께 선택하지 않으면 휴대폰의 기록은 그대로 남아요. 다른 곳에 저장한 백업 파일은 직접 지워 주세요.',
+        body: '삭제한 기록이 동기화되면 서버에서 내용이 지워지고 종류, 식별자, 시각만 남아요. 어느 카드에서도 쓰지 않는 사진은 일주일 정도 안에 지워져요. 동기화를 쓰지 않으면 삭제한 기록은 30일 뒤 휴대폰에서 정리돼요. 앱의 자동 백업을 비롯해 전에 만든 백업에는 남아 있을 수 있어요.\n\n더보기 > 계정에서 계정을 삭제하면 계정 정보, 로그인 정보, 동기화한 기록, 사진, 구매 정보가 서버에서 지워져요. 기기 데이터 삭제를 함께 선택하지 않으면 휴대폰의 기록은 그대로 남아요. 다른 곳에 저장한 백업 파일은 직접 지워 주세요.',
       },
       contact: {
         title: '문의',

@@ -9,7 +9,7 @@ export const team = defineMessages({
     saved: 'Team saved',
     emptyTitle: 'Who do you play for?',
     emptyBody:
-      'Add your team to put its color on your card and see your stats by team.',
+      'Add your team and pick it in a game. Your card takes its color, and you can see your stats by team.',
     name: 'Team name',
     shortName: 'Short name',
     league: 'League',
@@ -49,7 +49,7 @@ export const team = defineMessages({
     saved: '팀을 저장했어요',
     emptyTitle: '어느 팀에서 뛰고 있나요?',
     emptyBody:
-      '팀을 추가하면 카드에 팀 색이 입혀지고 팀별 성적도 볼 수 있어요.',
+      '팀을 추가하고 경기에서 고르면 카드에 팀 색이 입혀지고 팀별 성적도 볼 수 있어요.',
     name: '팀 이름',
     shortName: '약칭',
     league: '리그',

@@ -13,8 +13,7 @@ import {
   useDeletePlayer,
   usePlayerRecordCounts,
 } from '@/hooks/usePlayerDeletion';
-import { usePlayers } from '@/hooks/usePlayers';
-import { findRecordOwner } from '@/hooks/usePlayerSelection';
+import { findPlayerOrDefault, usePlayers } from '@/hooks/usePlayers';
 import { joinParts } from '@/i18n/describeLines';
 
 interface ReassignButtonProps {
@@ -31,7 +30,7 @@ function ReassignButton({
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const [chosenId, setChosenId] = useState('');
-  const target = findRecordOwner(targets, chosenId) ?? targets[0];
+  const target = findPlayerOrDefault(targets, chosenId) ?? targets[0];
   const closeSheet = (): void => setIsOpen(false);
 
   return (

@@ -31,8 +31,9 @@ function PlayerRow({
       badge={<PlayerAvatar player={player} />}
       title={player.name}
       subtitle={joinParts([
+        team?.name,
         describePositions(player, t),
-        team?.name ?? describeHandedness(player, t),
+        !team && describeHandedness(player, t),
       ])}
       onPress={onPress}
     >
@@ -57,7 +58,7 @@ export function PlayerListScreen({
         />
       }
     >
-      <RowGroup isTaped>
+      <RowGroup>
         {players.map(player => (
           <PlayerRow
             key={player.id}

@@ -27,6 +27,9 @@ import { radius, spacing } from '@/theme/tokens';
 
 import { DefaultBadge } from './DefaultBadge';
 
+/** A longer name gets a smaller font. */
+const MAX_TITLE_NAME_LENGTH = 16;
+
 export interface TradingCardProps {
   player: Player;
   team: Team | undefined;
@@ -109,7 +112,7 @@ export function TradingCard({
                 text={getJerseyText(player)}
               />
               <BaseballOutline
-                size={190}
+                size={160}
                 color={colors.text}
                 style={styles.baseball}
               />
@@ -130,7 +133,13 @@ export function TradingCard({
       </View>
       <View style={styles.identity}>
         <View style={styles.nameRow}>
-          <AppText role="heading" variant="title" style={styles.name}>
+          <AppText
+            role="heading"
+            variant={
+              player.name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'
+            }
+            style={styles.name}
+          >
             {player.name}
           </AppText>
           {player.isDefault && <DefaultBadge />}
@@ -160,7 +169,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     overflow: 'hidden',
   },
-  baseball: { position: 'absolute', top: -40, right: -44 },
+  baseball: { position: 'absolute', top: 58, right: -52 },
   banner: {
     position: 'absolute',
     top: 0,
