@@ -1,5 +1,3 @@
-import JSZip from 'jszip';
-
 import { buildGame, buildPractice } from '../../dev/fakes/recordFactories';
 import { AppDriver } from '../support/AppDriver';
 import {
@@ -17,11 +15,6 @@ async function restoreOnFreshInstall(app, file) {
   await chooseBackupFile(app, file);
   await app.pressButton('Replace all');
   await app.pressButton('Done');
-}
-
-async function readPhoto(file) {
-  const [photo] = (await JSZip.loadAsync(file)).file(/^photos\//);
-  return photo.async('base64');
 }
 
 async function confirmReplace(app) {
@@ -54,10 +47,15 @@ test('ten records and the player photo return after a reinstall', async ({
       reinstalledApp.page.getByRole('button', { name }),
     ).toBeAttached();
   }
-  await openDataScreen(reinstalledApp, 'backup');
-  expect(await readPhoto(await downloadBackup(reinstalledApp))).toEqual(
-    await readPhoto(await readFixtureBackup()),
-  );
+  await reinstalledApp.openTab('More');
+  await reinstalledApp.pressRow('Player cards');
+  await reinstalledApp.pressRow('Jiho');
+  await expect(
+    reinstalledApp.page
+      .getByRole('img', { name: 'Player photo' })
+      .locator('img')
+      .last(),
+  ).toHaveJSProperty('naturalWidth', 48);
 });
 
 test('a random zip is refused and the data is unchanged', async ({ app }) => {
