@@ -21,6 +21,7 @@ export const PRACTICE_FOCUSES = [
 export type PracticeFocus = (typeof PRACTICE_FOCUSES)[number];
 
 export const MAX_PRACTICE_TITLE_LENGTH = 60;
+export const MAX_PRACTICE_NOTES_LENGTH = 2000;
 
 export const practiceFieldsSchema = z.object({
   playerId: idSchema,
@@ -31,7 +32,7 @@ export const practiceFieldsSchema = z.object({
   focus: z.array(z.enum(PRACTICE_FOCUSES)).max(PRACTICE_FOCUSES.length),
   swings: countSchema.nullable(),
   pitches: countSchema.nullable(),
-  notes: createOptionalTextSchema(2000),
+  notes: createOptionalTextSchema(MAX_PRACTICE_NOTES_LENGTH),
 });
 export type PracticeFields = z.infer<typeof practiceFieldsSchema>;
 

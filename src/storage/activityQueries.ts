@@ -12,8 +12,12 @@ import { getPlayerCondition } from './playerScope';
 import { listLiveRecords, type RecordQuery } from './recordReads';
 import { games, practices } from './schema';
 import { TEAM_RECORD_SELECTION } from './statsQueries';
+import { buildSearchCondition } from './textSearch';
 
 export const ACTIVITY_PAGE_SIZE = 30;
+
+const GAME_SEARCH_COLUMNS = [games.opponent, games.venue, games.memo];
+const PRACTICE_SEARCH_COLUMNS = [practices.title, practices.notes];
 
 export type Activity =
   | { type: 'game'; record: Game }
@@ -23,6 +27,8 @@ export interface ActivityFilter {
   playerId: string;
   type?: ActivityType;
   season?: number;
+  /** Matched as literal text. An empty string matches every record. */
+  searchText?: string;
 }
 
 /** The sort key of the last activity of the previous page. */
@@ -30,7 +36,10 @@ export type ActivityCursor = Pick<Game, 'date' | 'createdAt' | 'id'>;
 
 export interface ActivityPage {
   activities: Activity[];
-  /** The whole-month results of each `YYYY-MM` that has a game on this page. */
+  /**
+   * The whole-month results of each `YYYY-MM` that has a game on this page.
+   * Empty during a search, which lists only part of a month.
+   */
   teamRecordsByMonth: Record<string, TeamRecord>;
   nextCursor: ActivityCursor | null;
 }
@@ -100,7 +109,11 @@ export async function getActivityPage(
   filter: ActivityFilter,
   cursor: ActivityCursor | null,
 ): Promise<ActivityPage> {
-  const gameCondition = await getGameCondition(connection, filter);
+  const { searchText = '' } = filter;
+  const gameCondition = and(
+    await getGameCondition(connection, filter),
+    buildSearchCondition(GAME_SEARCH_COLUMNS, searchText),
+  );
   const candidates: Activity[] = [];
   if (filter.type !== 'practice') {
     const query = buildPageQuery(games, gameCondition, cursor);
@@ -109,7 +122,10 @@ export async function getActivityPage(
     }
   }
   if (filter.type !== 'game') {
-    const condition = await getPracticeCondition(connection, filter);
+    const condition = and(
+      await getPracticeCondition(connection, filter),
+      buildSearchCondition(PRACTICE_SEARCH_COLUMNS, searchText),
+    );
     const query = buildPageQuery(practices, condition, cursor);
     for (const record of await listLiveRecords(connection, 'practice', query)) {
       candidates.push({ type: 'practice', record });
@@ -123,11 +139,10 @@ export async function getActivityPage(
   const hasNextPage = lastRecord && candidates.length > ACTIVITY_PAGE_SIZE;
   return {
     activities,
-    teamRecordsByMonth: await getTeamRecordsByMonth(
-      connection,
-      gameCondition,
-      activities,
-    ),
+    teamRecordsByMonth:
+      searchText === ''
+        ? await getTeamRecordsByMonth(connection, gameCondition, activities)
+        : {},
     nextCursor: hasNextPage ? lastRecord : null,
   };
 }

@@ -17,6 +17,7 @@ export { records } from './records';
 export { reminders } from './reminders';
 export { restore } from './restore';
 export { schedule } from './schedule';
+export { search } from './search';
 export { startup } from './startup';
 export { statNames } from './statNames';
 export { stats } from './stats';

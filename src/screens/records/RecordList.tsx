@@ -48,6 +48,8 @@ export function RecordList({
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />
   );

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
+import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +12,7 @@ import { Button } from '@/components/Button';
 import { ChipGroup, ChipRow } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
 import { FloatingAddButton } from '@/components/FloatingAddButton';
+import { IconButton } from '@/components/IconButton';
 import { createOptions } from '@/components/option';
 import { PlayerSwitcher } from '@/components/player/PlayerSwitcher';
 import { SelectChip } from '@/components/SelectChip';
@@ -18,7 +21,10 @@ import { useActivitySeasons } from '@/hooks/useActivities';
 import { useSelectedPlayer } from '@/hooks/usePlayers';
 import type { ActivityType } from '@/storage/activityRepository';
 
+import { NoSearchResults } from './NoSearchResults';
 import { RecordList } from './RecordList';
+import { SearchField } from './SearchField';
+import { useRecordSearch } from './useRecordSearch';
 
 const TYPE_FILTERS = [undefined, 'game', 'practice'] as const;
 
@@ -30,8 +36,15 @@ export function RecordsScreen(): ReactElement {
   const [type, setType] = useState<ActivityType>();
   const [chosenSeason, setSeason] = useState<number>();
   const [isAddMenuOpen, setIsAddMenuOpen] = useState(false);
+  const { inputText, setInputText, searchText } = useRecordSearch();
+  const isSearchOpen = inputText !== null;
   // The chosen season can lose its last record, or belong to another player.
   const season = seasons.find(value => value === chosenSeason);
+
+  function clearFilters(): void {
+    setType(undefined);
+    setSeason(undefined);
+  }
 
   const emptyState =
     seasons.length === 0 ? (
@@ -50,16 +63,30 @@ export function RecordsScreen(): ReactElement {
         <Button
           variant="secondary"
           label={t('records.clearFilters')}
-          onPress={() => {
-            setType(undefined);
-            setSeason(undefined);
-          }}
+          onPress={clearFilters}
         />
       </EmptyState>
     );
 
   return (
-    <TabScreen title={t('common.tabs.Records')} actions={<PlayerSwitcher />}>
+    <TabScreen
+      title={t('common.tabs.Records')}
+      actions={
+        <>
+          <PlayerSwitcher />
+          {(seasons.length > 0 || isSearchOpen) && (
+            <IconButton
+              icon={isSearchOpen ? X : Search}
+              label={t(isSearchOpen ? 'search.close' : 'search.label')}
+              onPress={() => setInputText(isSearchOpen ? null : '')}
+            />
+          )}
+        </>
+      }
+    >
+      {isSearchOpen && (
+        <SearchField value={inputText} onChange={setInputText} />
+      )}
       {seasons.length > 0 && (
         <ChipRow>
           <ChipGroup
@@ -81,7 +108,19 @@ export function RecordsScreen(): ReactElement {
           />
         </ChipRow>
       )}
-      <RecordList filter={{ playerId, type, season }} emptyState={emptyState} />
+      <RecordList
+        filter={{ playerId, type, season, searchText }}
+        emptyState={
+          searchText === '' ? (
+            emptyState
+          ) : (
+            <NoSearchResults
+              isFiltered={type !== undefined || season !== undefined}
+              onClearFilters={clearFilters}
+            />
+          )
+        }
+      />
       <FloatingAddButton
         label={t('records.add')}
         onPress={() => setIsAddMenuOpen(true)}
