@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import { FontScalingContext } from '@/theme/fontScaling';
 import type { ColorName } from '@/theme/palettes';
 import { MAX_FONT_SCALE, type TextVariant, typography } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
@@ -19,8 +20,10 @@ export function AppText({
   ...props
 }: AppTextProps): ReactElement {
   const { colors } = useAppTheme();
+  const allowFontScaling = useContext(FontScalingContext);
   return (
     <Text
+      allowFontScaling={allowFontScaling}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       lineBreakStrategyIOS="hangul-word"
       {...props}

@@ -27,3 +27,12 @@ export function describeHandedness(
     throws: t(`playerCard.throws.${throws}`),
   });
 }
+
+/** Returns the range of `seasons`, such as "2023–2026", or an empty string if there are none. */
+export function describeSeasons(seasons: readonly number[]): string {
+  if (seasons.length === 0) {
+    return '';
+  }
+  const [first, last] = [Math.min(...seasons), Math.max(...seasons)];
+  return first === last ? String(first) : `${first}–${last}`;
+}

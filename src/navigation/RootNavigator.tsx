@@ -28,6 +28,9 @@ import { PracticeDetailScreen } from '@/screens/practice/PracticeDetailScreen';
 import { PracticeEditorScreen } from '@/screens/practice/PracticeEditorScreen';
 import { RemindersScreen } from '@/screens/reminders/RemindersScreen';
 import { ScheduleEditorScreen } from '@/screens/schedule/ScheduleEditorScreen';
+import { ShareGameScreen } from '@/screens/share/ShareGameScreen';
+import { SharePlayerScreen } from '@/screens/share/SharePlayerScreen';
+import { ShareStatsScreen } from '@/screens/share/ShareStatsScreen';
 import { SubscriptionScreen } from '@/screens/subscription/SubscriptionScreen';
 import { FirstSyncHost } from '@/screens/sync/FirstSyncHost';
 import { SyncStatusScreen } from '@/screens/sync/SyncStatusScreen';
@@ -88,6 +91,9 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="PlayerList" component={PlayerListScreen} />
             <Stack.Screen name="PlayerCard" component={PlayerCardScreen} />
             <Stack.Screen name="PlayerEditor" component={PlayerEditorScreen} />
+            <Stack.Screen name="ShareGame" component={ShareGameScreen} />
+            <Stack.Screen name="ShareStats" component={ShareStatsScreen} />
+            <Stack.Screen name="SharePlayer" component={SharePlayerScreen} />
             <Stack.Screen name="TeamList" component={TeamListScreen} />
             <Stack.Screen name="TeamEditor" component={TeamEditorScreen} />
             <Stack.Screen name="About" component={AboutScreen} />

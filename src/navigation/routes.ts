@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { GameFilter } from '@/storage/gameRepository';
+
 export type TabParamList = {
   Home: undefined;
   Records: undefined;
@@ -38,6 +40,9 @@ export type RootStackParamList = {
   PlayerCard: { playerId: string };
   /** Edits `playerId`, or creates a player. */
   PlayerEditor: { playerId: string } | undefined;
+  ShareGame: { gameId: string };
+  ShareStats: { filter: GameFilter };
+  SharePlayer: { playerId: string };
   TeamList: undefined;
   /** Edits `teamId`, or creates a team, with the id `newTeamId` if given. */
   TeamEditor: { teamId?: string; newTeamId?: string } | undefined;

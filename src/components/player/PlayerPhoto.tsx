@@ -6,12 +6,15 @@ interface PlayerPhotoProps {
   imageUri: string | null;
   /** Shown when there is no image or it cannot be decoded. */
   fallback: ReactNode;
+  /** Called when the image has loaded or has failed to. */
+  onLoadEnd?(): void;
 }
 
 /** Fills its parent. */
 export function PlayerPhoto({
   imageUri,
   fallback,
+  onLoadEnd,
 }: PlayerPhotoProps): ReactNode {
   const { t } = useTranslation();
   const [failedUri, setFailedUri] = useState<string | null>(null);
@@ -25,6 +28,9 @@ export function PlayerPhoto({
       aria-label={t('playerCard.photo.label')}
       source={{ uri: imageUri }}
       onError={() => setFailedUri(imageUri)}
+      onLoadEnd={onLoadEnd}
+      // Android fades an image in after onLoadEnd, which a capture would record.
+      fadeDuration={0}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -18,6 +18,7 @@ export { reminders } from './reminders';
 export { restore } from './restore';
 export { schedule } from './schedule';
 export { search } from './search';
+export { share } from './share';
 export { startup } from './startup';
 export { statNames } from './statNames';
 export { stats } from './stats';

@@ -1,4 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,11 +30,18 @@ export function GameDetailScreen({
       title={t('game.title')}
       actions={
         gameQuery.data && (
-          <IconButton
-            icon={Pencil}
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('GameEditor', { gameId })}
-          />
+          <>
+            <IconButton
+              icon={Share}
+              label={t('share.game')}
+              onPress={() => navigation.navigate('ShareGame', { gameId })}
+            />
+            <IconButton
+              icon={Pencil}
+              label={t('common.edit')}
+              onPress={() => navigation.navigate('GameEditor', { gameId })}
+            />
+          </>
         )
       }
     >

@@ -1,8 +1,10 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { QueryContent } from '@/components/QueryContent';
 import { StackScreen } from '@/components/StackScreen';
@@ -58,6 +60,11 @@ export function PlayerCardScreen({
                 seasons={seasons}
               />
             </View>
+            <Button
+              icon={Share}
+              label={t('share.player')}
+              onPress={() => navigation.navigate('SharePlayer', { playerId })}
+            />
             <DeletePlayerButton
               player={player}
               onConfirmed={navigation.goBack}

@@ -21,7 +21,11 @@ import type { Team } from '@/domain/team';
 import type { Totals } from '@/domain/totals';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinParts } from '@/i18n/describeLines';
-import { describeHandedness, describePositions } from '@/i18n/describePlayer';
+import {
+  describeHandedness,
+  describePositions,
+  describeSeasons,
+} from '@/i18n/describePlayer';
 import { getTeamColors } from '@/theme/teamColors';
 import { radius, spacing } from '@/theme/tokens';
 
@@ -37,11 +41,7 @@ export interface TradingCardProps {
   careerTotals: Totals;
   /** The seasons that have a game. */
   seasons: readonly number[];
-}
-
-function describeSeasons(seasons: readonly number[]): string {
-  const [first, last] = [Math.min(...seasons), Math.max(...seasons)];
-  return first === last ? String(first) : `${first}–${last}`;
+  onPhotoLoadEnd?(): void;
 }
 
 function describeProfile(
@@ -52,7 +52,7 @@ function describeProfile(
   return joinParts([
     heightCm !== null && t('playerCard.heightValue', { value: heightCm }),
     weightKg !== null && t('playerCard.weightValue', { value: weightKg }),
-    seasons.length > 0 && describeSeasons(seasons),
+    describeSeasons(seasons),
   ]);
 }
 
@@ -90,6 +90,7 @@ export function TradingCard({
   imageUri,
   careerTotals,
   seasons,
+  onPhotoLoadEnd,
 }: TradingCardProps): ReactElement {
   const { t } = useTranslation();
   const stats = useCareerStats(careerTotals);
@@ -105,6 +106,7 @@ export function TradingCard({
       <View style={[styles.picture, { backgroundColor: colors.background }]}>
         <PlayerPhoto
           imageUri={imageUri}
+          onLoadEnd={onPhotoLoadEnd}
           fallback={
             <>
               <JerseyIllustration

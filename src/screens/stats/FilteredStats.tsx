@@ -15,6 +15,7 @@ import { getCurrentSeason } from '@/domain/totals';
 import { useToday } from '@/hooks/useClock';
 import { useStats } from '@/hooks/useStats';
 import { useTeams } from '@/hooks/useTeams';
+import { ShareStatsButton } from '@/screens/share/ShareStatsButton';
 import { spacing } from '@/theme/tokens';
 
 import { SeasonBreakdown } from './SeasonBreakdown';
@@ -77,6 +78,10 @@ export function FilteredStats({
             ]}
             value={gameType}
             onChange={setGameType}
+          />
+          <ShareStatsButton
+            filter={filter}
+            disabled={!statsQuery.data?.totals.gameCount}
           />
         </View>
         <QueryContent query={statsQuery}>
