@@ -16,7 +16,11 @@ import {
   renderContext,
   typeText,
 } from '../support/renderApp';
-import { buildGame, createContextOnPlatform } from '../support/testContext';
+import {
+  buildGame,
+  createContextOnPlatform,
+  createTestContext,
+} from '../support/testContext';
 
 async function openAccount() {
   await openTab('More');
@@ -214,7 +218,7 @@ describe('account deletion', () => {
 });
 
 test('without an account or queued feedback, nothing contacts the server or the store', async () => {
-  const context = await renderApp({ game: [buildGame()] });
+  const context = await createTestContext({ game: [buildGame()] });
   const { billing, lifecycle, network } = context.platform;
   const storeCalls = [
     'getPlan',
@@ -222,6 +226,7 @@ test('without an account or queued feedback, nothing contacts the server or the 
     'subscribeToStatus',
   ].map(name => jest.spyOn(billing, name));
 
+  renderContext(context);
   await openTab('More');
   await pressButton(/^Subscription/);
   await pressButton('Sign in to subscribe');

@@ -5,11 +5,7 @@ import { type ApiClient, createApiClient } from '@/api/apiClient';
 import { createFakeReceipt } from '../../dev/fakes/fakeReceipt';
 import { InMemoryServer } from '../../dev/inMemoryServer/InMemoryServer';
 import { API_URL } from '../support/baseConfig';
-import {
-  createUniqueEmail,
-  getSignInCode,
-  issueAppleCredential,
-} from '../support/developmentServer';
+import * as developmentServer from '../support/developmentServer';
 
 /** A server, reached through the app's own API client. */
 class Backend {
@@ -27,7 +23,7 @@ class Backend {
     });
   }
 
-  async requestCode(email = createUniqueEmail()) {
+  async requestCode(email = developmentServer.createUniqueEmail()) {
     await this.createClient().requestEmailCode({ email, language: 'en' });
     return {
       email,
@@ -37,7 +33,7 @@ class Backend {
   }
 
   async signInUser({
-    email = createUniqueEmail(),
+    email = developmentServer.createUniqueEmail(),
     deviceId = randomUUID(),
   } = {}) {
     const request = { ...(await this.requestCode(email)), deviceId };
@@ -60,8 +56,8 @@ const inMemoryServer = new InMemoryServer();
 export const BACKENDS = {
   'NestJS server': new Backend(
     { baseUrl: API_URL },
-    getSignInCode,
-    issueAppleCredential,
+    developmentServer.getSignInCode,
+    developmentServer.issueAppleCredential,
   ),
   'in-memory server': new Backend(
     {
