@@ -33,10 +33,12 @@ const ACTIONS = {
   restoreByReplace: (simulation, device) => simulation.restoreByReplace(device),
   backUpServer: simulation => simulation.backUpServer(),
   restoreServer: simulation => simulation.restoreServer(),
-  editDuringRequest: (simulation, device, step) =>
-    runDuringRequest(device, step, () =>
-      simulation.editRecord(device, step.type, step.position),
-    ),
+  async editAgainDuringRequest(simulation, device, step) {
+    const editRecord = () =>
+      simulation.editRecord(device, step.type, step.position);
+    await editRecord();
+    await runDuringRequest(device, step, editRecord);
+  },
   restartDuringRequest: (_, device, step) =>
     runDuringRequest(device, step, () => device.restartApp()),
 };

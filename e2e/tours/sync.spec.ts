@@ -104,6 +104,14 @@ test('sync after a 401', async ({ app, page, captureState }) => {
   await captureState('sync-line-signed-out');
 });
 
+test('sync with a failing database', async ({ app, page, captureState }) => {
+  await launchSynced(app);
+  await page.evaluate(() => window.previewControls.setDatabaseFailing(true));
+  await app.pressButton(app.t('sync.syncNow'));
+  await expectCondition(app, 'device');
+  await captureState('sync-device-error');
+});
+
 test('records that do not sync', async ({ app, page, captureState }) => {
   await launchSynced(app);
   const batting = buildBattingLine({ h: 1 });

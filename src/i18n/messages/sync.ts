@@ -201,7 +201,7 @@ export const sync = defineMessages({
       },
       synced: {
         title: '모두 동기화됐어요',
-        body: '기록이 이 휴대폰과 클라우드에 함께 있어요.',
+        body: '휴대폰과 클라우드의 기록이 같아요.',
       },
     },
     download: {
