@@ -7,7 +7,6 @@ import { savePlayer } from '@/storage/playerRepository';
 import { RECORD_TABLES } from '@/storage/recordTables';
 
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
-import { createSqlJsDriver } from '../../dev/fakes/sqlJsDriver';
 import {
   buildGame,
   buildPlayer,
@@ -48,10 +47,9 @@ export class Simulation {
     const sqlJs = await initSqlJs();
     for (let index = 0; index < DEVICE_COUNT; index++) {
       const database = new sqlJs.Database();
-      const device = new TestDevice({
-        ...(await createFakePlatform(this.server)),
-        sqlDriver: createSqlJsDriver(database),
-      });
+      const device = new TestDevice(
+        await createFakePlatform(this.server, database),
+      );
       this.databases.push(database);
       this.devices.push(device);
       this.minimumVersions.set(device, new Map());
@@ -119,10 +117,8 @@ export class Simulation {
     } else {
       this.minimumVersions.get(device).clear();
     }
-    await device.engine.runExclusively(async () => {
-      await replaceWithBackup(device.context, this.backup, { isSynced });
-      await this.noteVersions(device);
-    });
+    await replaceWithBackup(device.context, this.backup, { isSynced });
+    await this.noteVersions(device);
   }
 
   /** Signs in if needed, syncs, and gives `choice` if the merge question comes. */

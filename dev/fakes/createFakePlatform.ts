@@ -1,4 +1,4 @@
-import initSqlJs from 'sql.js';
+import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 
 import type { PlatformServices } from '@/platform/PlatformServices';
 
@@ -30,9 +30,11 @@ export interface FakePlatform extends PlatformServices {
  * A phone in memory, for Jest and the benchmarks. Its pickers are cancelled by
  * default; a test replaces the method that it needs with `jest.spyOn`.
  * Phones that are given the same `sharedServer` can sync with each other.
+ * A caller that creates thousands passes a `database` and closes it afterwards.
  */
 export async function createFakePlatform(
   sharedServer?: InMemoryServer,
+  database?: SqlJsDatabase,
 ): Promise<FakePlatform> {
   const sqlJs = await initSqlJs();
   const clock = new FakeClock();
@@ -62,7 +64,7 @@ export async function createFakePlatform(
       requestCredential: async () => server.issueAppleCredential(),
     },
     billing: new FakeBilling(),
-    sqlDriver: createSqlJsDriver(new sqlJs.Database()),
+    sqlDriver: createSqlJsDriver(database ?? new sqlJs.Database()),
     keyValueStorage: createInMemoryKeyValueStorage(),
     secureStorage: createInMemoryKeyValueStorage(),
     files: createInMemoryFileStorage(),
