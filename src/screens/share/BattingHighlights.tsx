@@ -28,9 +28,7 @@ export function BattingHighlights({
   }
   return (
     <Card isTaped>
-      <AppText variant="subtitle" align="center">
-        {summary}
-      </AppText>
+      <AppText variant="subtitle">{summary}</AppText>
       {results.length > 0 && <ScorebookDiamonds results={results} />}
       {line.pa > 0 && (
         <>
