@@ -6,11 +6,7 @@ import {
   buildTeam,
 } from '../../dev/fakes/recordFactories';
 import { test } from '../support/fixtures';
-
-const LONG_NAMES = {
-  en: 'Wolverhampton Wednesday Wanderers Senior',
-  ko: '대한민국에서 이름이 가장 긴 사회인 야구 동호회 수요일 새벽반 베이스볼클럽',
-};
+import { LONG_NAMES } from '../support/longNames';
 
 test('a four-season career', async ({ app, captureState }) => {
   const { t } = app;

@@ -9,11 +9,8 @@ import {
   buildTeam,
 } from '../../dev/fakes/recordFactories';
 import { expect, test as baseTest } from '../support/fixtures';
+import { LONG_NAMES } from '../support/longNames';
 
-const LONG_NAMES = {
-  en: 'Wolverhampton Wednesday Wanderers Senior',
-  ko: '대한민국에서 이름이 가장 긴 사회인 야구 동호회 수요일 새벽반 베이스볼클럽',
-};
 const PNG_WIDTH_OFFSET = 16;
 
 const test = baseTest.extend({
