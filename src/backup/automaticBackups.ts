@@ -1,8 +1,8 @@
 import type { FileStorage } from '@/platform/storageServices';
+import type { ProgressReporter } from '@/progress';
 import { countRecordsByType, sumRecordCounts } from '@/storage/backupQueries';
 
 import { type BackupContext, createBackup } from './createBackup';
-import type { ProgressReporter } from './progress';
 
 export const AUTOMATIC_BACKUP_DIRECTORY = 'backups';
 const LISTED_BACKUP_COUNT = 3;

@@ -2,6 +2,12 @@ import { utf8fromString } from '@exodus/bytes/utf8.js';
 
 import type { AppContext } from '@/appContext';
 import { toCalendarDate } from '@/domain/calendarDate';
+import {
+  createProgressReporter,
+  type ProgressListener,
+  type ProgressReporter,
+  scaleProgress,
+} from '@/progress';
 import { listPhotoUris } from '@/storage/backupQueries';
 import type { Connection } from '@/storage/database';
 
@@ -14,12 +20,6 @@ import {
   MAX_EXPANDED_BYTES,
   MAX_FILE_BYTES,
 } from './backupFormat';
-import {
-  createProgressReporter,
-  type ProgressListener,
-  type ProgressReporter,
-  scaleProgress,
-} from './progress';
 import { serializeData } from './serializeData';
 import { writeZip } from './zipWriter';
 

@@ -1,10 +1,10 @@
+import type { ProgressReporter } from '@/progress';
 import type { Transaction } from '@/storage/database';
 import { reconcileIncomingPlayers } from '@/storage/incomingPlayers';
 import { putRecords, saveRecords } from '@/storage/recordWrites';
 import { findSyncState } from '@/storage/syncStateRepository';
 
 import type { RecordLists } from './backupFormat';
-import type { ProgressReporter } from './progress';
 import {
   compareInBatches,
   createRecordChanges,

@@ -2,6 +2,12 @@ import type { z } from 'zod';
 
 import type { RecordMetadata } from '@/domain/fields';
 import type { Game } from '@/domain/game';
+import {
+  createProgressCounter,
+  processInBatches,
+  type ProgressCounter,
+  type ProgressReporter,
+} from '@/progress';
 
 import { assertWithinLimit, BackupFileError } from './BackupFileError';
 import {
@@ -12,12 +18,6 @@ import {
   MAX_RECORD_COUNT,
 } from './backupFormat';
 import { ELEMENT_SCHEMAS } from './elementSchemas';
-import {
-  createProgressCounter,
-  processInBatches,
-  type ProgressCounter,
-  type ProgressReporter,
-} from './progress';
 
 type Element<Name extends CollectionName> = z.output<
   (typeof ELEMENT_SCHEMAS)[Name]

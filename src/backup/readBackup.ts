@@ -3,6 +3,12 @@ import { z } from 'zod';
 
 import { timestampSchema } from '@/domain/fields';
 import type { PickedDocument } from '@/platform/pickerServices';
+import {
+  createProgressReporter,
+  type ProgressListener,
+  type ProgressReporter,
+  scaleProgress,
+} from '@/progress';
 
 import { assertWithinLimit, BackupFileError } from './BackupFileError';
 import {
@@ -13,12 +19,6 @@ import {
   MAX_FILE_BYTES,
 } from './backupFormat';
 import { parseData } from './parseData';
-import {
-  createProgressReporter,
-  type ProgressListener,
-  type ProgressReporter,
-  scaleProgress,
-} from './progress';
 import { readPhotos } from './readPhotos';
 import { openZip, readEntry, type ZipEntry } from './zipReader';
 

@@ -1,9 +1,9 @@
 import { v5 as createNameUuid } from 'uuid';
 
 import { photoUriSchema, type Player } from '@/domain/player';
+import type { ProgressReporter } from '@/progress';
 import { PHOTO_DIRECTORY } from '@/storage/photoStorage';
 
-import type { ProgressReporter } from './progress';
 import { readEntry, type ZipEntry } from './zipReader';
 
 /**

@@ -4,15 +4,15 @@ import {
   type RecordsByType,
   type RecordType,
 } from '@/domain/records';
-import type { Transaction } from '@/storage/database';
-import { getStoredVersions } from '@/storage/recordReads';
-
-import type { RecordLists } from './backupFormat';
 import {
   createProgressCounter,
   processInBatches,
   type ProgressReporter,
-} from './progress';
+} from '@/progress';
+import type { Transaction } from '@/storage/database';
+import { getStoredVersions } from '@/storage/recordReads';
+
+import type { RecordLists } from './backupFormat';
 
 export interface RecordChanges {
   addedCount: number;

@@ -1,6 +1,11 @@
 import { findDefaultPlayer } from '@/domain/player';
 import { RECORD_TYPES } from '@/domain/records';
 import {
+  processInBatches,
+  type ProgressReporter,
+  scaleProgress,
+} from '@/progress';
+import {
   countRecordsByType,
   listLiveIds,
   sumRecordCounts,
@@ -11,11 +16,6 @@ import { deleteRecords, putRecords, saveRecords } from '@/storage/recordWrites';
 import { syncState } from '@/storage/schema';
 
 import type { RecordLists } from './backupFormat';
-import {
-  processInBatches,
-  type ProgressReporter,
-  scaleProgress,
-} from './progress';
 import {
   compareInBatches,
   createRecordChanges,

@@ -1,6 +1,11 @@
 import type { AppContext } from '@/appContext';
 import type { FeedbackItem } from '@/domain/feedback';
 import type { FileStorage } from '@/platform/storageServices';
+import {
+  createProgressReporter,
+  type ProgressListener,
+  scaleProgress,
+} from '@/progress';
 import type { Transaction } from '@/storage/database';
 import { removeUnusedPhotos, runWithPhotoLease } from '@/storage/photoStorage';
 import { findLiveRecord } from '@/storage/recordReads';
@@ -10,11 +15,6 @@ import { writeAutomaticBackup } from './automaticBackups';
 import type { Backup, RecordLists } from './backupFormat';
 import type { BackupContext } from './createBackup';
 import { mergeRecords, reviveRecords } from './mergeRecords';
-import {
-  createProgressReporter,
-  type ProgressListener,
-  scaleProgress,
-} from './progress';
 import type { RecordChanges } from './recordChanges';
 import { replaceRecords } from './replaceRecords';
 

@@ -4,6 +4,7 @@ import { asc, gt } from 'drizzle-orm';
 import { type Game, getGameResult } from '@/domain/game';
 import { RECORD_TYPES, type RecordType } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
+import { createProgressCounter, type ProgressReporter } from '@/progress';
 import { countRecordsByType, sumRecordCounts } from '@/storage/backupQueries';
 import type { Connection } from '@/storage/database';
 import { listLiveRecords, type RecordQuery } from '@/storage/recordReads';
@@ -18,7 +19,6 @@ import {
   type CollectionName,
   MAX_RECORD_COUNT,
 } from './backupFormat';
-import { createProgressCounter, type ProgressReporter } from './progress';
 import { concatenateChunks } from './zipLibrary';
 
 const PAGE_SIZE = 100;

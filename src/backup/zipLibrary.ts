@@ -1,6 +1,6 @@
 import type JSZip from 'jszip';
 
-import type { ProgressReporter } from './progress';
+import type { ProgressReporter } from '@/progress';
 
 declare module 'jszip' {
   interface JSZipObject {

@@ -1,12 +1,13 @@
 import { buf as updateCrc32 } from 'crc-32';
 import type { JSZipObject } from 'jszip';
 
+import type { ProgressReporter } from '@/progress';
+
 import { assertWithinLimit, BackupFileError } from './BackupFileError';
 import { MAX_ENTRY_COUNT, MAX_EXPANDED_BYTES } from './backupFormat';
-import type { ProgressReporter } from './progress';
 import { consumeStream, loadZipLibrary } from './zipLibrary';
 
-const LOCAL_HEADER_SIGNATURE = [0x50, 0x4b, 0x03, 0x04] as const;
+export const LOCAL_HEADER_SIGNATURE = [0x50, 0x4b, 0x03, 0x04] as const;
 const CENTRAL_HEADER_SIGNATURE = [0x50, 0x4b, 0x01, 0x02] as const;
 const SCAN_BLOCK_BYTES = 64 * 1024;
 
@@ -17,7 +18,7 @@ export interface ZipEntry {
   source: JSZipObject;
 }
 
-function hasSignature(
+export function hasSignature(
   bytes: Uint8Array,
   offset: number,
   signature: readonly number[],

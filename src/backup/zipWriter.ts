@@ -1,10 +1,12 @@
-import type { ProgressReporter } from './progress';
+import type { ProgressReporter } from '@/progress';
+
 import { concatenateChunks, consumeStream, loadZipLibrary } from './zipLibrary';
 
 export async function writeZip(
   entries: ReadonlyMap<string, Uint8Array>,
   date: Date,
   reportProgress: ProgressReporter,
+  compression: 'DEFLATE' | 'STORE' = 'DEFLATE',
 ): Promise<Uint8Array> {
   const Zip = await loadZipLibrary();
   const zip = new Zip();
@@ -13,7 +15,7 @@ export async function writeZip(
   }
   const stream = zip.generateInternalStream({
     type: 'uint8array',
-    compression: 'DEFLATE',
+    compression,
     // Compression runs in interpreted JavaScript, so speed matters more than size.
     compressionOptions: { level: 1 },
     // Otherwise no chunk is emitted, and nothing can pause, until an entry is complete.

@@ -11,6 +11,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { Notice } from '@/components/Notice';
+import { ProgressMeter } from '@/components/ProgressMeter';
 import { QueryContent } from '@/components/QueryContent';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StackScreen } from '@/components/StackScreen';
@@ -23,7 +24,6 @@ import { spacing } from '@/theme/tokens';
 
 import { ContentGrid } from './CountGrid';
 import { describeWriteError } from './describeErrors';
-import { ProgressMeter } from './ProgressMeter';
 import { useLastBackupLabel } from './useLastBackupLabel';
 
 function LastBackupNote({

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Columns } from '@/components/Columns';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Notice } from '@/components/Notice';
+import { ProgressStep } from '@/components/ProgressStep';
 import { StackScreen } from '@/components/StackScreen';
 import {
   type OpenedBackup,
@@ -17,7 +18,6 @@ import { useSnackbar } from '@/hooks/useSnackbar';
 
 import { BackupPreview } from './BackupPreview';
 import { describeWriteError } from './describeErrors';
-import { ProgressStep } from './ProgressStep';
 import { ResultStep } from './ResultStep';
 
 interface ChoiceStepProps {
@@ -51,7 +51,13 @@ export function ChoiceStep({
   }
 
   if (restoration.isPending) {
-    return <ProgressStep title={t('restore.working')} progress={progress} />;
+    return (
+      <ProgressStep
+        screenTitle={t('restore.title')}
+        title={t('restore.working')}
+        progress={progress}
+      />
+    );
   }
   if (restoration.data) {
     return <ResultStep backup={backup} result={restoration.data} />;

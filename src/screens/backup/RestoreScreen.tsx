@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ProgressStep } from '@/components/ProgressStep';
 import { useOpenBackup } from '@/hooks/useRestore';
 
 import { ChoiceStep } from './ChoiceStep';
 import { FileStep } from './FileStep';
-import { ProgressStep } from './ProgressStep';
 
 /** It needs no player, so that a new phone can restore before onboarding. */
 export function RestoreScreen(): ReactElement {
@@ -15,7 +15,13 @@ export function RestoreScreen(): ReactElement {
     return <ChoiceStep openedBackup={opening.data} onCancel={opening.reset} />;
   }
   if (opening.isPending && progress !== null) {
-    return <ProgressStep title={t('restore.reading')} progress={progress} />;
+    return (
+      <ProgressStep
+        screenTitle={t('restore.title')}
+        title={t('restore.reading')}
+        progress={progress}
+      />
+    );
   }
   return (
     <FileStep

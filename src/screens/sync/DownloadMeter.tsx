@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { ProgressMeter } from '@/components/ProgressMeter';
 import type { DownloadProgress } from '@/sync/syncStatus';
-
-import { ProgressMeter } from '../backup/ProgressMeter';
 
 export function DownloadMeter({
   receivedCount,

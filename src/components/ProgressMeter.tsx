@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
+
+import { AppText } from './AppText';
 
 interface ProgressMeterProps {
   label: string;

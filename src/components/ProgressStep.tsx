@@ -2,23 +2,24 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
-import { StackScreen } from '@/components/StackScreen';
-
+import { EmptyState } from './EmptyState';
 import { ProgressMeter } from './ProgressMeter';
+import { StackScreen } from './StackScreen';
 
 interface ProgressStepProps {
+  screenTitle: string;
   title: string;
   progress: number;
 }
 
 export function ProgressStep({
+  screenTitle,
   title,
   progress,
 }: ProgressStepProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <StackScreen title={t('restore.title')}>
+    <StackScreen title={screenTitle}>
       <EmptyState
         icon={Hourglass}
         title={title}

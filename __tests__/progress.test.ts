@@ -1,4 +1,4 @@
-import { createProgressReporter } from '@/backup/progress';
+import { createProgressReporter } from '@/progress';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
