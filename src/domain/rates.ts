@@ -8,6 +8,11 @@ export interface Ratio {
   denominator: number;
 }
 
+type RateCounts = Pick<
+  BattingCounts,
+  'ab' | 'h' | 'doubles' | 'triples' | 'hr' | 'bb' | 'hbp' | 'sf'
+>;
+
 export function getTotalBases(
   line: Pick<BattingCounts, 'h' | 'doubles' | 'triples' | 'hr'>,
 ): number {
@@ -18,18 +23,18 @@ export function getAvg(line: Pick<BattingCounts, 'h' | 'ab'>): Ratio {
   return { numerator: line.h, denominator: line.ab };
 }
 
-export function getObp(line: BattingCounts): Ratio {
+export function getObp(line: RateCounts): Ratio {
   return {
     numerator: line.h + line.bb + line.hbp,
     denominator: line.ab + line.bb + line.hbp + line.sf,
   };
 }
 
-export function getSlg(line: BattingCounts): Ratio {
+export function getSlg(line: RateCounts): Ratio {
   return { numerator: getTotalBases(line), denominator: line.ab };
 }
 
-export function getOps(line: BattingCounts): Ratio {
+export function getOps(line: RateCounts): Ratio {
   const obp = getObp(line);
   const slg = getSlg(line);
   return {

@@ -4,7 +4,8 @@ import { getYear } from '@/domain/calendarDate';
 import type { Totals } from '@/domain/totals';
 import { type GameFilter, listGameSeasons } from '@/storage/gameRepository';
 import { getHomeSummary, type HomeSummary } from '@/storage/homeQueries';
-import { getStats, getTotals, type Stats } from '@/storage/statsQueries';
+import { getStatsOverview, type StatsOverview } from '@/storage/statsOverview';
+import { getTotals } from '@/storage/statsQueries';
 
 import { useToday } from './useClock';
 import { useStorageQuery } from './useStorage';
@@ -28,8 +29,8 @@ export function useTotals(filter: GameFilter): UseQueryResult<Totals> {
   );
 }
 
-export function useStats(filter: GameFilter): UseQueryResult<Stats> {
+export function useStats(filter: GameFilter): UseQueryResult<StatsOverview> {
   return useStorageQuery(['stats', filter], connection =>
-    getStats(connection, filter),
+    getStatsOverview(connection, filter),
   );
 }

@@ -39,7 +39,10 @@ function describeBatting(line: BattingCounts, t: TFunction): string[] {
   return line.pa > 0 ? [describeHits(line, t), ...notableParts] : notableParts;
 }
 
-export function describePitching(line: PitchingCounts, t: TFunction): string {
+export function describePitching(
+  line: Pick<PitchingCounts, 'outs' | 'er'>,
+  t: TFunction,
+): string {
   return t('line.pitching', { innings: formatInnings(line.outs), er: line.er });
 }
 

@@ -17,6 +17,10 @@ import { BackupScreen } from '@/screens/backup/BackupScreen';
 import { RestoreScreen } from '@/screens/backup/RestoreScreen';
 import { GameDetailScreen } from '@/screens/game/GameDetailScreen';
 import { GameEditorScreen } from '@/screens/game/GameEditorScreen';
+import { BestsScreen } from '@/screens/insights/BestsScreen';
+import { PracticeTotalsScreen } from '@/screens/insights/PracticeTotalsScreen';
+import { RecentFormScreen } from '@/screens/insights/RecentFormScreen';
+import { SplitsScreen } from '@/screens/insights/SplitsScreen';
 import { LanguageScreen } from '@/screens/more/LanguageScreen';
 import { ThemeScreen } from '@/screens/more/ThemeScreen';
 import { FirstPlayerScreen } from '@/screens/onboarding/FirstPlayerScreen';
@@ -86,6 +90,13 @@ export function RootNavigator(): ReactElement {
               name="ScheduleEditor"
               component={ScheduleEditorScreen}
             />
+            <Stack.Screen name="Bests" component={BestsScreen} />
+            <Stack.Screen
+              name="PracticeTotals"
+              component={PracticeTotalsScreen}
+            />
+            <Stack.Screen name="RecentForm" component={RecentFormScreen} />
+            <Stack.Screen name="Splits" component={SplitsScreen} />
             <Stack.Screen name="Reminders" component={RemindersScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="PlayerList" component={PlayerListScreen} />

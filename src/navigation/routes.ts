@@ -27,6 +27,11 @@ export type RootStackParamList = {
   PracticeDetail: { practiceId: string };
   /** Edits `scheduleId`, or creates a schedule on `date`, by default today. */
   ScheduleEditor: { scheduleId?: string; date?: string } | undefined;
+  RecentForm: GameFilter;
+  Splits: GameFilter;
+  Bests: GameFilter;
+  /** Without `season` it opens on the career. */
+  PracticeTotals: { season?: number };
   Reminders: undefined;
   Account: { origin: SignInOrigin } | undefined;
   EmailCode: { email: string; origin: SignInOrigin };

@@ -4,10 +4,13 @@ import { getCurrentSeason, type Totals } from '@/domain/totals';
 import type { Connection } from './database';
 import { findLatestGame, listGameSeasons } from './gameRepository';
 import { getTotals } from './statsQueries';
+import { getCurrentStreakLength } from './streakQueries';
 
 export interface HomeSummary {
   season: number;
   totals: Totals;
+  /** The length of the current hitting streak within `season`. */
+  streakLength: number;
   latestGame: Game | null;
 }
 
@@ -21,6 +24,10 @@ export async function getHomeSummary(
   return {
     season,
     totals: await getTotals(connection, { playerId, season }),
+    streakLength: await getCurrentStreakLength(connection, {
+      playerId,
+      season,
+    }),
     latestGame: await findLatestGame(connection, playerId),
   };
 }

@@ -14,7 +14,7 @@ import { games } from './schema';
 import { listTeams } from './teamRepository';
 
 /** Sums `value`, skipping nulls; a condition counts the rows that match it. */
-function sumValues(value: SQLWrapper): SQL<number> {
+export function sumValues(value: SQLWrapper): SQL<number> {
   return sql<number>`coalesce(sum(${value}), 0)`;
 }
 

@@ -5,8 +5,10 @@ import { BATTING_COUNT_NAMES, type BattingCounts } from '@/domain/battingLine';
 import { getAvg, getObp, getOps, getSlg } from '@/domain/rates';
 import { formatBattingRate } from '@/domain/statFormat';
 import { useFormatters } from '@/hooks/useFormatters';
+import { getBattingFormula } from '@/i18n/explainStats';
 
-import { type Stat, StatGrid } from './StatGrid';
+import type { ExplainableProps, Stat } from './stat';
+import { StatGrid } from './StatGrid';
 
 type BattingStatName =
   | keyof BattingCounts
@@ -21,27 +23,34 @@ function useBattingStat(): (name: BattingStatName, value: string) => Stat {
   return (name, value) => ({
     label: t(`statNames.batting.${name}.label`),
     name: t(`statNames.batting.${name}.name`),
+    definition: t(`statHelp.batting.${name}`),
     value,
   });
 }
 
-export function BattingRates({ line }: { line: BattingCounts }): ReactElement {
+const RATE_NAMES = ['avg', 'obp', 'slg', 'ops'] as const;
+const RATE_GETTERS = { avg: getAvg, obp: getObp, slg: getSlg, ops: getOps };
+
+interface BattingRatesProps extends ExplainableProps {
+  line: BattingCounts;
+}
+
+export function BattingRates({
+  line,
+  isExplainable,
+}: BattingRatesProps): ReactElement {
+  const { t } = useTranslation();
   const createStat = useBattingStat();
+  const stats = RATE_NAMES.map(name => ({
+    ...createStat(name, formatBattingRate(RATE_GETTERS[name](line))),
+    formula: getBattingFormula(name, line, t),
+  }));
   return (
-    <StatGrid
-      variant="headline"
-      stats={[
-        createStat('avg', formatBattingRate(getAvg(line))),
-        createStat('obp', formatBattingRate(getObp(line))),
-        createStat('slg', formatBattingRate(getSlg(line))),
-        createStat('ops', formatBattingRate(getOps(line))),
-      ]}
-    />
+    <StatGrid variant="headline" stats={stats} isExplainable={isExplainable} />
   );
 }
 
-interface BattingCountGridProps {
-  line: BattingCounts;
+interface BattingCountGridProps extends BattingRatesProps {
   /** Omitted for a single game. */
   gameCount?: number;
 }
@@ -49,6 +58,7 @@ interface BattingCountGridProps {
 export function BattingCountGrid({
   line,
   gameCount,
+  isExplainable,
 }: BattingCountGridProps): ReactElement {
   const createStat = useBattingStat();
   const { formatNumber } = useFormatters();
@@ -58,5 +68,7 @@ export function BattingCountGrid({
   if (gameCount !== undefined) {
     stats.unshift(createStat('gameCount', formatNumber(gameCount)));
   }
-  return <StatGrid variant="counts" stats={stats} />;
+  return (
+    <StatGrid variant="counts" stats={stats} isExplainable={isExplainable} />
+  );
 }

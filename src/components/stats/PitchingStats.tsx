@@ -11,8 +11,10 @@ import {
 import { STANDARD_INNINGS_PER_GAME } from '@/domain/team';
 import type { PitchingTotals } from '@/domain/totals';
 import { useFormatters } from '@/hooks/useFormatters';
+import { getPitchingFormula } from '@/i18n/explainStats';
 
-import { type Stat, StatGrid } from './StatGrid';
+import type { ExplainableProps, Stat } from './stat';
+import { StatGrid } from './StatGrid';
 
 type PitchingCountName = Exclude<keyof PitchingTotals, 'outs'>;
 type PitchingRateName = 'innings' | 'era' | 'whip' | 'strikeoutsPerNine';
@@ -42,11 +44,12 @@ function usePitchingStat(): (
   return (name, value) => ({
     label: t(`statNames.pitching.${name}.label`),
     name: t(`statNames.pitching.${name}.name`),
+    definition: t(`statHelp.pitching.${name}`),
     value,
   });
 }
 
-interface PitchingRatesProps {
+interface PitchingRatesProps extends ExplainableProps {
   line: PitchingCounts;
   /** A game length other than nine adds an ERA scaled to it. */
   inningsPerGame: number | null | undefined;
@@ -55,36 +58,51 @@ interface PitchingRatesProps {
 export function PitchingRates({
   line,
   inningsPerGame,
+  isExplainable,
 }: PitchingRatesProps): ReactElement {
   const { t } = useTranslation();
   const createStat = usePitchingStat();
   const innings = inningsPerGame ?? STANDARD_INNINGS_PER_GAME;
   const runStats = [
     createStat('innings', formatInnings(line.outs)),
-    createStat('era', formatEra(getEra(line))),
+    {
+      ...createStat('era', formatEra(getEra(line))),
+      formula: getPitchingFormula(['er'], STANDARD_INNINGS_PER_GAME, line, t),
+    },
   ];
   const otherStats = [
-    createStat('whip', formatPitchingRate(getWhip(line))),
-    createStat(
-      'strikeoutsPerNine',
-      formatPitchingRate(getStrikeoutsPerNine(line)),
-    ),
+    {
+      ...createStat('whip', formatPitchingRate(getWhip(line))),
+      formula: getPitchingFormula(['bb', 'h'], 1, line, t),
+    },
+    {
+      ...createStat(
+        'strikeoutsPerNine',
+        formatPitchingRate(getStrikeoutsPerNine(line)),
+      ),
+      formula: getPitchingFormula(['so'], STANDARD_INNINGS_PER_GAME, line, t),
+    },
   ];
   const scaledEra: Stat = {
     label: t('statNames.pitching.scaledEra.label', { innings }),
     name: t('statNames.pitching.scaledEra.name', { innings }),
     value: formatEra(getEra(line, innings)),
+    definition: t('statHelp.pitching.scaledEra', { innings }),
+    formula: getPitchingFormula(['er'], innings, line, t),
   };
   const stats =
     innings === STANDARD_INNINGS_PER_GAME
       ? [...runStats, ...otherStats]
       : [...runStats, scaledEra, ...otherStats];
-  return <StatGrid variant="headline" stats={stats} />;
+  return (
+    <StatGrid variant="headline" stats={stats} isExplainable={isExplainable} />
+  );
 }
 
 export function PitchingCountGrid({
   counts,
-}: {
+  isExplainable,
+}: ExplainableProps & {
   counts: Partial<Record<PitchingCountName, number | null>>;
 }): ReactElement {
   const createStat = usePitchingStat();
@@ -95,5 +113,7 @@ export function PitchingCountGrid({
       ? [createStat(name, formatNumber(count))]
       : [];
   });
-  return <StatGrid variant="counts" stats={stats} />;
+  return (
+    <StatGrid variant="counts" stats={stats} isExplainable={isExplainable} />
+  );
 }

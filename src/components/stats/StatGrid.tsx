@@ -5,15 +5,13 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { MAX_FONT_SCALE, spacing } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+import type { ExplainableProps, Stat } from './stat';
+import { StatSheet } from './StatSheet';
 
-export interface Stat {
-  label: string;
-  /** The full name, read by screen readers. */
-  name: string;
-  value: string;
-}
+export type { Stat };
 
-interface StatGridProps {
+interface StatGridProps extends ExplainableProps {
   stats: Stat[];
   /** `headline` is one row of large rates; `counts` wraps small cells. */
   variant: 'headline' | 'counts';
@@ -26,6 +24,8 @@ const DIGIT_WIDTH = 10;
 const LARGE_DIGIT_WIDTH = 13.5;
 const MIN_COLUMN_WIDTH = 41;
 const MAX_COLUMN_COUNT = 8;
+
+const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
 /** Returns the fewest columns that hold `stats` in the fewest rows. */
 function getColumnCount(stats: Stat[], width: number): number {
@@ -49,9 +49,15 @@ function canFitLargeValues(stats: Stat[], width: number): boolean {
   );
 }
 
-export function StatGrid({ stats, variant }: StatGridProps): ReactElement {
+export function StatGrid({
+  stats,
+  variant,
+  isExplainable = false,
+}: StatGridProps): ReactElement {
   const { t } = useTranslation();
   const [width, setWidth] = useState(INITIAL_WIDTH);
+  const [explainedName, setExplainedName] = useState<string>();
+  const explainedStat = stats.find(stat => stat.name === explainedName);
   const textWidth = width / Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
   const isHeadline = variant === 'headline';
   const isLarge = isHeadline && canFitLargeValues(stats, textWidth);
@@ -71,26 +77,55 @@ export function StatGrid({ stats, variant }: StatGridProps): ReactElement {
       }
       style={styles.grid}
     >
-      {stats.map(({ label, name, value }) => (
-        <View
-          key={name}
-          accessible
-          role="group"
-          aria-label={t('common.labeledValue', { label: name, value })}
-          style={[styles.cell, cellStyle]}
-        >
-          <AppText variant="micro" color="onSurfaceVariant" numberOfLines={1}>
-            {label}
-          </AppText>
-          <AppText
-            variant={isLarge ? 'numberLarge' : 'number'}
-            color={isHeadline ? 'statValue' : 'onSurface'}
-            numberOfLines={1}
+      {stats.map(({ label, name, value }) => {
+        const explainStat = (): void => setExplainedName(name);
+        const content = (
+          <>
+            <AppText variant="micro" color="onSurfaceVariant" numberOfLines={1}>
+              {label}
+            </AppText>
+            <AppText
+              variant={isLarge ? 'numberLarge' : 'number'}
+              color={isHeadline ? 'statValue' : 'onSurface'}
+              numberOfLines={1}
+            >
+              {value}
+            </AppText>
+          </>
+        );
+        return (
+          <View
+            key={name}
+            accessible
+            role="group"
+            aria-label={t('common.labeledValue', { label: name, value })}
+            {...(isExplainable && {
+              accessibilityHint: t('statHelp.hint'),
+              accessibilityActions: ACTIVATE_ACTIONS,
+              onAccessibilityAction: explainStat,
+            })}
+            style={[styles.cell, cellStyle]}
           >
-            {value}
-          </AppText>
-        </View>
-      ))}
+            {isExplainable ? (
+              <Touchable
+                accessible={false}
+                onPress={explainStat}
+                style={styles.cell}
+              >
+                {content}
+              </Touchable>
+            ) : (
+              content
+            )}
+          </View>
+        );
+      })}
+      {explainedStat && (
+        <StatSheet
+          stat={explainedStat}
+          onDismiss={() => setExplainedName(undefined)}
+        />
+      )}
     </View>
   );
 }

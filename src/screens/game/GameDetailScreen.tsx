@@ -11,6 +11,7 @@ import { MemoText, StickyNote } from '@/components/StickyNote';
 import { useDeleteRecord, useRecord } from '@/hooks/useRecord';
 import { useTeam } from '@/hooks/useTeams';
 import type { ScreenProps } from '@/navigation/routes';
+import { GameMilestones } from '@/screens/insights/GameMilestones';
 
 import { GameBattingCard, GamePitchingCard } from './GameLineCards';
 import { Scoreboard } from './Scoreboard';
@@ -49,7 +50,8 @@ export function GameDetailScreen({
         {game => (
           <>
             <Scoreboard game={game} teamName={team?.name} />
-            <GameBattingCard line={game.batting} />
+            <GameMilestones gameId={gameId} />
+            <GameBattingCard gameId={gameId} line={game.batting} />
             {game.pitching && (
               <GamePitchingCard
                 line={game.pitching}

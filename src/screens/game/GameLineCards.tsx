@@ -16,11 +16,13 @@ import { ScorebookDiamonds } from '@/components/stats/ScorebookDiamonds';
 import type { BattingLine } from '@/domain/battingLine';
 import type { PitchingLine } from '@/domain/pitchingLine';
 import { getConsistentResults } from '@/domain/plateAppearances';
-import { describeHits } from '@/i18n/describeLines';
+import { SeasonAvgChange } from '@/screens/insights/SeasonAvgChange';
 
 export function GameBattingCard({
+  gameId,
   line,
 }: {
+  gameId: string;
   line: BattingLine | null;
 }): ReactElement {
   const { t } = useTranslation();
@@ -37,14 +39,13 @@ export function GameBattingCard({
   const results = getConsistentResults(line);
   return (
     <Card>
-      <SectionHeader
-        title={t('game.batting')}
-        caption={describeHits(line, t)}
-      />
-      <BattingRates line={line} />
+      <SectionHeader title={t('game.batting')}>
+        <SeasonAvgChange gameId={gameId} />
+      </SectionHeader>
+      <BattingRates line={line} isExplainable />
       {results.length > 0 && <ScorebookDiamonds results={results} />}
       <DashedDivider />
-      <BattingCountGrid line={line} />
+      <BattingCountGrid line={line} isExplainable />
     </Card>
   );
 }
@@ -69,9 +70,13 @@ export function GamePitchingCard({
             : t(`game.decisions.${line.decision}`)
         }
       />
-      <PitchingRates line={line} inningsPerGame={inningsPerGame} />
+      <PitchingRates
+        line={line}
+        inningsPerGame={inningsPerGame}
+        isExplainable
+      />
       <DashedDivider />
-      <PitchingCountGrid counts={line} />
+      <PitchingCountGrid counts={line} isExplainable />
     </Card>
   );
 }

@@ -47,13 +47,17 @@ export function HomeScreen(): ReactElement {
     >
       <ScreenContent>
         <QueryContent query={homeQuery}>
-          {({ season, totals, latestGame, agenda }) =>
+          {({ season, totals, streakLength, latestGame, agenda }) =>
             latestGame || !isAgendaEmpty(agenda) ? (
               <>
                 {agenda.unrecordedSchedule && (
                   <RecordPrompt schedule={agenda.unrecordedSchedule} />
                 )}
-                <SeasonTiles season={season} totals={totals} />
+                <SeasonTiles
+                  season={season}
+                  totals={totals}
+                  streakLength={streakLength}
+                />
                 {latestGame && <LastGameCard game={latestGame} />}
                 {!latestGame && agenda.latestPractice && (
                   <LastPracticeSection practice={agenda.latestPractice} />

@@ -11,24 +11,33 @@ import {
 } from '@/domain/statFormat';
 import type { Totals } from '@/domain/totals';
 import { describeHits } from '@/i18n/describeLines';
+import { MIN_STREAK_LENGTH } from '@/storage/streakQueries';
 
 interface SeasonTilesProps {
   season: number;
   totals: Totals;
+  streakLength: number;
 }
 
 export function SeasonTiles({
   season,
   totals: { batting, pitching },
+  streakLength,
 }: SeasonTilesProps): ReactElement {
   const { t } = useTranslation();
+  const hitsCaption =
+    batting.ab > 0 ? describeHits(batting, t) : t('home.noAtBats');
   return (
     <Columns>
       <StatTile
         kind="batting"
         label={t('home.seasonAvg', { season })}
         value={formatBattingRate(getAvg(batting))}
-        caption={batting.ab > 0 ? describeHits(batting, t) : t('home.noAtBats')}
+        caption={
+          streakLength >= MIN_STREAK_LENGTH
+            ? t('insights.hitStreak', { streakLength })
+            : hitsCaption
+        }
       />
       <StatTile
         kind="pitching"

@@ -1,10 +1,7 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipGroup, ChipRow } from '@/components/ChipRow';
-import { EmptyState } from '@/components/EmptyState';
 import { createOptions } from '@/components/option';
 import { QueryContent } from '@/components/QueryContent';
 import { ScreenContent } from '@/components/ScreenContent';
@@ -15,9 +12,12 @@ import { getCurrentSeason } from '@/domain/totals';
 import { useToday } from '@/hooks/useClock';
 import { useStats } from '@/hooks/useStats';
 import { useTeams } from '@/hooks/useTeams';
+import { NoMatchingGames } from '@/screens/insights/NoMatchingGames';
 import { ShareStatsButton } from '@/screens/share/ShareStatsButton';
 import { spacing } from '@/theme/tokens';
 
+import { InsightRows } from './InsightRows';
+import { type Period, PeriodChips } from './PeriodChips';
 import { SeasonBreakdown } from './SeasonBreakdown';
 import { TotalsCards } from './TotalsCards';
 
@@ -33,7 +33,7 @@ export function FilteredStats({
   const { t } = useTranslation();
   const teams = useTeams();
   const currentSeason = getCurrentSeason(seasons, getYear(useToday()));
-  const [chosenPeriod, setPeriod] = useState<number | 'career'>();
+  const [chosenPeriod, setPeriod] = useState<Period>();
   const [chosenTeamId, setTeamId] = useState<string>();
   const [gameType, setGameType] = useState<GameType>();
 
@@ -47,16 +47,7 @@ export function FilteredStats({
 
   return (
     <>
-      <ChipRow>
-        <ChipGroup
-          label={t('common.season')}
-          options={createOptions(periods, value =>
-            value === 'career' ? t('stats.career') : String(value),
-          )}
-          value={period}
-          onChange={setPeriod}
-        />
-      </ChipRow>
+      <PeriodChips seasons={seasons} value={period} onChange={setPeriod} />
       <ScreenContent key={period} contentContainerStyle={styles.content}>
         <View style={styles.filters}>
           {teams.length > 0 && (
@@ -85,25 +76,25 @@ export function FilteredStats({
           />
         </View>
         <QueryContent query={statsQuery}>
-          {({ totals, seasons: seasonTotals }) =>
-            totals.gameCount === 0 ? (
-              <EmptyState
-                icon={SearchX}
-                title={t('stats.noMatchTitle')}
-                body={t('stats.noMatchBody')}
-              />
-            ) : (
+          {overview => {
+            const hasGames = overview.totals.gameCount > 0;
+            return (
               <>
-                <TotalsCards totals={totals} />
-                {period === 'career' && (
+                {hasGames ? (
+                  <TotalsCards overview={overview} onSelectSeason={setPeriod} />
+                ) : (
+                  <NoMatchingGames />
+                )}
+                <InsightRows filter={filter} hasGames={hasGames} />
+                {hasGames && period === 'career' && (
                   <SeasonBreakdown
-                    seasons={seasonTotals}
+                    seasons={overview.seasons}
                     onSelectSeason={setPeriod}
                   />
                 )}
               </>
-            )
-          }
+            );
+          }}
         </QueryContent>
       </ScreenContent>
     </>

@@ -1,0 +1,159 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { buildDailyGames, withHits, withPitching } from '../insights/support';
+import {
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
+import { buildGame, buildPractice } from '../support/testContext';
+
+const THREE_GAMES = buildDailyGames([
+  { ...withHits(1), opponent: 'Owls' },
+  { ...withHits(3), opponent: 'Bears', gameType: 'friendly' },
+  { ...withHits(1), opponent: 'Comets' },
+]);
+const EARLIER_SEASON_GAME = buildGame({ date: '2025-05-01', ...withHits(1) });
+
+async function openStats(game) {
+  await renderApp({ game });
+  await openTab('Stats');
+}
+
+function findChart(rateLabel) {
+  return screen.findByRole('slider', {
+    name: new RegExp(`^${rateLabel} chart`),
+  });
+}
+
+async function pressStat(label, text) {
+  const stat = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(within(stat).getByText(text)));
+}
+
+test('Home shows the current hitting streak', async () => {
+  await renderApp({ game: THREE_GAMES });
+
+  expect(await screen.findByText('3-game hit streak')).toBeOnTheScreen();
+});
+
+describe('Game detail', () => {
+  test('shows how the game moved the season average', async () => {
+    await renderApp({ game: THREE_GAMES });
+
+    await pressButton(/vs Comets/);
+
+    expect(await screen.findByText('Season .500 → .417')).toBeOnTheScreen();
+  });
+
+  test('marks a milestone', async () => {
+    await renderApp({
+      game: buildDailyGames([withHits(1), withHits(1, 4, { hr: 1 })]),
+    });
+
+    await pressButton(/vs River Cats/);
+
+    expect(await screen.findByText('First home run')).toBeOnTheScreen();
+  });
+});
+
+describe('the trend chart', () => {
+  test('has a text alternative', async () => {
+    await openStats(THREE_GAMES);
+
+    expect(await findChart('AVG')).toHaveAccessibleName(
+      'AVG chart: from .250 (Apr 1) to .417 (Apr 3). Lowest .250 (Apr 1), highest .500 (Apr 2).',
+    );
+  });
+
+  test('shows the game nearest to a touch', async () => {
+    await openStats(THREE_GAMES);
+
+    fireEvent(await findChart('AVG'), 'responderGrant', {
+      nativeEvent: { locationX: 0 },
+    });
+
+    expect(screen.getByRole('button', { name: /vs Owls/ })).toBeOnTheScreen();
+  });
+
+  test('steps to the previous game for a screen reader', async () => {
+    await openStats(THREE_GAMES);
+
+    fireEvent(await findChart('AVG'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
+
+    expect(await findChart('AVG')).toHaveAccessibilityValue({
+      text: '.500 · vs Bears · Apr 2 · 3-for-4',
+    });
+  });
+
+  test('switches to OPS', async () => {
+    await openStats([buildGame(withHits(1))]);
+
+    await pressControl('radio', 'OPS');
+
+    expect(await findChart('OPS')).toHaveAccessibleName(
+      'OPS chart: .500 (Sep 13).',
+    );
+  });
+
+  test('has one point for each season of a career', async () => {
+    await openStats([EARLIER_SEASON_GAME, ...THREE_GAMES]);
+
+    await pressControl('radio', 'Career');
+
+    expect(
+      await screen.findByLabelText(/from .250 \(2025\) to .417 \(2026\)/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('Stats', () => {
+  test('shows the change from the previous season', async () => {
+    await openStats([EARLIER_SEASON_GAME, ...THREE_GAMES]);
+
+    expect(
+      await screen.findByLabelText('AVG is up .167 from 2025'),
+    ).toBeOnTheScreen();
+  });
+
+  test("explains a batting rate with the player's numbers", async () => {
+    await openStats([buildGame(withHits(2, 4, { pa: 5, bb: 1 }))]);
+
+    await pressStat('On-base percentage: .600', 'OBP');
+
+    expect(
+      await screen.findByText('(2 + 1 + 0) ÷ (4 + 1 + 0 + 0)'),
+    ).toBeOnTheScreen();
+  });
+
+  test("explains a pitching rate with the player's numbers", async () => {
+    await openStats([buildGame(withPitching({ outs: 19, r: 2, er: 2 }))]);
+
+    await pressStat('Earned run average: 2.84', 'ERA');
+
+    expect(await screen.findByText('2 × 27 ÷ 19')).toBeOnTheScreen();
+  });
+
+  test('passes its filters on to the splits', async () => {
+    await openStats(THREE_GAMES);
+    await pressButton('Game type: All games');
+    await pressControl('radio', 'League');
+
+    await pressButton('Splits');
+
+    expect(await screen.findByText('2026 season · League')).toBeOnTheScreen();
+    expect(await screen.findByText('2-for-8')).toBeOnTheScreen();
+  });
+
+  test('leads a player without games to the practice totals', async () => {
+    await renderApp({ practice: [buildPractice({ minutes: 90 })] });
+    await openTab('Stats');
+
+    await pressButton('Practice totals');
+
+    expect(await screen.findByText('1 h 30 min of practice')).toBeOnTheScreen();
+  });
+});

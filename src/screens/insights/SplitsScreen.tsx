@@ -1,0 +1,95 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { ChipGroup, ChipRow } from '@/components/ChipRow';
+import { createOptions } from '@/components/option';
+import { QueryContent } from '@/components/QueryContent';
+import { RowGroup } from '@/components/RowGroup';
+import { StackScreen } from '@/components/StackScreen';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSplitPage } from '@/hooks/useInsights';
+import { describeTeamRecord, joinParts } from '@/i18n/describeLines';
+import type { ScreenProps } from '@/navigation/routes';
+import { CountsSummary } from '@/screens/stats/CountsSummary';
+import { SPLIT_KINDS, type SplitKind } from '@/storage/splitQueries';
+import { SCREEN_MARGIN } from '@/theme/tokens';
+
+import { FilterCaption } from './FilterCaption';
+import { NoMatchingGames } from './NoMatchingGames';
+
+const PAGE_SIZE = 30;
+const EDGE_TO_EDGE = { marginHorizontal: -SCREEN_MARGIN };
+
+export function SplitsScreen({
+  route: { params: filter },
+}: ScreenProps<'Splits'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const [selectedKind, setSelectedKind] = useState<SplitKind>('homeAway');
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const pageQuery = useSplitPage(filter, selectedKind, limit);
+
+  function describeKey(kind: SplitKind, key: string): string {
+    switch (kind) {
+      case 'homeAway':
+        return t(`game.homeAwayValues.${key === 'home' ? 'home' : 'away'}`);
+      case 'month':
+        // The year of a career's month is arbitrary and is not shown.
+        return filter.season === undefined
+          ? formatDate(`2000-${key}-01`, 'month')
+          : formatDate(`${key}-01`, 'yearMonth');
+      case 'opponent':
+        return key;
+    }
+  }
+
+  return (
+    <StackScreen title={t('insights.splits.title')}>
+      <View>
+        <FilterCaption filter={filter} />
+        <View style={EDGE_TO_EDGE}>
+          <ChipRow>
+            <ChipGroup
+              label={t('insights.splits.splitBy')}
+              options={createOptions(SPLIT_KINDS, kind =>
+                t(`insights.splits.kinds.${kind}`),
+              )}
+              value={selectedKind}
+              onChange={setSelectedKind}
+            />
+          </ChipRow>
+        </View>
+      </View>
+      <QueryContent query={pageQuery}>
+        {({ kind, splits, hasMore }) => (
+          <>
+            {splits.length === 0 && <NoMatchingGames />}
+            <RowGroup>
+              {splits.map(split => (
+                <View key={split.key} accessible>
+                  <CountsSummary
+                    title={describeKey(kind, split.key)}
+                    subtitle={joinParts([
+                      t('stats.gameCount', { count: split.gameCount }),
+                      describeTeamRecord(split.teamRecord, t),
+                    ])}
+                    counts={split}
+                  />
+                </View>
+              ))}
+            </RowGroup>
+            {hasMore && (
+              <Button
+                variant="secondary"
+                label={t('insights.splits.showMore')}
+                onPress={() => setLimit(limit + PAGE_SIZE)}
+              />
+            )}
+          </>
+        )}
+      </QueryContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { TFunction } from 'i18next';
+
+import type { Milestone } from '@/domain/milestones';
+import type { Formatters } from '@/i18n/formatters';
+
+const MINUTES_PER_HOUR = 60;
+
+export function describeMilestone(
+  { kind, threshold }: Milestone,
+  t: TFunction,
+): string {
+  return threshold === 1
+    ? t(`insights.firstMilestones.${kind}`)
+    : t(`insights.milestones.${kind}`, { threshold });
+}
+
+export function describeDateRange(
+  startDate: string,
+  endDate: string,
+  { formatDate }: Formatters,
+): string {
+  const dates = new Set([startDate, endDate]);
+  return [...dates].map(date => formatDate(date, 'date')).join(' – ');
+}
+
+export function describeDuration(totalMinutes: number, t: TFunction): string {
+  const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
+  const hoursText = t('insights.practice.hours', { hours });
+  const minutesText = t('practice.minutes', { minutes });
+  if (hours === 0) {
+    return minutesText;
+  }
+  return minutes === 0 ? hoursText : `${hoursText} ${minutesText}`;
+}
+
+export function toHours(minutes: number): number {
+  return minutes / MINUTES_PER_HOUR;
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { getAvg, getEra } from '@/domain/rates';
+import { formatBattingRate, formatEra } from '@/domain/statFormat';
+import {
+  describeHits,
+  describePitching,
+  joinParts,
+} from '@/i18n/describeLines';
+import type { Counts } from '@/storage/splitQueries';
+import { spacing } from '@/theme/tokens';
+
+function RateColumn(props: { label: string; value: string }): ReactElement {
+  return (
+    <View style={styles.rate}>
+      <AppText variant="micro" color="onSurfaceVariant">
+        {props.label}
+      </AppText>
+      <AppText variant="number" color="statValue">
+        {props.value}
+      </AppText>
+    </View>
+  );
+}
+
+interface CountsSummaryProps {
+  title: string;
+  subtitle?: string;
+  counts: Counts;
+}
+
+/** The content of a list row for a group of games: its lines, AVG and ERA. */
+export function CountsSummary({
+  title,
+  subtitle,
+  counts: { batting, pitching },
+}: CountsSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const captions = [
+    subtitle,
+    joinParts([
+      describeHits(batting, t),
+      batting.hr > 0 && t('line.hr', { count: batting.hr }),
+    ]),
+    pitching.gameCount > 0 && describePitching(pitching, t),
+  ].filter(Boolean);
+  return (
+    <View style={styles.row}>
+      <View style={styles.summary}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        {captions.map((caption, index) => (
+          <AppText key={index} variant="caption" color="onSurfaceVariant">
+            {caption}
+          </AppText>
+        ))}
+      </View>
+      <RateColumn
+        label={t('statNames.batting.avg.label')}
+        value={formatBattingRate(getAvg(batting))}
+      />
+      <RateColumn
+        label={t('statNames.pitching.era.label')}
+        value={formatEra(getEra(pitching))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  summary: { flex: 1 },
+  rate: { minWidth: 48, alignItems: 'center' },
+});
