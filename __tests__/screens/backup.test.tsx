@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createBackup } from '@/backup/createBackup';
 import { DiskFullError } from '@/platform/storageServices';
 
+import { FAKE_LOCAL_TIME } from '../../dev/fakes/FakeClock';
 import { deleteRecord, toFile } from '../backup/backupSupport';
 import {
   openTab,
@@ -14,6 +15,7 @@ import { buildGame, createTestContext } from '../support/testContext';
 import { createSyncedPair } from '../sync/TestDevice';
 
 const REMINDER = /aren't backed up yet/;
+const CURRENT_TIMESTAMP = new Date(FAKE_LOCAL_TIME).toISOString();
 
 function buildGames(count) {
   return Array.from({ length: count }, () => buildGame());
@@ -38,6 +40,12 @@ async function openPickedFile(context) {
   await openTab('More');
   await pressButton(/^Restore/);
   await pressButton('Choose a backup file');
+}
+
+async function confirmReplace() {
+  await pressButton('Replace all');
+  await pressButton('Replace my records');
+  await screen.findByLabelText(/^Kept/);
 }
 
 /** Renders Home and waits for its queries, the reminder's among them. */
@@ -66,6 +74,23 @@ describe('Backup', () => {
     expect(await screen.findByText(/isn't a backup yet/)).toBeVisible();
     expect(settingsStore.getState().lastBackupAt).toBeNull();
   });
+
+  test.each([
+    ['Yes, I saved it', CURRENT_TIMESTAMP],
+    ['Not yet', null],
+  ])(
+    'after an unknown outcome, "%s" sets the last backup to %s',
+    async (answer, expectedTimestamp) => {
+      const { platform, settingsStore } = await renderApp();
+      jest.spyOn(platform.shareSheet, 'shareFile').mockResolvedValue('unknown');
+      await startBackup();
+
+      await pressButton(answer);
+
+      expect(screen.queryByText('Did you save the file?')).toBeNull();
+      expect(settingsStore.getState().lastBackupAt).toBe(expectedTimestamp);
+    },
+  );
 
   test('a full disk is named', async () => {
     const { platform } = await renderApp();
@@ -115,7 +140,7 @@ describe('the backup reminder', () => {
     await act(() => first.signIn());
 
     expect(screen.queryByText(REMINDER)).toBeNull();
-    first.engine.stopSyncing();
+    act(() => first.engine.stopSyncing());
   });
 });
 
@@ -133,6 +158,32 @@ describe('Restore', () => {
 
     expect(await screen.findByText(/out of storage/)).toBeVisible();
     expect(screen.getByRole('button', { name: 'Merge' })).toBeEnabled();
+  });
+
+  test('Replace all from a picked file makes it the last backup', async () => {
+    const context = await createTestContext();
+    await stubPickerWithBackup(context);
+    await openPickedFile(context);
+
+    await confirmReplace();
+
+    expect(context.settingsStore.getState().lastBackupAt).toBe(
+      CURRENT_TIMESTAMP,
+    );
+  });
+
+  test('records from an automatic backup do not count as backed up', async () => {
+    const context = await createTestContext();
+    await stubPickerWithBackup(context);
+    await openPickedFile(context);
+    await confirmReplace();
+    await pressButton('Done');
+    await pressButton(/^Restore/);
+    await pressButton(/^Sep 15, 2026/);
+
+    await confirmReplace();
+
+    expect(context.settingsStore.getState().lastBackupAt).toBeNull();
   });
 
   test('a record deleted after the backup can be brought back', async () => {
@@ -163,7 +214,7 @@ describe('Restore', () => {
       await pressButton('Replace all');
 
       expect(await screen.findByText(expectedText)).toBeVisible();
-      first.engine.stopSyncing();
+      act(() => first.engine.stopSyncing());
     },
   );
 });

@@ -40,7 +40,7 @@ export type RecordLists = { [Type in RecordType]: RecordsByType[Type][] };
 export interface BackupData {
   /** Live records only. */
   records: RecordLists;
-  settings: Pick<Settings, 'language' | 'theme'> | null;
+  settings: Pick<Settings, 'language' | 'theme' | 'lastBackupAt'> | null;
   feedbackItems: FeedbackItem[];
 }
 

@@ -8,6 +8,7 @@ import {
   type ProgressReporter,
   scaleProgress,
 } from '@/progress';
+import type { ShareOutcome } from '@/platform/sharingServices';
 import { listPhotoUris } from '@/storage/backupQueries';
 import type { Connection } from '@/storage/database';
 
@@ -84,11 +85,16 @@ export async function createBackup(
   return { exportedAt, bytes };
 }
 
-/** Creates a backup and opens the share sheet. Only a shared file sets `lastBackupAt`. */
+export interface BackupAttempt {
+  exportedAt: string;
+  outcome: ShareOutcome;
+}
+
+/** Creates a backup and opens the share sheet. */
 export async function shareBackup(
   context: BackupContext,
   onProgress?: ProgressListener,
-): Promise<'shared' | 'dismissed'> {
+): Promise<BackupAttempt> {
   const { exportedAt, bytes } = await createBackup(
     context,
     createProgressReporter(onProgress),
@@ -99,8 +105,5 @@ export async function shareBackup(
     mimeType: 'application/zip',
     bytes,
   });
-  if (outcome === 'shared') {
-    context.settingsStore.setState({ lastBackupAt: exportedAt });
-  }
-  return outcome;
+  return { exportedAt, outcome };
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { battingLineSchema } from '@/domain/battingLine';
 import { feedbackItemSchema } from '@/domain/feedback';
-import { idSchema } from '@/domain/fields';
+import { idSchema, timestampSchema } from '@/domain/fields';
 import { gameSchema } from '@/domain/game';
 import { pitchingLineSchema } from '@/domain/pitchingLine';
 import { playerSchema } from '@/domain/player';
@@ -70,6 +70,7 @@ export const ELEMENT_SCHEMAS = {
   settings: z.object({
     language: z.enum(LANGUAGES),
     theme: z.enum(THEME_NAMES),
+    lastBackupAt: timestampSchema.nullable().default(null),
   }),
   feedbackItems: feedbackItemSchema,
 };

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { hasActiveSubscription } from '@/account/accountSession';
-import { shareBackup } from '@/backup/createBackup';
+import { type BackupAttempt, shareBackup } from '@/backup/createBackup';
 import {
   countRecordsByType,
   countRecordsChangedSince,
@@ -40,17 +40,35 @@ export function useBackupSummary(): UseQueryResult<BackupSummary> {
   }));
 }
 
-export function useShareBackup(): {
-  sharing: UseMutationResult<'shared' | 'dismissed', Error, void>;
+export function useShareBackup(onSaved: () => void): {
+  sharing: UseMutationResult<BackupAttempt, Error, void>;
   progress: number;
+  /** The latest attempt. Only the outcome `shared` sets `lastBackupAt`. */
+  attempt: BackupAttempt | null;
+  /** Also replaces an `unknown` outcome with the user's answer. */
+  recordAttempt(attempt: BackupAttempt): void;
 } {
   const context = useAppContext();
   const [progress, setProgress] = useState(0);
+  const [attempt, setAttempt] = useState<BackupAttempt | null>(null);
+
+  function recordAttempt(nextAttempt: BackupAttempt): void {
+    setAttempt(nextAttempt);
+    if (nextAttempt.outcome === 'shared') {
+      context.settingsStore.setState({ lastBackupAt: nextAttempt.exportedAt });
+      onSaved();
+    }
+  }
+
   const sharing = useMutation({
-    onMutate: () => setProgress(0),
+    onMutate() {
+      setProgress(0);
+      setAttempt(null);
+    },
     mutationFn: () => shareBackup(context, setProgress),
+    onSuccess: recordAttempt,
   });
-  return { sharing, progress };
+  return { sharing, progress, attempt, recordAttempt };
 }
 
 export interface BackupReminder {

@@ -119,8 +119,8 @@ export function useRestoreBackup({ backup, isAutomatic }: OpenedBackup): {
         choice,
         setProgress,
       );
-      // The picked file is now a full copy of the data. An automatic backup is
-      // on this device only, so it does not count.
+      // A picked file is now a full copy of the data. An automatic backup is on
+      // this device only, so it keeps the `lastBackupAt` that it restored.
       if (!isAutomatic) {
         context.settingsStore.setState({ lastBackupAt: backup.exportedAt });
       }

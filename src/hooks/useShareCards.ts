@@ -5,6 +5,7 @@ import {
 } from '@tanstack/react-query';
 import type { View } from 'react-native';
 
+import type { ShareOutcome } from '@/platform/sharingServices';
 import type { GameFilter } from '@/storage/gameRepository';
 import {
   type GameCardContent,
@@ -58,7 +59,7 @@ interface ShareRequest {
 
 /** Captures a view as a PNG and opens the share sheet with it. */
 export function useShareView(): UseMutationResult<
-  'shared' | 'dismissed',
+  ShareOutcome,
   Error,
   ShareRequest
 > {

@@ -6,8 +6,11 @@ export interface SharedFile {
   bytes: Uint8Array;
 }
 
+/** `unknown` means that the platform cannot tell a share from a dismissal. */
+export type ShareOutcome = 'shared' | 'dismissed' | 'unknown';
+
 export interface ShareSheet {
-  shareFile(file: SharedFile): Promise<'shared' | 'dismissed'>;
+  shareFile(file: SharedFile): Promise<ShareOutcome>;
   /** Removes the copy that the last share may have left on the device. */
   deleteSharedFiles(): Promise<void>;
 }

@@ -19,6 +19,12 @@ export const backup = defineMessages({
     start: 'Back up now',
     working: 'Packing your records',
     shared: 'Backup saved.',
+    savedQuestion: {
+      title: 'Did you save the file?',
+      body: "It counts as a backup once it's in another app, like a cloud drive or your email.",
+      confirm: 'Yes, I saved it',
+      cancel: 'Not yet',
+    },
     dismissed: "The file wasn't saved anywhere, so this isn't a backup yet.",
     failed: "The backup couldn't be made. Your records are safe, so try again.",
     diskFull:
@@ -55,6 +61,12 @@ export const backup = defineMessages({
     start: '지금 백업하기',
     working: '기록을 담는 중이에요',
     shared: '백업을 저장했어요.',
+    savedQuestion: {
+      title: '파일을 저장했나요?',
+      body: '클라우드나 메일 같은 다른 앱에 파일을 저장해야 백업이 끝나요.',
+      confirm: '네, 저장했어요',
+      cancel: '아직이에요',
+    },
     dismissed: '파일을 저장하지 않아서 아직 백업되지 않았어요.',
     failed: '백업 파일을 만들지 못했어요. 기록은 안전하니 다시 시도해 주세요.',
     diskFull:

@@ -28,10 +28,10 @@ export const shareSheet: ShareSheet = {
     });
 
     if (Platform.OS === 'android') {
-      // Most receiving apps return RESULT_CANCELED after a completed share, so a
-      // dismissal is undetectable. They may also read the file later, so it is
-      // kept until the next share.
-      return 'shared';
+      // `success` can be true once a receiving app is chosen, before it saves
+      // anything, and most apps return RESULT_CANCELED after a completed share.
+      // They may also read the file later, so it is kept until the next share.
+      return 'unknown';
     }
     await deleteIfPresent(directory);
     return success ? 'shared' : 'dismissed';

@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Divider } from '@/components/Divider';
 import { Notice } from '@/components/Notice';
 import { ProgressMeter } from '@/components/ProgressMeter';
@@ -63,24 +64,27 @@ function LastBackupNote({
 function BackupControls(): ReactElement {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  const { sharing, progress } = useShareBackup();
-
-  function startBackup(): void {
-    sharing.mutate(undefined, {
-      onSuccess(outcome) {
-        if (outcome === 'shared') {
-          showSnackbar({ text: t('backup.shared') });
-        }
-      },
-    });
-  }
+  const { sharing, progress, attempt, recordAttempt } = useShareBackup(() =>
+    showSnackbar({ text: t('backup.shared') }),
+  );
 
   return (
     <>
       {sharing.isPending && (
         <ProgressMeter label={t('backup.working')} progress={progress} />
       )}
-      {sharing.data === 'dismissed' && (
+      {attempt?.outcome === 'unknown' && (
+        <ConfirmSheet
+          variant="primary"
+          title={t('backup.savedQuestion.title')}
+          body={t('backup.savedQuestion.body')}
+          confirmLabel={t('backup.savedQuestion.confirm')}
+          cancelLabel={t('backup.savedQuestion.cancel')}
+          onConfirm={() => recordAttempt({ ...attempt, outcome: 'shared' })}
+          onDismiss={() => recordAttempt({ ...attempt, outcome: 'dismissed' })}
+        />
+      )}
+      {attempt?.outcome === 'dismissed' && (
         <Notice icon={Info} text={t('backup.dismissed')} />
       )}
       {sharing.error && (
@@ -94,7 +98,7 @@ function BackupControls(): ReactElement {
         icon={Share}
         label={t(sharing.isPending ? 'backup.working' : 'backup.start')}
         isLoading={sharing.isPending}
-        onPress={startBackup}
+        onPress={() => sharing.mutate()}
       />
     </>
   );
