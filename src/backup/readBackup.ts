@@ -20,7 +20,8 @@ import {
 } from './backupFormat';
 import { parseData } from './parseData';
 import { readPhotos } from './readPhotos';
-import { openZip, readEntry, type ZipEntry } from './zipReader';
+import type { ZipEntry } from './zipDirectory';
+import { openZip, readEntry } from './zipReader';
 
 const DECODE_BLOCK_BYTES = 64 * 1024;
 
@@ -113,9 +114,9 @@ export async function readBackup(
   const createStep = (start: number, end: number): ProgressReporter =>
     scaleProgress(reportProgress, start, end);
 
-  const entries = getBackupEntries(await openZip(bytes, createStep(0, 0.04)));
+  const entries = getBackupEntries(openZip(bytes));
   const exportedAt = parseManifest(
-    await readJsonEntry(entries, MANIFEST_ENTRY, createStep(0.04, 0.05)),
+    await readJsonEntry(entries, MANIFEST_ENTRY, createStep(0, 0.05)),
   );
   const data = await parseData(
     await readJsonEntry(entries, DATA_ENTRY, createStep(0.05, 0.5)),

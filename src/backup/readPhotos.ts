@@ -4,7 +4,8 @@ import { photoUriSchema, type Player } from '@/domain/player';
 import type { ProgressReporter } from '@/progress';
 import { PHOTO_DIRECTORY } from '@/storage/photoStorage';
 
-import { readEntry, type ZipEntry } from './zipReader';
+import type { ZipEntry } from './zipDirectory';
+import { readEntry } from './zipReader';
 
 /**
  * Returns the storage path of a photo. No text from the file reaches it unless

@@ -19,7 +19,7 @@ import {
   type CollectionName,
   MAX_RECORD_COUNT,
 } from './backupFormat';
-import { concatenateChunks } from './zipLibrary';
+import { concatenateChunks } from './concatenateChunks';
 
 const PAGE_SIZE = 100;
 
