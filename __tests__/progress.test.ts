@@ -14,7 +14,7 @@ test('work continues without a timer within its time slice', async () => {
 test('work reports and waits for a timer once its time slice is used', () => {
   const listener = jest.fn();
   const reportProgress = createProgressReporter(listener);
-  jest.advanceTimersByTime(16);
+  jest.advanceTimersByTime(50);
 
   void reportProgress(0.5);
 

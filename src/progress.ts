@@ -1,5 +1,8 @@
-/** How long work may run before the event loop gets a turn. */
-const TIME_SLICE_MS = 16;
+/**
+ * How long work may run before the event loop gets a turn. Each turn costs a render
+ * and up to a frame of waiting, so a slice of one frame can double the total time.
+ */
+const TIME_SLICE_MS = 50;
 const BATCH_SIZE = 100;
 
 export type ProgressListener = (fraction: number) => void;

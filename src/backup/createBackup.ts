@@ -22,7 +22,7 @@ import {
   MAX_FILE_BYTES,
 } from './backupFormat';
 import { serializeData } from './serializeData';
-import { writeZip } from './zipWriter';
+import { writeZip, type ZipCompression } from './zipWriter';
 
 export type BackupContext = Pick<
   AppContext,
@@ -65,6 +65,7 @@ async function readSnapshot(
 export async function createBackup(
   context: BackupContext,
   reportProgress: ProgressReporter = createProgressReporter(),
+  compression: ZipCompression = 'DEFLATE',
 ): Promise<BackupFile> {
   // One database task, so that no write or photo cleanup runs between its reads.
   const { exportedAt, entries } = await context.database.read(connection =>
@@ -80,6 +81,7 @@ export async function createBackup(
     entries,
     new Date(exportedAt),
     scaleProgress(reportProgress, 0.4, 1),
+    compression,
   );
   assertWithinLimit(bytes.length, MAX_FILE_BYTES, 'fileTooLarge');
   return { exportedAt, bytes };
