@@ -13,7 +13,7 @@ import {
   browserDocumentPicker,
 } from './services/browserPickers';
 import {
-  browserShareSheet,
+  BrowserShareSheet,
   browserViewCapture,
 } from './services/browserSharing';
 import { BrowserSqlDriver } from './services/BrowserSqlDriver';
@@ -27,6 +27,7 @@ export interface BrowserPlatform extends PlatformServices {
   billing: FakeBilling;
   sqlDriver: BrowserSqlDriver;
   photoPicker: BrowserPhotoPicker;
+  shareSheet: BrowserShareSheet;
   notifications: FakeNotificationService;
 }
 
@@ -67,7 +68,7 @@ export function createBrowserPlatform(): BrowserPlatform {
     photoPicker: new BrowserPhotoPicker(),
     documentPicker: browserDocumentPicker,
     dateTimePicker: { presentation: 'inline', Picker: BrowserDateTimePicker },
-    shareSheet: browserShareSheet,
+    shareSheet: new BrowserShareSheet(),
     viewCapture: browserViewCapture,
     notifications: new FakeNotificationService(),
   };

@@ -1,6 +1,7 @@
 import type { ApiSchemas, SubscriptionStatus } from '@/api/apiTypes';
 import type { AppContext } from '@/appContext';
 import type { Settings } from '@/domain/settings';
+import type { ShareOutcome } from '@/platform/sharingServices';
 
 import type { PurchaseOutcome } from '../fakes/FakeBilling';
 import { type RecordInputs, seedRecords } from '../fakes/seedRecords';
@@ -17,6 +18,7 @@ export interface PreviewControls {
   /** Has no effect while signed out. */
   setBillingStatus(status: SubscriptionStatus): void;
   setPurchaseOutcome(outcome: PurchaseOutcome): void;
+  setShareOutcome(outcome: ShareOutcome): void;
   setPermissionsDenied(isDenied: boolean): void;
   /** Makes every SQL statement fail, to show the error states. */
   setDatabaseFailing(isFailing: boolean): void;
@@ -46,6 +48,9 @@ export function createPreviewControls(
     },
     setPurchaseOutcome(outcome) {
       platform.billing.purchaseOutcome = outcome;
+    },
+    setShareOutcome(outcome) {
+      platform.shareSheet.outcome = outcome;
     },
     setPermissionsDenied(isDenied) {
       platform.photoPicker.isPermissionDenied = isDenied;

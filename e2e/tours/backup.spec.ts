@@ -48,6 +48,20 @@ test('backup', async ({ app, captureState }) => {
   await captureState('backup-done');
 });
 
+test('a share sheet with no outcome', async ({ app, page, captureState }) => {
+  const { t } = app;
+  await app.launchWithRecords({ game: [buildGame()] });
+  await page.evaluate(() => window.previewControls.setShareOutcome('unknown'));
+  await openDataScreen(app, 'backup');
+  await downloadBackup(app);
+  await expect(app.getText(t('backup.savedQuestion.title'))).toBeVisible();
+  await captureState('backup-question');
+
+  await app.pressButton(t('backup.savedQuestion.cancel'));
+  await expect(app.getText(t('backup.dismissed'))).toBeVisible();
+  await captureState('backup-dismissed');
+});
+
 test('unreadable files', async ({ app, captureState }) => {
   const { t } = app;
   await app.launchApp();

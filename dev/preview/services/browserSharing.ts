@@ -1,22 +1,34 @@
 import { toBlob } from 'html-to-image';
 
-import type { ShareSheet, ViewCapture } from '@/platform/sharingServices';
+import type {
+  SharedFile,
+  ShareOutcome,
+  ShareSheet,
+  ViewCapture,
+} from '@/platform/sharingServices';
 
 import { readBlob } from './browserPickers';
 
 /** Downloads the file. */
-export const browserShareSheet: ShareSheet = {
-  deleteSharedFiles: async () => {},
-  async shareFile({ fileName, mimeType, bytes }) {
+export class BrowserShareSheet implements ShareSheet {
+  outcome: ShareOutcome = 'shared';
+
+  async deleteSharedFiles(): Promise<void> {}
+
+  async shareFile({
+    fileName,
+    mimeType,
+    bytes,
+  }: SharedFile): Promise<ShareOutcome> {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(
       new Blob([bytes.slice()], { type: mimeType }),
     );
     link.download = fileName;
     link.click();
-    return 'shared';
-  },
-};
+    return this.outcome;
+  }
+}
 
 export const browserViewCapture: ViewCapture = {
   async captureView(view, widthPixels) {
