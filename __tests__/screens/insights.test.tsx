@@ -22,7 +22,7 @@ async function openStats(game) {
 }
 
 function findChart(rateLabel) {
-  return screen.findByRole('slider', {
+  return screen.findByRole('adjustable', {
     name: new RegExp(`^${rateLabel} chart`),
   });
 }
@@ -135,6 +135,18 @@ describe('Stats', () => {
     await pressStat('Earned run average: 2.84', 'ERA');
 
     expect(await screen.findByText('2 × 27 ÷ 19')).toBeOnTheScreen();
+  });
+
+  test('explains a stat when a screen reader activates it', async () => {
+    await openStats([buildGame(withHits(2))]);
+
+    fireEvent(await screen.findByLabelText('Hits: 2'), 'accessibilityTap');
+
+    expect(
+      await screen.findByText(
+        'Your singles, doubles, triples and home runs together.',
+      ),
+    ).toBeOnTheScreen();
   });
 
   test('passes its filters on to the splits', async () => {

@@ -17,6 +17,7 @@ import { COUNTS_SELECTION, TEAM_RECORD_SELECTION } from './statsQueries';
 export const SPLIT_KINDS = ['homeAway', 'month', 'opponent'] as const;
 export type SplitKind = (typeof SPLIT_KINDS)[number];
 
+export const SPLIT_PAGE_SIZE = 30;
 const RECENT_GAME_COUNT = 5;
 
 export type Counts = Omit<Totals, 'inningsPerGame'>;

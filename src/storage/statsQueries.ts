@@ -18,6 +18,19 @@ export function sumValues(value: SQLWrapper): SQL<number> {
   return sql<number>`coalesce(sum(${value}), 0)`;
 }
 
+/**
+ * Selects `fields` as one JSON column. Without a JIT, parsing it costs less than
+ * Drizzle's mapping of a column for each field.
+ */
+function selectAsObject<Name extends string>(
+  fields: Record<Name, SQL<number>>,
+): SQL<Record<Name, number>> {
+  const pairs = Object.entries(fields).map(
+    ([name, value]) => sql`${name}, ${value}`,
+  );
+  return sql`json_object(${sql.join(pairs, sql`, `)})`.mapWith(JSON.parse);
+}
+
 export const TEAM_RECORD_SELECTION = {
   wins: sumValues(sql`${games.teamScore} > ${games.oppScore}`),
   losses: sumValues(sql`${games.teamScore} < ${games.oppScore}`),
@@ -28,7 +41,7 @@ export const TEAM_RECORD_SELECTION = {
 export const COUNTS_SELECTION = {
   gameCount: count(),
   teamRecord: TEAM_RECORD_SELECTION,
-  batting: {
+  batting: selectAsObject({
     pa: sumValues(games.pa),
     ab: sumValues(games.ab),
     h: sumValues(games.h),
@@ -44,8 +57,8 @@ export const COUNTS_SELECTION = {
     sh: sumValues(games.sh),
     sb: sumValues(games.sb),
     cs: sumValues(games.cs),
-  },
-  pitching: {
+  }),
+  pitching: selectAsObject({
     gameCount: count(games.outs),
     outs: sumValues(games.outs),
     h: sumValues(games.pitchingH),
@@ -60,7 +73,7 @@ export const COUNTS_SELECTION = {
     losses: sumValues(sql`${games.decision} = 'L'`),
     saves: sumValues(sql`${games.decision} = 'S'`),
     holds: sumValues(sql`${games.decision} = 'H'`),
-  },
+  }),
 };
 
 /** Returns the totals of each season that has a matching game, newest first. */

@@ -8,8 +8,8 @@ import { getRunningSum } from './gameOrder';
 import { type GameFilter, getGameCondition } from './gameRepository';
 import { games } from './schema';
 
-/** About one for each point of a chart's width. A longer season is sampled. */
-export const MAX_TREND_POINT_COUNT = 200;
+/** A phone's chart is too narrow to select more, so a longer season is sampled. */
+const MAX_TREND_POINT_COUNT = 200;
 
 export type GameReference = Pick<Game, 'id' | 'date' | 'opponent'>;
 

@@ -88,7 +88,8 @@ export function ChartFrame({
   return (
     <View
       accessible
-      role="slider"
+      // iOS sets the adjustable trait for this name, but not for `role="slider"`.
+      accessibilityRole="adjustable"
       aria-label={summary}
       aria-valuemin={0}
       aria-valuemax={lastIndex}

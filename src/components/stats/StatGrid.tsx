@@ -25,8 +25,6 @@ const LARGE_DIGIT_WIDTH = 13.5;
 const MIN_COLUMN_WIDTH = 41;
 const MAX_COLUMN_COUNT = 8;
 
-const ACTIVATE_ACTIONS = [{ name: 'activate' }];
-
 /** Returns the fewest columns that hold `stats` in the fewest rows. */
 function getColumnCount(stats: Stat[], width: number): number {
   const longestLength = Math.max(...stats.map(stat => stat.value.length));
@@ -101,8 +99,11 @@ export function StatGrid({
             aria-label={t('common.labeledValue', { label: name, value })}
             {...(isExplainable && {
               accessibilityHint: t('statHelp.hint'),
-              accessibilityActions: ACTIVATE_ACTIONS,
+              accessibilityActions: [
+                { name: 'activate', label: t('statHelp.action') },
+              ],
               onAccessibilityAction: explainStat,
+              onAccessibilityTap: explainStat,
             })}
             style={[styles.cell, cellStyle]}
           >

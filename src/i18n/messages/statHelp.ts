@@ -2,6 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const statHelp = defineMessages({
   en: {
+    action: 'Explain',
     hint: 'Explains this stat',
     outs: 'outs',
     undefinedRate: 'There is nothing to divide by yet.',
@@ -52,6 +53,7 @@ export const statHelp = defineMessages({
     },
   },
   ko: {
+    action: '설명 보기',
     hint: '이 기록의 뜻을 보여 줘요',
     outs: '아웃 수',
     undefinedRate: '나눌 수가 0이라 아직 계산할 수 없어요.',

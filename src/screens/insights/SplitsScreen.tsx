@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ChipGroup, ChipRow } from '@/components/ChipRow';
@@ -13,14 +13,15 @@ import { useSplitPage } from '@/hooks/useInsights';
 import { describeTeamRecord, joinParts } from '@/i18n/describeLines';
 import type { ScreenProps } from '@/navigation/routes';
 import { CountsSummary } from '@/screens/stats/CountsSummary';
-import { SPLIT_KINDS, type SplitKind } from '@/storage/splitQueries';
+import {
+  SPLIT_KINDS,
+  SPLIT_PAGE_SIZE,
+  type SplitKind,
+} from '@/storage/splitQueries';
 import { SCREEN_MARGIN } from '@/theme/tokens';
 
 import { FilterCaption } from './FilterCaption';
 import { NoMatchingGames } from './NoMatchingGames';
-
-const PAGE_SIZE = 30;
-const EDGE_TO_EDGE = { marginHorizontal: -SCREEN_MARGIN };
 
 export function SplitsScreen({
   route: { params: filter },
@@ -28,7 +29,7 @@ export function SplitsScreen({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [selectedKind, setSelectedKind] = useState<SplitKind>('homeAway');
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [limit, setLimit] = useState(SPLIT_PAGE_SIZE);
   const pageQuery = useSplitPage(filter, selectedKind, limit);
 
   function describeKey(kind: SplitKind, key: string): string {
@@ -49,7 +50,7 @@ export function SplitsScreen({
     <StackScreen title={t('insights.splits.title')}>
       <View>
         <FilterCaption filter={filter} />
-        <View style={EDGE_TO_EDGE}>
+        <View style={styles.kinds}>
           <ChipRow>
             <ChipGroup
               label={t('insights.splits.splitBy')}
@@ -84,7 +85,7 @@ export function SplitsScreen({
               <Button
                 variant="secondary"
                 label={t('insights.splits.showMore')}
-                onPress={() => setLimit(limit + PAGE_SIZE)}
+                onPress={() => setLimit(limit + SPLIT_PAGE_SIZE)}
               />
             )}
           </>
@@ -93,3 +94,7 @@ export function SplitsScreen({
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  kinds: { marginHorizontal: -SCREEN_MARGIN },
+});

@@ -11,7 +11,7 @@ import { joinParts } from '@/i18n/describeLines';
 import type { PracticeWeek } from '@/storage/practiceTotals';
 import { useAppTheme } from '@/theme/useAppTheme';
 
-import { describeDuration, toHours } from './describeInsights';
+import { describeDuration, MINUTES_PER_HOUR } from './describeInsights';
 
 const BAR_WIDTH_RATIO = 0.7;
 /** Keeps a week without practice visible, so that it can be selected. */
@@ -53,7 +53,7 @@ export function WeeklyActivityCard({
           maximum: describeDuration(maxMinutes, t),
         })}
         xLabels={weeks.map(week => formatDate(week.startDate, 'shortMonth'))}
-        yDomain={[0, Math.max(MIN_AXIS_HOURS, toHours(maxMinutes))]}
+        yDomain={[0, Math.max(MIN_AXIS_HOURS, maxMinutes / MINUTES_PER_HOUR)]}
         formatTick={formatNumber}
         selectedIndex={weeks.indexOf(selectedWeek)}
         selectedText={selectedText}
@@ -64,7 +64,7 @@ export function WeeklyActivityCard({
             const width = columnWidth * BAR_WIDTH_RATIO;
             const height = Math.max(
               MIN_BAR_HEIGHT,
-              yScale(0) - yScale(toHours(week.minutes)),
+              yScale(0) - yScale(week.minutes / MINUTES_PER_HOUR),
             );
             const barColor = week.minutes > 0 ? 'practice' : 'outline';
             return (

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Milestone } from '@/domain/milestones';
 import type { Formatters } from '@/i18n/formatters';
 
-const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_HOUR = 60;
 
 export function describeMilestone(
   { kind, threshold }: Milestone,
@@ -32,8 +32,4 @@ export function describeDuration(totalMinutes: number, t: TFunction): string {
     return minutesText;
   }
   return minutes === 0 ? hoursText : `${hoursText} ${minutesText}`;
-}
-
-export function toHours(minutes: number): number {
-  return minutes / MINUTES_PER_HOUR;
 }

@@ -50,7 +50,9 @@ export function CountsSummary({
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </AppText>
         {captions.map((caption, index) => (
           <AppText key={index} variant="caption" color="onSurfaceVariant">
             {caption}

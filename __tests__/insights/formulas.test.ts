@@ -1,0 +1,42 @@
+import { createI18n } from '@/i18n/createI18n';
+import { getBattingFormula, getPitchingFormula } from '@/i18n/explainStats';
+
+import { buildBattingLine, buildPitchingLine } from '../support/testContext';
+
+const { t } = createI18n('en');
+
+test.each([
+  ['avg', 'H ÷ AB', '28 ÷ 82'],
+  [
+    'obp',
+    '(H + BB + HBP) ÷ (AB + BB + HBP + SF)',
+    '(28 + 10 + 3) ÷ (82 + 10 + 3 + 5)',
+  ],
+  ['slg', '(H + 2B + 2 × 3B + 3 × HR) ÷ AB', '(28 + 7 + 2 × 1 + 3 × 4) ÷ 82'],
+  ['ops', 'OBP + SLG', '(41 ÷ 100) + (49 ÷ 82)'],
+])('the %s formula is %s', (rateName, withNames, withValues) => {
+  const line = buildBattingLine({
+    ab: 82,
+    h: 28,
+    doubles: 7,
+    triples: 1,
+    hr: 4,
+    bb: 10,
+    hbp: 3,
+    sf: 5,
+  });
+
+  expect(getBattingFormula(rateName, line, t)).toEqual({
+    withNames,
+    withValues,
+  });
+});
+
+test('a pitching formula puts a sum of counts in parentheses', () => {
+  const line = buildPitchingLine({ outs: 19, bb: 2, h: 5 });
+
+  expect(getPitchingFormula(['bb', 'h'], 1, line, t)).toEqual({
+    withNames: '(BB + H) × 3 ÷ outs',
+    withValues: '(2 + 5) × 3 ÷ 19',
+  });
+});
