@@ -3,10 +3,11 @@ import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { Appearance, StatusBar } from 'react-native';
-import { PaperProvider, Portal } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import type { AppContext } from '@/appContext';
+import { SheetHost } from '@/components/SheetHost';
 import { SnackbarHost } from '@/components/SnackbarHost';
 import { AppReactContext } from '@/hooks/useAppContext';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -33,10 +34,10 @@ export function AppShell({ context }: { context: AppContext }): ReactElement {
             <ErrorBoundary FallbackComponent={CrashScreen}>
               <StartupGate>
                 {/* Sheets render in this host, inside the gate's providers. */}
-                <Portal.Host>
+                <SheetHost>
                   <RootNavigator />
                   <SnackbarHost />
-                </Portal.Host>
+                </SheetHost>
               </StartupGate>
             </ErrorBoundary>
           </PaperProvider>

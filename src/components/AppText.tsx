@@ -10,6 +10,7 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';
+  'aria-live'?: 'polite';
 }
 
 export function AppText({
@@ -17,6 +18,7 @@ export function AppText({
   color = 'onSurface',
   align,
   style,
+  'aria-live': liveRegion,
   ...props
 }: AppTextProps): ReactElement {
   const { colors } = useAppTheme();
@@ -26,6 +28,8 @@ export function AppText({
       allowFontScaling={allowFontScaling}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       lineBreakStrategyIOS="hangul-word"
+      // `View` translates `aria-live` for Android, and `Text` does not.
+      accessibilityLiveRegion={liveRegion}
       {...props}
       style={[
         typography[variant],

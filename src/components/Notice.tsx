@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -16,6 +17,7 @@ interface NoticeProps {
 /** A line of small text with an icon: a hint, or an error that is announced. */
 export function Notice({ icon, text, isError }: NoticeProps): ReactElement {
   const color = isError ? 'error' : 'onSurfaceVariant';
+  useAnnouncement(isError ? text : undefined);
   return (
     <View style={styles.row}>
       <View style={styles.icon}>

@@ -26,7 +26,8 @@ export function LoadingState(): ReactElement {
   const { colors } = useAppTheme();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       color={colors.primary}
       size="large"
       style={styles.spinner}

@@ -1,14 +1,24 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { useEntranceAnimation } from '@/hooks/useEntranceAnimation';
 import { radius, SCREEN_MARGIN, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
 import { AppText } from './AppText';
+import { RegisterSheetContext } from './SheetHost';
 
 interface SheetProps {
   title: string;
@@ -30,7 +40,18 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const entranceStyle = useEntranceAnimation();
+  // Not a percentage: on iOS, Paper applies `maxHeight` inside a view that is
+  // sized by the content, which would clip every sheet.
+  const maxHeight = useSafeAreaFrame().height - insets.top - spacing.xxxl;
+  const registerSheet = useContext(RegisterSheetContext);
+  const navigation = useContext(NavigationContext);
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => registerSheet?.(), [registerSheet]);
+  // A pressed reminder can open another screen, which the sheet would cover.
+  useEffect(
+    () => navigation?.addListener('blur', () => onDismiss()),
+    [navigation, onDismiss],
+  );
 
   return (
     <Portal>
@@ -39,7 +60,7 @@ export function Sheet({
         overlayAccessibilityLabel={t('common.close')}
         onDismiss={onDismiss}
         style={styles.wrapper}
-        contentContainerStyle={[styles.sheet, entranceStyle]}
+        contentContainerStyle={[styles.sheet, { maxHeight }, entranceStyle]}
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
           <AppText role="heading" variant="subtitle" style={styles.title}>
@@ -64,7 +85,7 @@ const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
     sheet: {
-      maxHeight: '90%',
+      flexShrink: 1,
       borderTopLeftRadius: radius.sheet,
       borderTopRightRadius: radius.sheet,
       backgroundColor: colors.surface,

@@ -3,8 +3,14 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppContext } from '@/hooks/useAppContext';
-import { fontFamily, radius, SCREEN_MARGIN } from '@/theme/tokens';
+import {
+  fontFamily,
+  MAX_FONT_SCALE,
+  radius,
+  SCREEN_MARGIN,
+} from '@/theme/tokens';
 
 const DURATION_MS = 3000;
 const DURATION_WITH_ACTION_MS = 8000;
@@ -15,6 +21,7 @@ const BOTTOM_OFFSET = 64;
 export function SnackbarHost(): ReactElement | null {
   const { sessionStore } = useAppContext();
   const message = useStore(sessionStore, session => session.snackbar);
+  useAnnouncement(message?.text);
   if (!message) {
     return null;
   }
@@ -25,8 +32,13 @@ export function SnackbarHost(): ReactElement | null {
       visible
       duration={message.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
       action={
-        message.action && { ...message.action, labelStyle: styles.action }
+        message.action && {
+          ...message.action,
+          labelStyle: styles.action,
+          maxFontSizeMultiplier: MAX_FONT_SCALE,
+        }
       }
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       onDismiss={() => sessionStore.setState({ snackbar: null })}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}

@@ -34,7 +34,8 @@ export function SwitchRow({
         )}
       </View>
       <Switch
-        aria-label={label}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         disabled={disabled}
         onValueChange={onChange}

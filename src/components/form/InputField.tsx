@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { fontFamily, MAX_FONT_SCALE, spacing } from '@/theme/tokens';
@@ -30,17 +31,21 @@ export function InputField({
   onBlur,
   ...props
 }: InputFieldProps): ReactElement {
+  const { t } = useTranslation();
   const { colors, dark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle(error, isFocused);
+  const isTextArea = props.multiline && props.inputMode !== 'numeric';
   return (
     <FieldFrame label={label} fullName={fullName} error={error}>
       <View style={boxStyle}>
         {leadingAccessory}
         <TextInput
           aria-label={fullName ?? label}
-          // On iOS this also adds a Done bar to the number pad.
-          returnKeyType={props.multiline ? 'default' : 'done'}
+          returnKeyType={isTextArea ? 'default' : 'done'}
+          submitBehavior={isTextArea ? 'newline' : 'blurAndSubmit'}
+          // The button that closes iOS's number pad, which has no return key.
+          inputAccessoryViewButtonLabel={t('common.done')}
           keyboardAppearance={dark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.onSurfaceVariant}
@@ -56,7 +61,7 @@ export function InputField({
           }}
           style={[
             styles.input,
-            props.multiline && styles.multiline,
+            isTextArea && styles.textArea,
             { color: colors.onSurface },
             style,
           ]}
@@ -77,7 +82,7 @@ const styles = StyleSheet.create({
     fontFamily: fontFamily.medium,
     fontSize: 16,
   },
-  multiline: {
+  textArea: {
     minHeight: 104,
     maxHeight: 180,
     paddingVertical: spacing.md,

@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { MAX_COUNT } from '@/domain/fields';
 import { usePlatform } from '@/hooks/useAppContext';
@@ -36,6 +36,9 @@ export function Stepper({
     <NumberField
       {...props}
       emptyValue={emptyValue}
+      // On Android a centered single-line input takes every drag that starts on
+      // it, so the form would not scroll.
+      multiline={Platform.OS === 'android'}
       style={styles.input}
       leadingAccessory={
         <IconButton
@@ -62,5 +65,9 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  input: { paddingHorizontal: 0, textAlign: 'center' },
+  input: {
+    paddingHorizontal: 0,
+    textAlign: 'center',
+    textAlignVertical: 'center',
+  },
 });

@@ -76,5 +76,5 @@ export function LiveLine({ editor }: GameSectionProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { width: 184 },
+  container: { width: 184, flexShrink: 1 },
 });
