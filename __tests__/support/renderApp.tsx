@@ -4,7 +4,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppShell } from '@/AppShell';
 
 import type { RecordInputs } from '../../dev/fakes/seedRecords';
+import { wrapAmbientTimersInAct } from './ambientTimers';
 import { createTestContext } from './testContext';
+
+wrapAmbientTimersInAct();
 
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
