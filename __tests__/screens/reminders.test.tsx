@@ -12,6 +12,11 @@ import { buildGame, createTestContext } from '../support/testContext';
 
 const schedule = buildScheduleAt('2026-09-20T09:30');
 
+function pressFollowUp({ notifications }) {
+  const data = { scheduleId: schedule.id, type: 'followUp' };
+  return act(async () => notifications.pressNotification({ data }));
+}
+
 async function turnOnReminders() {
   await openTab('More');
   await pressButton(/^Reminders/);
@@ -79,13 +84,46 @@ test('a follow-up opens its own editor above an open one', async () => {
   await pressButton('Add game');
   await typeText('Opponent', 'Comets');
 
-  await act(async () =>
-    platform.notifications.pressNotification({
-      data: { scheduleId: schedule.id, type: 'followUp' },
-    }),
-  );
+  await pressFollowUp(platform);
 
   expect(await screen.findByDisplayValue('River Cats')).toBeOnTheScreen();
+});
+
+test('a follow-up keeps what was typed in its open editor', async () => {
+  const { platform } = await renderApp({ schedule: [schedule] });
+  await pressFollowUp(platform);
+  await typeText('Opponent', 'Comets');
+
+  await pressFollowUp(platform);
+
+  expect(screen.getByLabelText('Opponent')).toHaveDisplayValue('Comets');
+});
+
+test("saving a follow-up's record keeps an edit of another game", async () => {
+  const { platform } = await renderApp({
+    schedule: [schedule],
+    game: [buildGame()],
+  });
+  await pressButton(/Last game/);
+  await pressButton('Edit');
+  await typeText('Opponent', 'Comets');
+  await pressFollowUp(platform);
+  await screen.findByDisplayValue('River Cats');
+
+  await pressButton('Save');
+  await screen.findByText('Delete game');
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Opponent')).toHaveDisplayValue('Comets');
+});
+
+test('a follow-up closes an open sheet', async () => {
+  const { platform } = await renderApp({ schedule: [schedule] });
+  await pressButton(/vs River Cats/);
+
+  await pressFollowUp(platform);
+
+  expect(screen.queryByText('Rained out or cancelled')).not.toBeOnTheScreen();
 });
 
 describe('from a cold start', () => {

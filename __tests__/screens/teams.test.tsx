@@ -130,6 +130,15 @@ test('a team added from the game editor is selected, and the form is kept', asyn
   expect(screen.getByLabelText('Opponent')).toHaveDisplayValue('Night Owls');
 });
 
+test('with two teams, the game editor asks for the team first', async () => {
+  await renderApp({ team: [buildTeam(), buildTeam({ name: 'Old Boys' })] });
+
+  await pressButton('Add game');
+
+  const [firstField] = await screen.findAllByLabelText(/^(Team:|Opponent)/);
+  expect(firstField).toHaveAccessibleName(/^Team:/);
+});
+
 describe('More header', () => {
   async function openMore(color) {
     const team = buildTeam({ color });

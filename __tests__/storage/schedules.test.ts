@@ -148,6 +148,19 @@ describe("Home's agenda", () => {
     expect(unrecordedSchedule).toMatchObject(newer);
   });
 
+  test('has the first game of an unrecorded doubleheader', async () => {
+    const [firstGame, secondGame] = ['07:00', '13:00'].map(time =>
+      buildScheduleAt(`2026-09-13T${time}`),
+    );
+    const context = await createTestContext({
+      schedule: [secondGame, firstGame],
+    });
+
+    const { unrecordedSchedule } = await readAgenda(context);
+
+    expect(unrecordedSchedule).toMatchObject(firstGame);
+  });
+
   test('omits cancelled schedules, past and future', async () => {
     const context = await createTestContext({
       schedule: ['14', '16'].map(day =>

@@ -13,6 +13,7 @@ import {
   sql,
 } from 'drizzle-orm';
 
+import { toCalendarDate } from '@/domain/calendarDate';
 import { resolveSchedule, type Schedule } from '@/domain/schedule';
 import { addToDate, toTimestamp } from '@/domain/scheduleTimes';
 
@@ -121,7 +122,11 @@ export function listPlannedSchedules(
   return listSchedules(connection, { where, limit });
 }
 
-/** Returns the latest recent schedule that has started and is still planned. */
+/**
+ * Returns the first started and still planned schedule of the latest day that
+ * has one. Games of one day are ordered by `createdAt`, so the first game of a
+ * doubleheader must be recorded first.
+ */
 export async function findUnrecordedSchedule(
   connection: Connection,
   now: string,
@@ -131,7 +136,7 @@ export async function findUnrecordedSchedule(
       select startsAt from ${schedules}
       where deletedAt is null and startsAt <= ${now}
       order by startsAt desc limit ${RECENT_SCHEDULE_COUNT}))`;
-  const [schedule] = await listSchedules(connection, {
+  const [latestSchedule] = await listSchedules(connection, {
     where: and(
       between(schedules.startsAt, earliestRecentStart, now),
       isPlanned,
@@ -139,5 +144,16 @@ export async function findUnrecordedSchedule(
     orderBy: [desc(schedules.startsAt)],
     limit: 1,
   });
-  return schedule ?? null;
+  if (!latestSchedule) {
+    return null;
+  }
+  const dayStart = toTimestamp(
+    toCalendarDate(latestSchedule.startsAt),
+    '00:00',
+  );
+  const [firstSchedule] = await listSchedules(connection, {
+    where: and(gte(schedules.startsAt, dayStart), isPlanned),
+    limit: 1,
+  });
+  return firstSchedule ?? null;
 }

@@ -12,17 +12,22 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { GAME_TYPES, HOME_AWAY_VALUES } from '@/domain/game';
 import { useGameSuggestions } from '@/hooks/useGames';
 
-import type { GameSectionProps } from './gameForm';
+import type { TeamSectionProps } from './gameForm';
 
-export function DetailsSection({ editor }: GameSectionProps): ReactElement {
+export function DetailsSection({
+  editor,
+  hasTeamField,
+}: TeamSectionProps): ReactElement {
   const { t } = useTranslation();
   const venues = useGameSuggestions('venue');
   return (
     <Card>
       <SectionHeader title={t('game.details')} />
-      <Field editor={editor} name="teamId">
-        {field => <TeamField {...field} />}
-      </Field>
+      {hasTeamField && (
+        <Field editor={editor} name="teamId">
+          {field => <TeamField {...field} />}
+        </Field>
+      )}
       <Field editor={editor} name="venue">
         {field => (
           <TextField

@@ -10,6 +10,7 @@ import { useEditor } from '@/hooks/useEditor';
 import { useGameFields, useSaveGame } from '@/hooks/useGames';
 import { useSelectedPlayer } from '@/hooks/usePlayers';
 import { useConfirmRecordSave } from '@/hooks/usePlayerSelection';
+import { useTeams } from '@/hooks/useTeams';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { BattingSection } from './BattingSection';
@@ -40,6 +41,10 @@ function GameForm({
     createGameFormSchema(useToday()),
     toGameFormValues(initialFields),
   );
+  // With several teams the prefilled one is a guess, so it leads the form.
+  // Read once, so that the field stays where it is when it adds a team.
+  const activeTeams = useTeams().filter(team => !team.archived);
+  const [hasSeveralTeams] = useState(activeTeams.length > 1);
   return (
     <EditorScreen
       editor={editor}
@@ -49,10 +54,10 @@ function GameForm({
       onSaved={onSaved}
     >
       <GamePlayerField editor={editor} isNewGame={isNewGame} />
-      <MatchupSection editor={editor} />
+      <MatchupSection editor={editor} hasTeamField={hasSeveralTeams} />
       <BattingSection editor={editor} />
       <PitchingSection editor={editor} />
-      <DetailsSection editor={editor} />
+      <DetailsSection editor={editor} hasTeamField={!hasSeveralTeams} />
     </EditorScreen>
   );
 }
@@ -74,8 +79,12 @@ export function GameEditorScreen({
 
   function showSavedGame({ playerId }: GameFields): void {
     confirmSave(playerId);
-    // Returns to the detail screen if it opened the editor, else replaces the editor.
-    navigation.popTo('GameDetail', { gameId });
+    if (storedGameId) {
+      navigation.popTo('GameDetail', { gameId });
+    } else {
+      // `popTo` would close every screen above the detail of another game.
+      navigation.replace('GameDetail', { gameId });
+    }
   }
 
   return (

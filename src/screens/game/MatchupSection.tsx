@@ -6,13 +6,17 @@ import { Columns } from '@/components/Columns';
 import { DateField } from '@/components/form/DateField';
 import { Field } from '@/components/form/Field';
 import { NumberField } from '@/components/form/NumberField';
+import { TeamField } from '@/components/form/TeamField';
 import { TextField } from '@/components/form/TextField';
 import { getYear } from '@/domain/calendarDate';
 import { useGameSuggestions } from '@/hooks/useGames';
 
-import type { GameSectionProps } from './gameForm';
+import type { TeamSectionProps } from './gameForm';
 
-export function MatchupSection({ editor }: GameSectionProps): ReactElement {
+export function MatchupSection({
+  editor,
+  hasTeamField,
+}: TeamSectionProps): ReactElement {
   const { t } = useTranslation();
   const opponents = useGameSuggestions('opponent');
 
@@ -27,6 +31,11 @@ export function MatchupSection({ editor }: GameSectionProps): ReactElement {
 
   return (
     <Card>
+      {hasTeamField && (
+        <Field editor={editor} name="teamId">
+          {field => <TeamField {...field} />}
+        </Field>
+      )}
       <Field editor={editor} name="opponent">
         {field => (
           <TextField

@@ -28,6 +28,10 @@ export interface GameSectionProps {
   editor: GameEditor;
 }
 
+export interface TeamSectionProps extends GameSectionProps {
+  hasTeamField: boolean;
+}
+
 export function createGameFormSchema(
   today: string,
 ): z.ZodType<GameFields, GameFormValues> {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { PlayerAvatarButton } from '@/components/player/PlayerSwitcher';
@@ -19,6 +20,7 @@ import { LastPracticeSection } from '@/screens/practice/LastPracticeSection';
 import { RecordPrompt } from '@/screens/schedule/RecordPrompt';
 import { UpNextSection } from '@/screens/schedule/UpNextSection';
 import { isAgendaEmpty } from '@/storage/homeAgenda';
+import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 
 import { HomeEmptyState } from './HomeEmptyState';
 import { LastGameCard } from './LastGameCard';
@@ -38,6 +40,10 @@ export function HomeScreen(): ReactElement {
     isError: summaryQuery.isError || agendaQuery.isError,
     refetch: () => Promise.all([summaryQuery.refetch(), agendaQuery.refetch()]),
   };
+  const { data } = homeQuery;
+  const hasContent =
+    data !== undefined &&
+    (data.latestGame !== null || !isAgendaEmpty(data.agenda));
 
   return (
     <TabScreen
@@ -48,7 +54,7 @@ export function HomeScreen(): ReactElement {
       <ScreenContent>
         <QueryContent query={homeQuery}>
           {({ season, totals, streakLength, latestGame, agenda }) =>
-            latestGame || !isAgendaEmpty(agenda) ? (
+            hasContent ? (
               <>
                 {agenda.unrecordedSchedule && (
                   <RecordPrompt schedule={agenda.unrecordedSchedule} />
@@ -64,11 +70,6 @@ export function HomeScreen(): ReactElement {
                 )}
                 <UpNextSection schedules={agenda.upcomingSchedules} />
                 <BackupReminder />
-                <Button
-                  icon={Plus}
-                  label={t('home.addGame')}
-                  onPress={() => navigation.navigate('GameEditor')}
-                />
               </>
             ) : (
               <>
@@ -79,6 +80,18 @@ export function HomeScreen(): ReactElement {
           }
         </QueryContent>
       </ScreenContent>
+      {hasContent && (
+        <Button
+          icon={Plus}
+          label={t('home.addGame')}
+          onPress={() => navigation.navigate('GameEditor')}
+          style={styles.addButton}
+        />
+      )}
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  addButton: { marginHorizontal: SCREEN_MARGIN, marginVertical: spacing.sm },
+});

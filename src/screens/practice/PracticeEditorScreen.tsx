@@ -68,7 +68,12 @@ export function PracticeEditorScreen({
 
   function showSavedPractice({ playerId }: PracticeFields): void {
     confirmSave(playerId);
-    navigation.popTo('PracticeDetail', { practiceId });
+    if (storedPracticeId) {
+      navigation.popTo('PracticeDetail', { practiceId });
+    } else {
+      // `popTo` would close every screen above the detail of another practice.
+      navigation.replace('PracticeDetail', { practiceId });
+    }
   }
 
   return (

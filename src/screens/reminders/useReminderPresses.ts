@@ -1,6 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { shallow } from 'zustand/shallow';
 
+import type { Schedule } from '@/domain/schedule';
 import { useAppContext } from '@/hooks/useAppContext';
 import {
   createCalendarAction,
@@ -17,6 +19,22 @@ export function useReminderPresses(): void {
   const { platform, database } = useAppContext();
 
   useEffect(() => {
+    function openRecord(schedule: Schedule): void {
+      const [name, params] = getRecordRoute(schedule);
+      // A second editor of one schedule would save a second record.
+      const isOpen = navigation
+        .getState()
+        ?.routes.some(
+          route =>
+            route.name === name &&
+            shallow<object | undefined>(route.params, params),
+        );
+      if (!isOpen) {
+        // `navigate` would reuse an open editor of another record.
+        navigation.dispatch(StackActions.push(name, params));
+      }
+    }
+
     async function openReminder({
       scheduleId = '',
       type,
@@ -25,9 +43,7 @@ export function useReminderPresses(): void {
         findSchedule(connection, scheduleId),
       );
       if (type === 'followUp' && schedule && schedule.status !== 'cancelled') {
-        const [name, params] = getRecordRoute(schedule);
-        // `navigate` would reuse an open editor of another record.
-        navigation.dispatch(StackActions.push(name, params));
+        openRecord(schedule);
       } else {
         navigation.dispatch(createCalendarAction(schedule?.startsAt));
       }

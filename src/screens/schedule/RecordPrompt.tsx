@@ -9,7 +9,10 @@ import { Card } from '@/components/Card';
 import { Touchable } from '@/components/Touchable';
 import type { Schedule } from '@/domain/schedule';
 import { useFormatters } from '@/hooks/useFormatters';
-import { getScheduleTitle } from '@/i18n/describeSchedule';
+import {
+  describeTimeAndVenue,
+  getScheduleTitle,
+} from '@/i18n/describeSchedule';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
@@ -24,7 +27,7 @@ export function RecordPrompt({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate } = useFormatters();
+  const formatters = useFormatters();
   const styles = useStyles();
   return (
     <Card style={styles.card}>
@@ -33,11 +36,18 @@ export function RecordPrompt({
           <Touchable onPress={openMenu} style={styles.text}>
             <AppText variant="caption" color="onPrimaryContainer">
               {t('schedule.prompt', {
-                date: formatDate(schedule.startsAt, 'monthDay'),
+                date: formatters.formatDate(schedule.startsAt, 'monthDay'),
               })}
             </AppText>
             <AppText variant="bodyStrong" numberOfLines={1}>
               {getScheduleTitle(schedule, t)}
+            </AppText>
+            <AppText
+              variant="caption"
+              color="onPrimaryContainer"
+              numberOfLines={1}
+            >
+              {describeTimeAndVenue(schedule, formatters)}
             </AppText>
           </Touchable>
         )}
