@@ -156,6 +156,20 @@ test.each([
   expect(await readState()).toEqual(expected);
 });
 
+test('a deletion succeeds although it makes another request fail with 401', async () => {
+  const context = await createSignedInContext('active');
+  context.platform.connection.runBeforeResponse('DELETE /account', () =>
+    context.syncEngine.syncNow(),
+  );
+
+  await deleteAccount(context);
+
+  expect(context.sessionStore.getState()).toMatchObject({
+    account: null,
+    isSessionExpired: false,
+  });
+});
+
 test('a failed deletion keeps the session', async () => {
   const context = await createSignedInContext();
   context.platform.connection.failRequests('internal_error');

@@ -84,6 +84,19 @@ test('times out after 10 seconds', async () => {
   expect(await outcome).toMatchObject({ kind: 'timeout' });
 });
 
+test('recognizes the timeout that Android reports as a network error', async () => {
+  jest.useFakeTimers();
+  const { api } = createClient(async config => {
+    await new Promise(resolve => setTimeout(resolve, config.timeout));
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  });
+
+  const outcome = api.getAccount().catch(error => error);
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+  expect(await outcome).toMatchObject({ kind: 'timeout' });
+});
+
 test.each([
   ['internal_error', { kind: 'server', status: 500, isTransient: true }],
   [

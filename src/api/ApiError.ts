@@ -54,7 +54,11 @@ const CODES_BY_STATUS: Partial<Record<number, ApiErrorCode>> = {
   404: 'not_found',
 };
 
-export function convertToApiError(error: unknown): ApiError {
+/** Android reports a timeout as a plain network error, which `hasTimeoutElapsed` tells apart. */
+export function convertToApiError(
+  error: unknown,
+  { hasTimeoutElapsed }: { hasTimeoutElapsed: boolean },
+): ApiError {
   if (isCancel(error)) {
     return new ApiError('aborted');
   }
@@ -63,6 +67,7 @@ export function convertToApiError(error: unknown): ApiError {
   }
   if (!error.response) {
     const isTimeout =
+      hasTimeoutElapsed ||
       error.code === AxiosError.ETIMEDOUT ||
       error.code === AxiosError.ECONNABORTED;
     return new ApiError(isTimeout ? 'timeout' : 'offline');

@@ -62,10 +62,12 @@ export function createApiClient(
   });
 
   async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
+    const startTime = Date.now();
     try {
       return (await http.request<Body>(config)).data;
     } catch (error) {
-      throw convertToApiError(error);
+      const hasTimeoutElapsed = Date.now() - startTime >= REQUEST_TIMEOUT_MS;
+      throw convertToApiError(error, { hasTimeoutElapsed });
     }
   }
 
@@ -73,7 +75,7 @@ export function createApiClient(
     return sendRequest({ method: 'post', url, data });
   }
 
-  /** The outcome is discarded if the session has ended or changed meanwhile. */
+  /** A failure is reported as `aborted` if the session has ended or changed meanwhile. */
   async function sendWithToken<Body>(
     config: AxiosRequestConfig,
   ): Promise<Body> {
@@ -83,12 +85,9 @@ export function createApiClient(
     }
     const headers = { ...config.headers, Authorization: `Bearer ${token}` };
     try {
-      return await sendRequest<Body>({ ...config, headers }).finally(() => {
-        if (session.getToken() !== token) {
-          throw new ApiError('aborted');
-        }
-      });
+      return await sendRequest<Body>({ ...config, headers });
     } catch (error) {
+      throwIfSessionChanged(token);
       if (error instanceof ApiError && error.status === 401) {
         session.handleUnauthenticated();
       } else if (error instanceof ApiError && error.status === 403) {
@@ -98,22 +97,39 @@ export function createApiClient(
     }
   }
 
+  /** Like `sendWithToken`, and also discards a successful response of an earlier session. */
+  async function sendInSession<Body>(
+    config: AxiosRequestConfig,
+  ): Promise<Body> {
+    const token = session.getToken();
+    const body = await sendWithToken<Body>(config);
+    throwIfSessionChanged(token);
+    return body;
+  }
+
+  function throwIfSessionChanged(token: string | null): void {
+    if (session.getToken() !== token) {
+      throw new ApiError('aborted');
+    }
+  }
+
   return {
     requestEmailCode: body => postPublic('/auth/email/request', body),
     signInWithEmail: body => postPublic('/auth/email/verify', body),
     signInWithApple: body => postPublic('/auth/apple', body),
     submitFeedback: body => postPublic('/feedback', body),
-    signOut: () => sendWithToken({ method: 'post', url: '/auth/sign-out' }),
-    getAccount: () => sendWithToken({ url: '/account' }),
+    signOut: () => sendInSession({ method: 'post', url: '/auth/sign-out' }),
+    getAccount: () => sendInSession({ url: '/account' }),
+    // The deletion itself can end the session first, through another request's 401.
     deleteAccount: () => sendWithToken({ method: 'delete', url: '/account' }),
     submitReceipt: data =>
-      sendWithToken({ method: 'post', url: '/subscription/receipt', data }),
+      sendInSession({ method: 'post', url: '/subscription/receipt', data }),
     pullRecords: (params, signal) =>
-      sendWithToken({ url: '/sync/pull', params, signal }),
+      sendInSession({ url: '/sync/pull', params, signal }),
     pushRecords: (data, signal) =>
-      sendWithToken({ method: 'post', url: '/sync/push', data, signal }),
+      sendInSession({ method: 'post', url: '/sync/push', data, signal }),
     uploadPhoto: (id, bytes, signal) =>
-      sendWithToken({
+      sendInSession({
         method: 'post',
         url: '/media',
         params: { id },
@@ -124,7 +140,7 @@ export function createApiClient(
       }),
     downloadPhoto: async (id, signal) =>
       new Uint8Array(
-        await sendWithToken<ArrayBuffer>({
+        await sendInSession<ArrayBuffer>({
           url: `/media/${id}`,
           responseType: 'arraybuffer',
           signal,
