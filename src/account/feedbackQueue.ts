@@ -17,8 +17,8 @@ export type FeedbackInput = Pick<FeedbackItem, 'category' | 'message'>;
 export interface FeedbackQueue {
   /** Stores `input`, tries to send it and returns its status. It rejects only if storing fails. */
   submitFeedback(input: FeedbackInput): Promise<FeedbackItem['status']>;
-  /** Returns the ids that were sent; the others stay queued. It never rejects. */
-  sendQueuedFeedback(): Promise<string[]>;
+  /** What cannot be sent stays queued. It never rejects. */
+  sendQueuedFeedback(): Promise<void>;
 }
 
 export function createFeedbackQueue(
@@ -28,8 +28,7 @@ export function createFeedbackQueue(
 ): FeedbackQueue {
   const enqueueTask = pLimit(1);
 
-  async function sendItems(): Promise<string[]> {
-    const sentIds: string[] = [];
+  async function sendItems(): Promise<void> {
     const items = await database.read(listQueuedFeedback).catch(() => []);
     for (const { id, category, message, appVersion, deviceModel } of items) {
       try {
@@ -42,7 +41,6 @@ export function createFeedbackQueue(
           deviceModel,
         });
         await database.write(transaction => markFeedbackSent(transaction, id));
-        sentIds.push(id);
       } catch (error) {
         // A refused item must not block the ones behind it.
         const isRefused = error instanceof ApiError && !error.isTransient;
@@ -51,22 +49,25 @@ export function createFeedbackQueue(
         }
       }
     }
-    return sentIds;
   }
 
   return {
     sendQueuedFeedback: () => enqueueTask(sendItems),
-    submitFeedback: input =>
-      enqueueTask(async () => {
-        const item: FeedbackItem = {
-          ...input,
-          id: createUuid(),
-          appVersion: device.appVersion,
-          deviceModel: device.model,
-          status: 'queued',
-        };
-        await database.write(transaction => insertFeedback(transaction, item));
-        return (await sendItems()).includes(item.id) ? 'sent' : 'queued';
-      }),
+    async submitFeedback(input) {
+      const item: FeedbackItem = {
+        ...input,
+        id: createUuid(),
+        appVersion: device.appVersion,
+        deviceModel: device.model,
+        status: 'queued',
+      };
+      // Stored at once: an earlier send can hold the queue until it times out.
+      await database.write(transaction => insertFeedback(transaction, item));
+      await enqueueTask(sendItems);
+      const queuedItems = await database
+        .read(listQueuedFeedback)
+        .catch(() => [item]);
+      return queuedItems.some(({ id }) => id === item.id) ? 'queued' : 'sent';
+    },
   };
 }
