@@ -82,6 +82,20 @@ test('a transaction stays unfinished until the server has its receipt', async ()
   ).toBe(true);
 });
 
+test('a failed restore is not reported as a purchase that will be sent later', async () => {
+  const context = await createSignedInContext();
+  await context.subscriptionService.purchasePlan();
+  context.platform.connection.isOffline = true;
+
+  await expect(
+    context.subscriptionService.restorePurchases(),
+  ).rejects.toMatchObject({ kind: 'offline' });
+
+  expect(
+    context.subscriptionService.receiptStore.getState().hasUnsentReceipt,
+  ).toBe(false);
+});
+
 test('an unsent receipt is sent at the next launch', async () => {
   const context = await createSignedInContext();
   await purchaseWithUnsentReceipt(context);

@@ -8,6 +8,7 @@ import {
   EMAIL,
   getAccount,
   listRequestedRoutes,
+  signInAs,
 } from '../support/accountContext';
 import {
   openTab,
@@ -156,6 +157,25 @@ test('a new phone goes from the welcome screen to its records', async () => {
   await typeText('Sign-in code', server.getSignInCode(EMAIL));
 
   expect(await screen.findByText(/River Cats/)).toBeVisible();
+});
+
+test('a new phone can return to a postponed merge question', async () => {
+  const context = createContextOnPlatform(await createFakePlatform());
+  await startApp(context);
+  renderContext(context);
+  await pressButton(/Sign in/);
+  for (const email of ['minsu@example.com', EMAIL]) {
+    context.platform.server.setSubscriptionStatus(email, 'active');
+    await act(async () => {
+      await signInAs(context, email);
+      await context.syncEngine.syncNow();
+    });
+  }
+
+  await pressButton(/later/i);
+
+  expect(await screen.findByText(/choose how to start/)).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Choose/ })).toBeVisible();
 });
 
 describe('account deletion', () => {

@@ -49,6 +49,15 @@ test.each([
   expect(screen.getByRole('button', { name: buttonName })).toBeVisible();
 });
 
+test('an expired subscription can be managed in the store', async () => {
+  const manage = jest.fn(async () => {});
+  await openSubscription('expired', { manage });
+
+  await pressButton('Manage subscription');
+
+  expect(manage).toHaveBeenCalledTimes(1);
+});
+
 test('a purchase turns sync on', async () => {
   await openSubscription();
 

@@ -13,7 +13,7 @@ export interface SubscriptionService {
   receiptStore: StoreApi<{ hasUnsentReceipt: boolean }>;
   purchasePlan(): Promise<void>;
   restorePurchases(): Promise<void>;
-  /** Sends `subscription` to the server, then finishes its transaction. */
+  /** Sends an unfinished transaction to the server, then finishes it. */
   submitReceipt(subscription: StoreSubscription): Promise<void>;
   /** Sends the store's unfinished purchases, then reads the account. */
   refreshStatus(): Promise<void>;
@@ -28,32 +28,34 @@ export function createSubscriptionService(
   // One request at a time, so that an older account never replaces a newer one.
   const enqueueRequest = pLimit(1);
 
-  async function sendReceipt(subscription: StoreSubscription): Promise<void> {
+  function sendReceipt(subscription: StoreSubscription): Promise<void> {
     const { receipt, status } = subscription;
-    try {
+    return enqueueRequest(async () => {
       session.updateAccount(
         await api.submitReceipt({ store: billing.store, receipt }),
       );
+      // A pending payment cannot be finished. If finishing fails, the store lists
+      // the purchase again at the next refresh.
+      if (status !== 'none') {
+        await subscription.finishTransaction().catch(() => undefined);
+      }
+    });
+  }
+
+  async function submitReceipt(subscription: StoreSubscription): Promise<void> {
+    try {
+      await sendReceipt(subscription);
+      receiptStore.setState({ hasUnsentReceipt: false });
     } catch (error) {
       const canRetry =
         error instanceof ApiError &&
         error.isTransient &&
         error.kind !== 'aborted';
       receiptStore.setState({
-        hasUnsentReceipt: canRetry && status === 'active',
+        hasUnsentReceipt: canRetry && subscription.status === 'active',
       });
       throw error;
     }
-    receiptStore.setState({ hasUnsentReceipt: false });
-    // A pending payment cannot be finished. If finishing fails, the store lists
-    // the purchase again at the next refresh.
-    if (status !== 'none') {
-      await subscription.finishTransaction().catch(() => undefined);
-    }
-  }
-
-  function submitReceipt(subscription: StoreSubscription): Promise<void> {
-    return enqueueRequest(sendReceipt, subscription);
   }
 
   function refreshAccount(): Promise<Account> {
@@ -84,7 +86,8 @@ export function createSubscriptionService(
       }
     },
     async restorePurchases() {
-      await Promise.all((await billing.restore()).map(submitReceipt));
+      // A restored transaction is already finished, so no refresh would resend it.
+      await Promise.all((await billing.restore()).map(sendReceipt));
     },
     async refreshStatus() {
       // An unreachable store must not hide the status that the server holds.

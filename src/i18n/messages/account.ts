@@ -45,6 +45,8 @@ export const account = defineMessages({
       failedTitle: "Your records haven't arrived yet",
       failedBody:
         "They're safe in the cloud. Check your connection and try again.",
+      questionTitle: 'One step before your records',
+      questionBody: 'This phone has synced before, so choose how to start.',
       emptyTitle: 'No records in the cloud yet',
       emptyBody: 'Create your player card, and everything you add will sync.',
       inactiveTitle: 'Cloud sync is off',
@@ -135,6 +137,9 @@ export const account = defineMessages({
       failedTitle: '아직 기록을 가져오지 못했어요',
       failedBody:
         '기록은 클라우드에 안전하게 있어요. 연결을 확인하고 다시 시도해 주세요.',
+      questionTitle: '한 가지만 골라 주세요',
+      questionBody:
+        '전에 동기화한 적이 있는 기기예요. 어떻게 시작할지 골라 주세요.',
       emptyTitle: '클라우드에 아직 기록이 없어요',
       emptyBody: '선수 카드를 만들면 앞으로의 기록이 모두 동기화돼요.',
       inactiveTitle: '클라우드 동기화가 꺼져 있어요',

@@ -5,16 +5,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { hasActiveSubscription } from '@/account/accountSession';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { useAccount } from '@/hooks/useAccount';
-import { useSubscriptionAction } from '@/hooks/useSubscription';
 import { spacing } from '@/theme/tokens';
 
-import { ErrorNotice } from './ErrorNotice';
+import { ManageButton } from '../subscription/ManageButton';
 
 export function DeletionConsequences({
   erasesDevice,
@@ -22,7 +19,7 @@ export function DeletionConsequences({
   erasesDevice: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const action = useSubscriptionAction();
+  const status = useAccount()?.subscriptionStatus ?? 'none';
   const rows = [
     { key: 'cloud', icon: CloudOff, isLoss: true },
     {
@@ -40,15 +37,8 @@ export function DeletionConsequences({
           <AppText style={styles.text}>{t(`account.deletion.${key}`)}</AppText>
         </View>
       ))}
-      {hasActiveSubscription(useAccount()) && (
-        <Button
-          label={t('subscription.manage')}
-          variant="secondary"
-          isCompact
-          onPress={() => action.mutate('manage')}
-        />
-      )}
-      <ErrorNotice error={action.error} />
+      {/* The store can still be retrying the payment of an expired one. */}
+      {status !== 'none' && <ManageButton />}
     </Card>
   );
 }

@@ -1,24 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { hasActiveSubscription } from '@/account/accountSession';
 import type { Account } from '@/api/apiTypes';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { LoadingState } from '@/components/QueryContent';
-import { useAppContext } from '@/hooks/useAppContext';
+import { useSyncStatus } from '@/hooks/useSync';
 
+import { SyncAction } from '../sync/SyncAction';
 import { CloudHero } from './CloudHero';
 
-type DownloadState = 'inactive' | 'downloading' | 'failed' | 'empty';
+type DownloadState =
+  | 'inactive'
+  | 'question'
+  | 'downloading'
+  | 'failed'
+  | 'empty';
 
 function useDownloadState(account: Account): DownloadState {
-  const { statusStore } = useAppContext().syncEngine;
-  const { isRunning, failure, lastPulledAt } = useStore(statusStore);
+  const { question, isRunning, failure, lastPulledAt } = useSyncStatus();
   if (!hasActiveSubscription(account)) {
     return 'inactive';
+  }
+  if (question !== null) {
+    return 'question';
   }
   if (isRunning) {
     return 'downloading';
@@ -33,7 +40,6 @@ function useDownloadState(account: Account): DownloadState {
 export function NewPhoneCard({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { syncEngine } = useAppContext();
   const state = useDownloadState(account);
   return (
     <Card>
@@ -42,15 +48,11 @@ export function NewPhoneCard({ account }: { account: Account }): ReactElement {
         body={t(`account.newPhone.${state}Body`)}
       />
       {state === 'downloading' && <LoadingState />}
-      {state === 'failed' && (
-        <Button
-          label={t('common.retry')}
-          onPress={() => syncEngine.syncNow()}
-        />
-      )}
+      {['inactive', 'question', 'failed'].includes(state) && <SyncAction />}
       {(state === 'inactive' || state === 'empty') && (
         <Button
           label={t('account.newPhone.createCard')}
+          variant={state === 'empty' ? 'primary' : 'secondary'}
           onPress={() => navigation.navigate('FirstPlayer')}
         />
       )}

@@ -21,7 +21,9 @@ function PriceContent(): ReactElement {
           {plan.price}
         </AppText>
         <AppText color="onSurfaceVariant">
-          {t(`subscription.periods.${unit}`, { count })}
+          {count === 1
+            ? t(`subscription.singlePeriods.${unit}`)
+            : t(`subscription.periods.${unit}`, { length: count })}
         </AppText>
       </>
     );

@@ -12,6 +12,8 @@ import { Icon } from '@/components/Icon';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/tokens';
 
+import { ManageButton } from './ManageButton';
+
 const APPEARANCE_BY_STATUS = {
   active: { icon: CircleCheck, color: 'primary' },
   grace: { icon: CircleAlert, color: 'error' },
@@ -37,6 +39,8 @@ export function StatusCard({ account }: { account: Account }): ReactNode {
         </AppText>
       </View>
       <AppText>{t(`subscription.descriptions.${status}`, { date })}</AppText>
+      {/* A subscription on hold cannot be bought or restored, only paid in the store. */}
+      {status === 'expired' && <ManageButton />}
     </Card>
   );
 }

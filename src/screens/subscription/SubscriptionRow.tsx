@@ -14,11 +14,7 @@ export function SubscriptionRow(): ReactElement {
     <MenuRow
       icon={Cloud}
       label={t('subscription.title')}
-      value={
-        status === 'none'
-          ? t('subscription.planName')
-          : t(`subscription.statuses.${status}`)
-      }
+      value={t(`subscription.statuses.${status}`)}
       onPress={() => navigation.navigate('Subscription')}
     />
   );
