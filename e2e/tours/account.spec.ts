@@ -143,6 +143,11 @@ test('sign-in on a new phone', async ({ app, page, captureState }) => {
   await setOffline(app, false);
   await waitForText(app, 'account.newPhone.emptyTitle');
   await captureState('account-new-phone-empty');
+
+  await signInSubscriber(app, createUniqueEmail());
+  await app.pressButton(t('sync.question.later'));
+  await waitForText(app, 'account.newPhone.questionTitle');
+  await captureState('account-new-phone-question');
 });
 
 test('purchase outcomes', async ({ app, page, captureState }) => {

@@ -9,7 +9,7 @@ export const privacy = defineMessages({
     sections: {
       device: {
         title: 'On your phone',
-        body: "Games, practices, schedules, player cards, teams, photos and settings are stored on your phone. Reminders are scheduled on the phone itself. The camera and photo library are opened only when you add a photo, and only that photo is kept.\n\nBackups, spreadsheets and images go where you send them, and are not encrypted by the app. Your phone's own backup (iCloud or Google) can include the app's data.",
+        body: "Games, practices, schedules, player cards, teams, photos, settings and the feedback you write are stored on your phone. Reminders are scheduled on the phone itself. The camera and photo library are opened only when you add a photo, and only that photo is kept.\n\nBackups, spreadsheets and images go where you send them, and are not encrypted by the app. Your phone's own backup (iCloud or Google) can include the app's data.",
       },
       account: {
         title: 'If you sign in',
@@ -44,7 +44,7 @@ export const privacy = defineMessages({
     sections: {
       device: {
         title: '휴대폰에 저장되는 정보',
-        body: '경기, 훈련, 일정, 선수 카드, 팀, 사진, 설정은 휴대폰에 저장돼요. 알림도 휴대폰 안에서 예약돼요. 카메라와 사진 보관함은 사진을 추가할 때만 열고, 고른 사진만 보관해요.\n\n백업, 스프레드시트, 이미지는 직접 보낸 곳으로만 전달되며 앱이 따로 암호화하지 않아요. 휴대폰 자체 백업(iCloud, Google)에 앱 데이터가 포함될 수 있어요.',
+        body: '경기, 훈련, 일정, 선수 카드, 팀, 사진, 설정, 작성한 의견은 휴대폰에 저장돼요. 알림도 휴대폰 안에서 예약돼요. 카메라와 사진 보관함은 사진을 추가할 때만 열고, 고른 사진만 보관해요.\n\n백업, 스프레드시트, 이미지는 직접 보낸 곳으로만 전달되며 앱이 따로 암호화하지 않아요. 휴대폰 자체 백업(iCloud, Google)에 앱 데이터가 포함될 수 있어요.',
       },
       account: {
         title: '로그인할 때',
@@ -64,7 +64,7 @@ export const privacy = defineMessages({
       },
       deletion: {
         title: '데이터 삭제',
-        body: '삭제한 기록이 동기화되면 서버에서 내용이 지워지고 종류, 식별자, 시각만 남아요. 어느 카드에서도 쓰지 않는 사진은 일주일 정도 안에 지워져요. 동기화를 쓰지 않으면 삭제한 기록은 30일 뒤 휴대폰에서 정리돼요. 앱의 자동 백업을 비롯해 전에 만든 백업에는 남아 있을 수 있어요.\n\n더보기 > 계정에서 계정을 삭제하면 계정 정보, 로그인 정보, 동기화한 기록, 사진, 구매 정보가 서버에서 지워져요. 기기 데이터 삭제를 함께 선택하지 않으면 휴대폰의 기록은 그대로 남아요. 다른 곳에 저장한 백업 파일은 직접 지워 주세요.',
+        body: '삭제한 기록이 동기화되면 서버에서 내용이 지워지고 종류, 식별자, 시각만 남아요. 어느 카드에서도 쓰지 않는 사진은 일주일 정도 안에 지워져요. 동기화를 쓰지 않으면 삭제한 기록은 30일 뒤 휴대폰에서 정리돼요. 앱의 자동 백업을 비롯해 전에 만든 백업에는 남아 있을 수 있어요.\n\n더보기 > 계정에서 계정을 삭제하면 계정 정보, 로그인 정보, 동기화한 기록, 사진, 구매 정보가 서버에서 지워져요. ‘이 기기도 지우기’를 함께 선택하지 않으면 휴대폰의 기록은 그대로 남아요. 다른 곳에 저장한 백업 파일은 직접 지워 주세요.',
       },
       contact: {
         title: '문의',
