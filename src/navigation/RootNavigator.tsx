@@ -35,6 +35,7 @@ import { ScheduleEditorScreen } from '@/screens/schedule/ScheduleEditorScreen';
 import { ShareGameScreen } from '@/screens/share/ShareGameScreen';
 import { SharePlayerScreen } from '@/screens/share/SharePlayerScreen';
 import { ShareStatsScreen } from '@/screens/share/ShareStatsScreen';
+import { SpreadsheetScreen } from '@/screens/spreadsheet/SpreadsheetScreen';
 import { SubscriptionScreen } from '@/screens/subscription/SubscriptionScreen';
 import { FirstSyncHost } from '@/screens/sync/FirstSyncHost';
 import { SyncStatusScreen } from '@/screens/sync/SyncStatusScreen';
@@ -99,6 +100,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Splits" component={SplitsScreen} />
             <Stack.Screen name="Reminders" component={RemindersScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="Spreadsheet" component={SpreadsheetScreen} />
             <Stack.Screen name="PlayerList" component={PlayerListScreen} />
             <Stack.Screen name="PlayerCard" component={PlayerCardScreen} />
             <Stack.Screen name="PlayerEditor" component={PlayerEditorScreen} />

@@ -41,6 +41,7 @@ export type RootStackParamList = {
   Feedback: undefined;
   Backup: undefined;
   Restore: undefined;
+  Spreadsheet: undefined;
   PlayerList: undefined;
   PlayerCard: { playerId: string };
   /** Edits `playerId`, or creates a player. */

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
+import Table from 'lucide-react-native/icons/table';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,12 @@ export function DataRows(): ReactElement {
         icon={Upload}
         label={t('restore.title')}
         onPress={() => navigation.navigate('Restore')}
+      />
+      <MenuRow
+        icon={Table}
+        label={t('spreadsheet.title')}
+        value={t('spreadsheet.menuValue')}
+        onPress={() => navigation.navigate('Spreadsheet')}
       />
     </RowGroup>
   );

@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFile, listGames } from '../spreadsheet/spreadsheetSupport';
+import {
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../support/renderApp';
+import { buildGame } from '../support/testContext';
+
+const HEADER = 'Date,Opp,AB,H';
+
+async function openSpreadsheetScreen(records = {}) {
+  const context = await renderApp(records);
+  await openTab('More');
+  await pressButton(/^Spreadsheet/);
+  return context;
+}
+
+async function chooseFile(lines) {
+  const context = await openSpreadsheetScreen();
+  jest
+    .spyOn(context.platform.documentPicker, 'pickDocument')
+    .mockResolvedValue(createFile(lines));
+  await pressButton('Choose a file');
+  return context;
+}
+
+test('Home leads a new player to the import', async () => {
+  await renderApp();
+
+  await pressButton('Already have records? Bring them in');
+  await pressButton('In an Excel or CSV file');
+
+  expect(
+    await screen.findByRole('button', { name: 'Choose a file' }),
+  ).toBeTruthy();
+});
+
+test('the preview names a refused row and its reason', async () => {
+  await chooseFile([HEADER, '2026-04-05,Owls,4,2', '2026-04-12,Cats,2,3']);
+
+  expect(await screen.findByText('Row 3')).toBeTruthy();
+  expect(screen.getByText("Hits can't be more than at-bats.")).toBeTruthy();
+});
+
+test('games are added only after the open questions are answered', async () => {
+  const context = await chooseFile([HEADER, '4/5,Owls,4,2']);
+  await typeText('Year', '2019');
+  expect(screen.getByRole('button', { name: 'Add games' })).toBeDisabled();
+
+  await pressControl('radio', 'Day first');
+  await pressButton('Add 1 game');
+
+  await screen.findByText('1 game added');
+  expect(await listGames(context)).toMatchObject([{ date: '2019-05-04' }]);
+});
+
+test('a corrected column changes the preview', async () => {
+  await chooseFile(['Date,Opp,AB,Knocks', '2026-04-05,Owls,4,2']);
+
+  await pressButton(/^Columns/);
+  await pressButton(/^Knocks/);
+  await pressControl('radio', 'H');
+  await pressButton('Done');
+
+  expect(await screen.findByText('2-for-4')).toBeTruthy();
+});
+
+test('an import can be undone', async () => {
+  const context = await chooseFile([HEADER, '2026-04-05,Owls,4,2']);
+  await pressButton('Add 1 game');
+
+  await pressButton('Undo import');
+  await pressButton('Delete these games');
+
+  await screen.findByText('Import undone');
+  expect(await listGames(context)).toEqual([]);
+});
+
+test('Back leaves the preview for the Spreadsheet screen', async () => {
+  await chooseFile([HEADER, '2026-04-05,Owls,4,2']);
+  await screen.findByText('Add 1 game');
+
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('button', { name: 'Choose a file' }),
+  ).toBeTruthy();
+});
+
+test('an unreadable file shows its cause', async () => {
+  await chooseFile(['Shopping list']);
+
+  expect(
+    await screen.findByRole('alert', { name: /No games were found/ }),
+  ).toBeTruthy();
+});
+
+test('an export opens the share sheet with a dated CSV file', async () => {
+  const { platform } = await openSpreadsheetScreen({ game: [buildGame()] });
+  const shareFile = jest.spyOn(platform.shareSheet, 'shareFile');
+
+  await pressButton(/^Export games/);
+
+  await screen.findByText('File exported');
+  expect(shareFile.mock.calls[0][0]).toMatchObject({
+    fileName: expect.stringMatching(
+      /^dugout-notes-games-\d{4}-\d\d-\d\d\.csv$/,
+    ),
+    mimeType: 'text/csv',
+  });
+});

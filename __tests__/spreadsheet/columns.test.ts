@@ -1,0 +1,150 @@
+import {
+  correctColumns,
+  listAmbiguousHeaders,
+} from '@/spreadsheet/matchColumns';
+
+import { analyzeFile, convertRow, readTables } from './spreadsheetSupport';
+
+test.each(['ab,h', 'At-Bats,HITS', '타수,안타', '타수(AB),안타 (개)'])(
+  'matches the headers %s',
+  async headers => {
+    const { game } = await convertRow(headers, '4,2');
+
+    expect(game.batting).toMatchObject({ ab: 4, h: 2 });
+  },
+);
+
+test.each(['BB%', 'K/9', 'Runs (team)', 'IBB'])(
+  'does not import the column %s',
+  async header => {
+    const { fields } = await analyzeFile([
+      `Date,Opp,${header}`,
+      '2026-04-05,Owls,1',
+    ]);
+
+    expect(fields).toEqual(['date', 'opponent', null]);
+  },
+);
+
+test('a correction moves a field from one column to another', () => {
+  const fields = correctColumns(
+    ['date', 'batting.h', null],
+    [{ columnIndex: 2, field: 'batting.h' }],
+  );
+
+  expect(fields).toEqual(['date', null, 'batting.h']);
+});
+
+test('an unnamed column of @ marks gives home or away', async () => {
+  const { game } = await convertRow(',AB', '@,4');
+
+  expect(game.homeAway).toBe('away');
+});
+
+describe('names that batters and pitchers share', () => {
+  async function listQuestionHeaders(headers) {
+    const [table] = await readTables([
+      `Date,Opp,${headers}`,
+      '2026-04-05,Owls',
+    ]);
+    return listAmbiguousHeaders(table);
+  }
+
+  test('are a question in a file with both AB and IP', async () => {
+    expect(await listQuestionHeaders('IP,H,R,AB')).toEqual(['H', 'R']);
+  });
+
+  test.each(['AB,H', 'IP,H', 'AB,H,IP,H', '타수,안타,이닝,피안타'])(
+    'are no question in %s',
+    async headers => {
+      expect(await listQuestionHeaders(headers)).toEqual([]);
+    },
+  );
+
+  test("in a pitcher's log leave no batting line", async () => {
+    const { game } = await convertRow('IP,H,AB,2B', '6,5,24,2', {
+      owner: 'pitching',
+    });
+
+    expect(game).toMatchObject({ batting: null, pitching: { outs: 18, h: 5 } });
+  });
+
+  test('follow their position when they occur twice', async () => {
+    const { game } = await convertRow('IP,H,SO,AB,H,SO', '6,5,7,4,2,1');
+
+    expect(game).toMatchObject({
+      batting: { h: 2, so: 1 },
+      pitching: { h: 5, so: 7 },
+    });
+  });
+
+  test('are batting beside their Korean pitching names', async () => {
+    const { game } = await convertRow(
+      '이닝,피안타,타수,볼넷,안타',
+      '6,5,4,1,2',
+    );
+
+    expect(game).toMatchObject({
+      batting: { h: 2, bb: 1 },
+      pitching: { h: 5, bb: 0 },
+    });
+  });
+});
+
+test("득점 and 실점 without innings are the game's score", async () => {
+  const { game } = await convertRow('득점,실점,타수', '7,4,3');
+
+  expect(game).toMatchObject({
+    teamScore: 7,
+    oppScore: 4,
+    batting: { r: 0 },
+    pitching: null,
+  });
+});
+
+describe('사사구', () => {
+  test('alone is a question', async () => {
+    const analysis = await analyzeFile([
+      '날짜,상대,타수,사사구',
+      '2026-04-05,아울스,3,2',
+    ]);
+
+    expect(analysis.combinedWalksHeader).toBe('사사구');
+  });
+
+  test.each([
+    ['walks', 2],
+    ['omit', 0],
+  ])(
+    'with the answer %s gives %i BB and still counts in PA',
+    async (combinedWalks, bb) => {
+      const { game } = await convertRow('타수,사사구', '3,2', {
+        combinedWalks,
+      });
+
+      expect(game.batting).toMatchObject({ pa: 5, bb, hbp: 0 });
+    },
+  );
+
+  test('beside 볼넷 gives HBP as the difference', async () => {
+    const { game } = await convertRow('타수,볼넷,사사구', '2,1,3');
+
+    expect(game.batting).toMatchObject({ bb: 1, hbp: 2 });
+  });
+});
+
+test.each([
+  ['AB,Safeties', '4,2', 'missingHits'],
+  ['IP,R', '6,2', 'missingEarnedRuns'],
+  ['Result', 'W', 'missingScores'],
+])(
+  'the columns %s are reported as incomplete',
+  async (headers, cells, assumption) => {
+    const analysis = await analyzeFile([
+      `Date,Opp,${headers}`,
+      `2026-04-05,Owls,${cells}`,
+    ]);
+
+    expect(analysis.assumptions).toEqual([assumption]);
+  },
+);

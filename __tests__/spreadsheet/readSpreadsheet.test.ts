@@ -1,0 +1,194 @@
+import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
+import JSZip from 'jszip';
+
+import { createProgressReporter } from '@/progress';
+import {
+  MAX_ROW_COUNT,
+  MAX_SPREADSHEET_BYTES,
+  MAX_WORKBOOK_XML_BYTES,
+} from '@/spreadsheet/limits';
+import { readSpreadsheet } from '@/spreadsheet/readSpreadsheet';
+
+import { createWorkbook } from '../../dev/fakes/createWorkbook';
+import { convertFile, readTables } from './spreadsheetSupport';
+
+const HEADER = ['Date', 'Opp', 'IP'];
+
+function createCsv(opponent) {
+  return `Date,Opp,AB\r\n2026-04-05,${opponent},4\r\n`;
+}
+
+describe('CSV', () => {
+  test.each([
+    ['UTF-8', '아울스', text => Buffer.from(text)],
+    [
+      'UTF-8 with a byte order mark',
+      'Águilas',
+      text => Buffer.from(`\ufeff${text}`),
+    ],
+    ['UTF-16', '아울스', text => Buffer.from(`\ufeff${text}`, 'utf16le')],
+    ['CP949', '아울스', createMultibyteEncoder('euc-kr')],
+    ['Windows-1252', 'Águilas', text => Buffer.from(text, 'latin1')],
+  ])('decodes %s', async (_, opponent, encodeText) => {
+    const { games } = await convertFile(encodeText(createCsv(opponent)));
+
+    expect(games).toMatchObject([{ opponent }]);
+  });
+
+  test.each([';', '\t', '|'])(
+    'detects the delimiter %j below a title with commas',
+    async delimiter => {
+      const lines = [
+        'Herons, spring, 2026',
+        '',
+        HEADER.join(delimiter),
+        ['2026-04-05', 'Owls', '6,1'].join(delimiter),
+      ];
+
+      const { games } = await convertFile(lines);
+
+      expect(games).toMatchObject([{ pitching: { outs: 19 } }]);
+    },
+  );
+
+  test('names the row of an unclosed quotation mark', async () => {
+    const reading = readTables([
+      'Date,Opp',
+      '2026-04-05,Owls',
+      '2026-04-12,"Cats',
+      '2026-04-19,Owls',
+    ]);
+
+    await expect(reading).rejects.toMatchObject({
+      problem: 'unbalancedQuote',
+      rowNumber: 3,
+    });
+  });
+
+  test('keeps the first row of a file without a header', async () => {
+    const [table] = await readTables([
+      '2026-04-05,Owls,4',
+      '2026-04-12,Cats,3',
+    ]);
+
+    expect(table.rows.map(row => row.number)).toEqual([1, 2]);
+  });
+});
+
+describe('XLSX', () => {
+  test('reads date cells and binary fractions', async () => {
+    const file = await createWorkbook({
+      Games: [HEADER, [new Date('2026-04-05'), 'Owls', 6.1 - 1e-15]],
+    });
+
+    const { games } = await convertFile(file);
+
+    expect(games).toMatchObject([
+      { date: '2026-04-05', pitching: { outs: 19 } },
+    ]);
+  });
+
+  test('reads a score that Excel stored as a time', async () => {
+    const file = await createWorkbook({
+      Games: [
+        ['Date', 'Opp', 'Score'],
+        ['2026-04-05', 'Owls', new Date('1899-12-30T07:04Z')],
+      ],
+    });
+
+    const { games } = await convertFile(file);
+
+    expect(games).toMatchObject([{ teamScore: 7, oppScore: 4 }]);
+  });
+
+  test('offers only the sheets that hold a table', async () => {
+    const rows = [HEADER, ['2026-04-05', 'Owls', 6]];
+
+    const tables = await readTables(
+      await createWorkbook({ Cover: [['My games']], Spring: rows, Fall: rows }),
+    );
+
+    expect(tables.map(table => table.name)).toEqual(['Spring', 'Fall']);
+  });
+
+  test('reads a sheet that the parser alone would inflate in a Worker', async () => {
+    const rows = Array(4000).fill(['2026-04-05', 'Owls', 6]);
+
+    const [table] = await readTables(
+      await createWorkbook({ Games: [HEADER, ...rows] }),
+    );
+
+    expect(table.rows).toHaveLength(4000);
+  });
+});
+
+describe('refusals', () => {
+  function createDistantCell(address) {
+    return createWorkbook({
+      Games: `<worksheet><sheetData><row><c r="${address}"><v>1</v></c></row></sheetData></worksheet>`,
+    });
+  }
+
+  test.each([
+    ['an empty file', 'empty', () => []],
+    ['a header alone', 'empty', () => ['Date,Opp']],
+    [
+      'a PNG image',
+      'unsupported',
+      () => Buffer.from('89504e470d0a1a0a0000000d', 'hex'),
+    ],
+    [
+      'an XLS file',
+      'legacyOrEncrypted',
+      () => Buffer.from('d0cf11e0a1b11ae1', 'hex'),
+    ],
+    [
+      'another zip',
+      'unsupported',
+      () =>
+        new JSZip().file('a.txt', 'a').generateAsync({ type: 'uint8array' }),
+    ],
+    [
+      'a truncated workbook',
+      'corrupted',
+      async () => (await createWorkbook({ Games: [HEADER] })).slice(0, 200),
+    ],
+    [
+      'too many rows',
+      'tooManyRows',
+      () => ['Date,Opp', ...Array(MAX_ROW_COUNT).fill('2026-04-05,Owls')],
+    ],
+    [
+      'a cell in the last row',
+      'tooManyRows',
+      () => createDistantCell('A1048576'),
+    ],
+    [
+      'a cell in the last column',
+      'tooManyColumns',
+      () => createDistantCell('XFD1'),
+    ],
+    [
+      'a workbook that expands past the limit',
+      'contentTooLarge',
+      () => createWorkbook({ Games: new Uint8Array(MAX_WORKBOOK_XML_BYTES) }),
+    ],
+  ])('refuses %s', async (_, problem, createContent) => {
+    await expect(readTables(await createContent())).rejects.toMatchObject({
+      problem,
+    });
+  });
+
+  test('refuses a file past the size limit without reading it', async () => {
+    const file = {
+      name: 'games.csv',
+      byteCount: MAX_SPREADSHEET_BYTES + 1,
+      readBytes: jest.fn(),
+    };
+
+    await expect(
+      readSpreadsheet(file, createProgressReporter()),
+    ).rejects.toMatchObject({ problem: 'fileTooLarge' });
+    expect(file.readBytes).not.toHaveBeenCalled();
+  });
+});

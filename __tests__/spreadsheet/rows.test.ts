@@ -1,0 +1,86 @@
+import { convertFile } from './spreadsheetSupport';
+
+const HEADER = 'Date,Opp,AB,H';
+const GAME = '2026-04-05,Owls,4,2';
+
+test.each([
+  '',
+  ',,,',
+  'May games',
+  HEADER,
+  'Total,,4,2',
+  '합계,,4,2',
+  ',Season totals,4,2',
+])('skips the row %j', async row => {
+  const { games, refusedRows } = await convertFile([
+    'My season',
+    HEADER,
+    GAME,
+    row,
+    GAME,
+  ]);
+
+  expect([games.length, refusedRows]).toEqual([2, []]);
+});
+
+test('skips a last row of sums that has no label', async () => {
+  const { games, refusedRows } = await convertFile([HEADER, GAME, ',,4,2']);
+
+  expect([games.length, refusedRows]).toEqual([1, []]);
+});
+
+test('refuses a game that has no date', async () => {
+  const { refusedRows } = await convertFile([HEADER, GAME, ',Cats,3,1']);
+
+  expect(refusedRows).toMatchObject([
+    { rowNumber: 3, problem: { field: 'date' } },
+  ]);
+});
+
+test('numbers a refused row as Excel does, with the rule that it breaks', async () => {
+  const { refusedRows } = await convertFile([
+    'My season',
+    '',
+    HEADER,
+    GAME,
+    '',
+    '2026-04-12,Cats,2,3',
+  ]);
+
+  expect(refusedRows).toMatchObject([
+    {
+      rowNumber: 6,
+      problem: { issue: { params: { rule: 'hitsExceedAtBats' } } },
+    },
+  ]);
+});
+
+test('refuses a row that an unquoted comma has shifted', async () => {
+  const { refusedRows } = await convertFile([HEADER, '2026-04-05,Owls,2,4,1']);
+
+  expect(refusedRows).toEqual([
+    { rowNumber: 2, problem: { reason: 'extraCells' } },
+  ]);
+});
+
+test('does not read a second table with the columns of the first', async () => {
+  const { refusedRows } = await convertFile([
+    HEADER,
+    GAME,
+    '',
+    'Date,Opp,IP,ER',
+    '2026-04-05,Owls,6,2',
+  ]);
+
+  expect(refusedRows).toEqual([
+    { rowNumber: 5, problem: { reason: 'otherTable' } },
+  ]);
+});
+
+test("takes only the chosen player's rows from a team sheet", async () => {
+  const lines = [`Name,${HEADER}`, `Jiho,${GAME}`, 'Mina,2026-04-05,Owls,3,0'];
+
+  const { games } = await convertFile(lines, { playerName: 'Mina' });
+
+  expect(games).toMatchObject([{ batting: { ab: 3 } }]);
+});

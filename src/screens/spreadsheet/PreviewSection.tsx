@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { GameScore } from '@/components/GameScore';
+import { RowGroup } from '@/components/RowGroup';
+import { SectionHeader } from '@/components/SectionHeader';
+import { SwitchRow } from '@/components/SwitchRow';
+import type { GameFields } from '@/domain/game';
+import { useFormatters } from '@/hooks/useFormatters';
+import { describeGameLines } from '@/i18n/describeLines';
+import { CountGrid } from '@/screens/backup/CountGrid';
+import type { ImportPreview } from '@/spreadsheet/previewImport';
+import { spacing } from '@/theme/tokens';
+
+import { PreviewTotals } from './PreviewTotals';
+import { RefusedRowList } from './RefusedRowList';
+
+const PREVIEW_GAME_COUNT = 5;
+
+interface PreviewSectionProps {
+  preview: ImportPreview;
+  onIncludeSimilar(includeSimilar: boolean): void;
+}
+
+function PreviewGameRow({ game }: { game: GameFields }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const lines = describeGameLines(game, t, 3);
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <AppText variant="micro" color="onSurfaceVariant">
+          {formatDate(game.date, 'full')}
+        </AppText>
+        <AppText variant="bodyStrong" numberOfLines={1}>
+          {t('game.versus', { opponent: game.opponent })}
+        </AppText>
+        {lines !== '' && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {lines}
+          </AppText>
+        )}
+      </View>
+      <GameScore game={game} />
+    </View>
+  );
+}
+
+export function PreviewSection({
+  preview,
+  onIncludeSimilar,
+}: PreviewSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { games, newGames, refusedRows, similarCount, totals } = preview;
+  return (
+    <>
+      <Card>
+        <CountGrid
+          cells={[
+            { label: t('importReview.newGames'), count: newGames.length },
+            {
+              label: t('importReview.storedGames'),
+              count: games.length - newGames.length,
+            },
+            { label: t('importReview.refused'), count: refusedRows.length },
+          ]}
+        />
+        {similarCount > 0 && (
+          <>
+            <Divider />
+            <SwitchRow
+              label={t('importReview.similar', { count: similarCount })}
+              description={t('importReview.similarNote')}
+              value={preview.includeSimilar}
+              onChange={onIncludeSimilar}
+            />
+          </>
+        )}
+      </Card>
+      {refusedRows.length > 0 && <RefusedRowList rows={refusedRows} />}
+      {newGames.length > 0 && (
+        <>
+          <SectionHeader title={t('importReview.firstGames')} />
+          <RowGroup>
+            {newGames.slice(0, PREVIEW_GAME_COUNT).map((game, index) => (
+              <PreviewGameRow key={index} game={game} />
+            ))}
+          </RowGroup>
+          <PreviewTotals totals={totals} />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+  },
+  text: { flex: 1, gap: 2 },
+});

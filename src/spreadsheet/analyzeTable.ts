@@ -1,0 +1,106 @@
+import { parseResult, parseSeason, parseText } from './cellValues';
+import {
+  type DateOrder,
+  type DateReadings,
+  isOrderDependent,
+  listPossibleOrders,
+  parseDateCell,
+} from './dateCells';
+import type { ColumnFields, Field } from './fields';
+import { groupRows, type RowGroups } from './gameRows';
+import { getColumnIndexes, RowReader } from './RowReader';
+import { listColumnValues, type Table } from './table';
+
+const REQUIRED_FIELDS: Field[] = ['date', 'opponent'];
+
+/** A value that the import fills in, or drops, for lack of a column. */
+export type Assumption = 'missingHits' | 'missingEarnedRuns' | 'missingScores';
+
+/** What a table settles under one column assignment, and what it leaves open. */
+export interface TableAnalysis extends RowGroups {
+  fields: ColumnFields;
+  missingFields: Field[];
+  assumptions: Assumption[];
+  needsYear: boolean;
+  /** Never empty. More than one is a question. */
+  dateOrders: DateOrder[];
+  /** A cell whose meaning depends on the order. */
+  ambiguousDate: string | null;
+  /** The header of a BB + HBP column that cannot be split. */
+  combinedWalksHeader: string | null;
+  /** More than one is a question. */
+  playerNames: string[];
+}
+
+function findCombinedWalksHeader(
+  { headers }: Table,
+  fields: ColumnFields,
+): string | null {
+  const side = (['batting', 'pitching'] as const).find(
+    name =>
+      fields.includes(`${name}.bbHbp`) &&
+      !fields.includes(`${name}.bb`) &&
+      !fields.includes(`${name}.hbp`),
+  );
+  return side ? headers[fields.indexOf(`${side}.bbHbp`)] ?? '' : null;
+}
+
+function listAssumptions(table: Table, fields: ColumnFields): Assumption[] {
+  const assumptions: Assumption[] = [];
+  if (fields.includes('batting.ab') && !fields.includes('batting.h')) {
+    assumptions.push('missingHits');
+  }
+  if (fields.includes('pitching.r') && !fields.includes('pitching.er')) {
+    assumptions.push('missingEarnedRuns');
+  }
+  const hasScoreColumn =
+    fields.includes('score') ||
+    (fields.includes('teamScore') && fields.includes('oppScore'));
+  if (
+    !hasScoreColumn &&
+    listColumnValues(table, fields.indexOf('result')).some(
+      cell => parseResult(cell)?.scores === null,
+    )
+  ) {
+    assumptions.push('missingScores');
+  }
+  return assumptions;
+}
+
+export function analyzeTable(
+  table: Table,
+  fields: ColumnFields,
+): TableAnalysis {
+  const groups = groupRows(table, fields);
+  const columnIndexes = getColumnIndexes(fields);
+  const dates: DateReadings[] = [];
+  const playerNames = new Set<string>();
+  let needsYear = false;
+  let ambiguousDate: string | null = null;
+
+  for (const { cells } of groups.gameRows) {
+    const row = new RowReader(cells, columnIndexes);
+    playerNames.add(parseText(row.getCell('player')));
+    const date = parseDateCell(row.getCell('date'));
+    if (date) {
+      dates.push(date);
+      const hasYear = (date.monthFirst ?? date.dayFirst)?.year !== null;
+      needsYear ||= !hasYear && parseSeason(row.getCell('season')) === null;
+      if (isOrderDependent(date)) {
+        ambiguousDate ??= row.getCell('date');
+      }
+    }
+  }
+  playerNames.delete('');
+  return {
+    ...groups,
+    fields,
+    missingFields: REQUIRED_FIELDS.filter(field => !fields.includes(field)),
+    assumptions: listAssumptions(table, fields),
+    needsYear,
+    dateOrders: listPossibleOrders(dates),
+    ambiguousDate,
+    combinedWalksHeader: findCombinedWalksHeader(table, fields),
+    playerNames: [...playerNames],
+  };
+}
