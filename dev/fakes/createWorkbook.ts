@@ -13,6 +13,9 @@ function createCellXml(value: CellValue, address: string): string {
       value.getTime() / 86_400_000 + 25_569
     }</v></c>`;
   }
+  if (value === '') {
+    return '';
+  }
   return typeof value === 'number'
     ? `<c r="${address}"><v>${value}</v></c>`
     : `<c r="${address}" t="inlineStr"><is><t>${value

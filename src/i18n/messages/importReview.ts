@@ -15,7 +15,7 @@ export const importReview = defineMessages({
     },
     ownerQuestion: 'Are {{headers}} batting or pitching?',
     owner: 'These columns are',
-    owners: { batting: 'Batting', pitching: 'Pitching', both: 'Some of each' },
+    owners: { batting: 'Batting', pitching: 'Pitching', both: 'Mixed' },
     walksQuestion:
       '"{{header}}" adds walks and hit-by-pitches together. How should it count?',
     walks: 'Count them',
@@ -71,7 +71,7 @@ export const importReview = defineMessages({
     },
     ownerQuestion: '{{headers}} 열은 타격 기록인가요, 투구 기록인가요?',
     owner: '기록 종류',
-    owners: { batting: '타격', pitching: '투구', both: '섞여 있어요' },
+    owners: { batting: '타격', pitching: '투구', both: '둘 다' },
     walksQuestion:
       '"{{header}}" 열은 볼넷과 몸에 맞는 공을 합친 값이에요. 어떻게 기록할까요?',
     walks: '기록 방법',

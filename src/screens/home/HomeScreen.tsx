@@ -15,10 +15,10 @@ import { useSelectedPlayer } from '@/hooks/usePlayers';
 import { useHomeAgenda } from '@/hooks/useSchedules';
 import { useHomeSummary } from '@/hooks/useStats';
 import { BackupReminder } from '@/screens/backup/BackupReminder';
-import { RestoreLink } from '@/screens/backup/RestoreLink';
 import { LastPracticeSection } from '@/screens/practice/LastPracticeSection';
 import { RecordPrompt } from '@/screens/schedule/RecordPrompt';
 import { UpNextSection } from '@/screens/schedule/UpNextSection';
+import { ImportLink } from '@/screens/spreadsheet/ImportLink';
 import { isAgendaEmpty } from '@/storage/homeAgenda';
 import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 
@@ -74,7 +74,7 @@ export function HomeScreen(): ReactElement {
             ) : (
               <>
                 <HomeEmptyState />
-                <RestoreLink label={t('restore.fromHome')} />
+                <ImportLink />
               </>
             )
           }
