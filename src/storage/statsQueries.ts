@@ -1,4 +1,4 @@
-import { count, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { count, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { STANDARD_INNINGS_PER_GAME } from '@/domain/team';
 import {
@@ -13,9 +13,13 @@ import { type GameFilter, getGameCondition } from './gameRepository';
 import { games } from './schema';
 import { listTeams } from './teamRepository';
 
-/** Sums `value`, skipping nulls; a condition counts the rows that match it. */
+/** Sums `value`, skipping nulls. */
 export function sumValues(value: SQLWrapper): SQL<number> {
   return sql<number>`coalesce(sum(${value}), 0)`;
+}
+
+function countMatches(condition: SQL): SQL<number> {
+  return sql<number>`count(*) filter (where ${condition})`;
 }
 
 /**
@@ -32,9 +36,9 @@ function selectAsObject<Name extends string>(
 }
 
 export const TEAM_RECORD_SELECTION = {
-  wins: sumValues(sql`${games.teamScore} > ${games.oppScore}`),
-  losses: sumValues(sql`${games.teamScore} < ${games.oppScore}`),
-  ties: sumValues(sql`${games.teamScore} = ${games.oppScore}`),
+  wins: countMatches(sql`${games.teamScore} > ${games.oppScore}`),
+  losses: countMatches(sql`${games.teamScore} < ${games.oppScore}`),
+  ties: countMatches(sql`${games.teamScore} = ${games.oppScore}`),
 };
 
 /** Aggregates a group of `games` rows into the counts of `Totals`. */
@@ -69,10 +73,10 @@ export const COUNTS_SELECTION = {
     so: sumValues(games.pitchingSo),
     hr: sumValues(games.pitchingHr),
     pitches: sumValues(games.pitches),
-    wins: sumValues(sql`${games.decision} = 'W'`),
-    losses: sumValues(sql`${games.decision} = 'L'`),
-    saves: sumValues(sql`${games.decision} = 'S'`),
-    holds: sumValues(sql`${games.decision} = 'H'`),
+    wins: countMatches(sql`${games.decision} = 'W'`),
+    losses: countMatches(sql`${games.decision} = 'L'`),
+    saves: countMatches(sql`${games.decision} = 'S'`),
+    holds: countMatches(sql`${games.decision} = 'H'`),
   }),
 };
 
@@ -92,14 +96,15 @@ export async function listSeasonTotals(
     .from(games)
     .where(await getGameCondition(connection, filter))
     .groupBy(games.season)
-    .orderBy(desc(games.season));
+    // SQLite scans faster in ascending order; the few rows are reversed below.
+    .orderBy(games.season);
 
   const teams = await listTeams(connection);
   function getGameLength(teamId: string | null): number {
     const team = teams.find(({ id }) => id === teamId);
     return team?.inningsPerGame ?? STANDARD_INNINGS_PER_GAME;
   }
-  return rows.map(({ teamIds, ...counts }) => ({
+  return rows.reverse().map(({ teamIds, ...counts }) => ({
     ...counts,
     inningsPerGame: findSharedValue(teamIds.map(getGameLength)),
   }));

@@ -22,7 +22,7 @@ export const insights = defineMessages({
       unchanged: '{{rate}} is the same as in {{season}}',
     },
     form: {
-      title: 'Recent form and team record',
+      title: 'Form and team record',
       teamRecord: 'Team record',
       wins: 'Wins',
       losses: 'Losses',
