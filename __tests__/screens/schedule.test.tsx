@@ -8,7 +8,7 @@ import {
   typeText,
 } from '../support/renderApp';
 import { buildScheduleAt, readSchedules } from '../support/schedules';
-import { buildGame, buildPractice } from '../support/testContext';
+import { buildGame, buildPractice, buildTeam } from '../support/testContext';
 
 const morningGame = buildScheduleAt('2026-09-15T09:30');
 const eveningGame = buildScheduleAt('2026-09-15T19:00');
@@ -73,7 +73,27 @@ describe('calendar', () => {
   });
 });
 
+test("the editor suggests another schedule's opponent", async () => {
+  await openSchedule({ schedule: [eveningGame] });
+  await pressButton('Add schedule');
+
+  await pressButton('River Cats');
+
+  expect(screen.getByLabelText('Opponent')).toHaveDisplayValue('River Cats');
+});
+
 describe('a schedule row', () => {
+  test('names its team when there are several', async () => {
+    const team = buildTeam({ name: 'Old Boys' });
+
+    await openSchedule({
+      team: [buildTeam(), team],
+      schedule: [{ ...eveningGame, teamId: team.id }],
+    });
+
+    expect(await screen.findByText(/^7:00 PM.* Old Boys$/)).toBeOnTheScreen();
+  });
+
   test('is rained out in two taps', async () => {
     await openSchedule({ schedule: [eveningGame] });
 

@@ -39,7 +39,7 @@ export function DatedRow({
       <View style={styles.text}>
         <View style={styles.titleRow}>
           {titleAccessory}
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
         </View>

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
@@ -25,6 +26,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.container}>
       {icon ? (
@@ -32,7 +34,7 @@ export function EmptyState({
           <Icon icon={icon} color="onPrimaryContainer" size={32} />
         </View>
       ) : (
-        <FieldIllustration width={220} />
+        <FieldIllustration width={isShortScreen ? 120 : 220} />
       )}
       <View style={styles.text}>
         <AppText role="heading" variant="subtitle" align="center">

@@ -1,13 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useAppContext } from '@/hooks/useAppContext';
+import { useIsSnackbarVisible } from '@/hooks/useSnackbar';
 import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
 import { IconButton } from './IconButton';
+import { SNACKBAR_CLEARANCE } from './SnackbarHost';
 
 const BUTTON_SIZE = 56;
 
@@ -21,15 +21,14 @@ interface FloatingAddButtonProps {
 
 export function FloatingAddButton(props: FloatingAddButtonProps): ReactElement {
   const styles = useStyles();
-  const { sessionStore } = useAppContext();
-  const hasSnackbar = useStore(sessionStore, state => state.snackbar !== null);
+  const isSnackbarVisible = useIsSnackbarVisible();
   return (
     <IconButton
       {...props}
       icon={Plus}
       color="onPrimary"
       size={26}
-      style={[styles.button, hasSnackbar && styles.aboveSnackbar]}
+      style={[styles.button, isSnackbarVisible && styles.aboveSnackbar]}
     />
   );
 }
@@ -46,6 +45,6 @@ const useStyles = createThemedStyles(({ colors }) =>
       backgroundColor: colors.primary,
       boxShadow: '0 4px 10px rgba(0, 0, 0, 0.25)',
     },
-    aboveSnackbar: { bottom: 84 },
+    aboveSnackbar: { bottom: SNACKBAR_CLEARANCE },
   }),
 );

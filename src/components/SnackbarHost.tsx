@@ -18,6 +18,9 @@ const DURATION_WITH_ACTION_MS = 8000;
 /** Keeps the snackbar clear of the tab bar and of a screen's footer. */
 const BOTTOM_OFFSET = 64;
 
+/** The distance from the tab bar at which a button clears a snackbar of two lines. */
+export const SNACKBAR_CLEARANCE = 84;
+
 export function SnackbarHost(): ReactElement | null {
   const { sessionStore } = useAppContext();
   const message = useStore(sessionStore, session => session.snackbar);

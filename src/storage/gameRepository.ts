@@ -5,7 +5,7 @@ import type { Game, GameType } from '@/domain/game';
 import type { Connection } from './database';
 import { getPlayerCondition } from './playerScope';
 import { listLiveRecords } from './recordReads';
-import { games } from './schema';
+import { games, schedules } from './schema';
 
 export interface GameFilter {
   playerId: string;
@@ -20,8 +20,8 @@ export const NEWEST_GAME_FIRST = [
   desc(games.id),
 ];
 
-/** Suggestions come from this many recent games, which bounds their cost. */
-const SUGGESTION_GAME_COUNT = 500;
+/** Suggestions come from this many games and schedules each, which bounds their cost. */
+const SUGGESTION_SOURCE_COUNT = 500;
 
 /** Returns the condition that selects the live games matching `filter`. */
 export async function getGameCondition(
@@ -66,16 +66,22 @@ export async function listGameSeasons(
   return rows.map(([season]) => season);
 }
 
-/** Returns the distinct values of `field` in recent games, most recent first. */
+/** Returns the distinct values of `field` in recent games, then in schedules, latest first. */
 export async function listRecentGameValues(
   connection: Connection,
   field: 'opponent' | 'venue',
 ): Promise<string[]> {
-  const rows = await connection
+  const gameRows = await connection
     .select({ value: sql<string>`${games[field]}` })
     .from(games)
     .where(and(isNull(games.deletedAt), isNotNull(games[field])))
     .orderBy(...NEWEST_GAME_FIRST)
-    .limit(SUGGESTION_GAME_COUNT);
-  return [...new Set(rows.map(row => row.value))];
+    .limit(SUGGESTION_SOURCE_COUNT);
+  const scheduleRows = await connection
+    .select({ value: sql<string>`${schedules[field]}` })
+    .from(schedules)
+    .where(and(isNull(schedules.deletedAt), isNotNull(schedules[field])))
+    .orderBy(desc(schedules.startsAt))
+    .limit(SUGGESTION_SOURCE_COUNT);
+  return [...new Set([...gameRows, ...scheduleRows].map(row => row.value))];
 }

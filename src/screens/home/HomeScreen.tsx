@@ -8,11 +8,13 @@ import { Button } from '@/components/Button';
 import { PlayerAvatarButton } from '@/components/player/PlayerSwitcher';
 import { QueryContent } from '@/components/QueryContent';
 import { ScreenContent } from '@/components/ScreenContent';
+import { SNACKBAR_CLEARANCE } from '@/components/SnackbarHost';
 import { TabScreen } from '@/components/TabScreen';
 import { useToday } from '@/hooks/useClock';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSelectedPlayer } from '@/hooks/usePlayers';
 import { useHomeAgenda } from '@/hooks/useSchedules';
+import { useIsSnackbarVisible } from '@/hooks/useSnackbar';
 import { useHomeSummary } from '@/hooks/useStats';
 import { BackupReminder } from '@/screens/backup/BackupReminder';
 import { LastPracticeSection } from '@/screens/practice/LastPracticeSection';
@@ -32,6 +34,7 @@ export function HomeScreen(): ReactElement {
   const { formatDate } = useFormatters();
   const today = useToday();
   const player = useSelectedPlayer();
+  const isSnackbarVisible = useIsSnackbarVisible();
   const summaryQuery = useHomeSummary(player.id);
   const agendaQuery = useHomeAgenda(player.id);
   const homeQuery = {
@@ -85,7 +88,7 @@ export function HomeScreen(): ReactElement {
           icon={Plus}
           label={t('home.addGame')}
           onPress={() => navigation.navigate('GameEditor')}
-          style={styles.addButton}
+          style={[styles.addButton, isSnackbarVisible && styles.aboveSnackbar]}
         />
       )}
     </TabScreen>
@@ -94,4 +97,5 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   addButton: { marginHorizontal: SCREEN_MARGIN, marginVertical: spacing.sm },
+  aboveSnackbar: { marginBottom: SNACKBAR_CLEARANCE },
 });

@@ -14,6 +14,7 @@ import { ScreenBackground } from '@/components/ScreenBackground';
 import { ScreenContent } from '@/components/ScreenContent';
 import { ThemeChoice } from '@/components/ThemeChoice';
 import { LANGUAGES } from '@/domain/settings';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useSetting } from '@/hooks/useSetting';
 import { RestoreLink } from '@/screens/backup/RestoreLink';
 import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
@@ -22,12 +23,13 @@ export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
   const [language, setLanguage] = useSetting('language');
   return (
     <ScreenBackground>
       <ScreenContent contentContainerStyle={styles.content}>
         <View style={styles.hero}>
-          <FieldIllustration width={200} />
+          <FieldIllustration width={isShortScreen ? 72 : 200} />
           <AppText role="heading" variant="title" style={styles.title}>
             {t('common.appName')}
           </AppText>

@@ -31,7 +31,7 @@ export function RecordList({
 
   if (query.isError || items.length === 0) {
     return (
-      <ScreenContent>
+      <ScreenContent contentContainerStyle={styles.content}>
         <QueryContent query={query}>{() => emptyState}</QueryContent>
       </ScreenContent>
     );

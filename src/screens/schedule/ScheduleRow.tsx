@@ -15,6 +15,8 @@ import type { Schedule, ScheduleStatus } from '@/domain/schedule';
 import { canRecordSchedule } from '@/domain/scheduleTimes';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useCurrentMinute } from '@/hooks/useSchedules';
+import { useTeams } from '@/hooks/useTeams';
+import { joinParts } from '@/i18n/describeLines';
 import {
   describeTimeAndVenue,
   getScheduleTitle,
@@ -52,6 +54,8 @@ export function ScheduleRow({
   const navigation = useNavigation();
   const formatters = useFormatters();
   const canRecord = canRecordSchedule(schedule, useCurrentMinute());
+  const teams = useTeams();
+  const team = teams.find(({ id }) => id === schedule.teamId);
   const title = getScheduleTitle(schedule, t);
   const isCancelled = schedule.status === 'cancelled';
 
@@ -84,7 +88,10 @@ export function ScheduleRow({
                 color="onSurfaceVariant"
                 numberOfLines={2}
               >
-                {describeTimeAndVenue(schedule, formatters)}
+                {joinParts([
+                  describeTimeAndVenue(schedule, formatters),
+                  teams.length > 1 && team && (team.shortName ?? team.name),
+                ])}
               </AppText>
             </View>
             <StatusLabel status={schedule.status} />
