@@ -8,7 +8,7 @@ async function openYesterday(app) {
   await app.getControl('radio', /^Monday, September 14/).click();
 }
 
-test('check 5: "Write record" prefills a practice and marks its schedule recorded', async ({
+test('"Write record" prefills a practice and marks its schedule recorded', async ({
   app,
 }) => {
   await app.launchWithRecords();
@@ -34,7 +34,7 @@ test('check 5: "Write record" prefills a practice and marks its schedule recorde
   await expect(app.getControl('button', 'Write record')).toBeHidden();
 });
 
-test('check 6: deleting the practice returns its schedule to planned', async ({
+test('deleting the practice returns its schedule to planned', async ({
   app,
 }) => {
   const schedule = buildSchedule({

@@ -36,6 +36,9 @@ test('logging a game', async ({ app, captureState }) => {
   await app.launchWithSampleData();
   await app.pressButton(t('home.addGame'));
   await captureState('game-editor-new');
+  await app.pressButton(new RegExp(`^${t('common.date')}:`));
+  await captureState('game-editor-date');
+  await app.pressButton(t('common.done'));
 
   await app.fillField(t('game.opponent'), 'Comets');
   await app.fillField(t('game.teamScore'), '7');
@@ -62,11 +65,24 @@ test('logging a game', async ({ app, captureState }) => {
   await captureState('game-deleted');
 });
 
+test('many teams', async ({ app, captureState }) => {
+  const { t } = app;
+  const teamNames = [...'ABCDEFGHIJKLMN'].map(letter => `Herons ${letter}`);
+  await app.launchWithRecords({
+    team: teamNames.map(name => buildTeam({ name })),
+  });
+  await app.pressButton(t('home.addGame'));
+  await captureState('game-editor-teams');
+  await app.pressRow(t('common.noTeam'));
+  await captureState('game-editor-team-list');
+});
+
 test('long names and large numbers', async ({
   app,
   language,
   captureState,
 }) => {
+  const { t } = app;
   const name = LONG_NAMES[language];
   const team = buildTeam({ name, inningsPerGame: 7 });
   const game = buildGame({
@@ -103,6 +119,9 @@ test('long names and large numbers', async ({
   await captureState('stats-long', { isFullHeight: true });
   await app.openTab('Records');
   await captureState('records-long');
+  await app.getControl('radio', t('records.types.practice')).click();
+  await captureState('records-no-match');
+  await app.pressButton(t('records.clearFilters'));
   await app.pressRow(name);
   await captureState('game-detail-long', { isFullHeight: true });
 });

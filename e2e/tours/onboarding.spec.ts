@@ -38,6 +38,8 @@ test('database failures', async ({ app, page, captureState }) => {
   await app.launchWithRecords();
   await expect(app.getText(t('home.emptyTitle'))).toBeVisible();
   await page.evaluate(() => window.previewControls.setDatabaseFailing(true));
+  await app.openTab('Records');
+  await captureState('records-load-error');
   await app.openTab('Stats');
   await captureState('stats-load-error');
 
