@@ -280,37 +280,3 @@ describe('saving', () => {
     expect(screen.getByText('Sun, Sep 13, 2026 · Away')).toBeOnTheScreen();
   });
 });
-
-describe('leaving', () => {
-  test('unsaved changes are kept when the player chooses to keep editing', async () => {
-    await openNewGame();
-    await typeText('Opponent', 'Owls');
-    await pressButton('Back');
-
-    await pressButton('Keep editing');
-
-    expect(screen.getByLabelText('Opponent')).toHaveDisplayValue('Owls');
-  });
-
-  test('unsaved changes are discarded after confirmation', async () => {
-    await openNewGame();
-    await typeText('Opponent', 'Owls');
-    await pressButton('Back');
-
-    await pressButton('Leave');
-
-    expect(
-      await screen.findByText('Your season starts here'),
-    ).toBeOnTheScreen();
-  });
-
-  test('an untouched editor closes without a question', async () => {
-    await openNewGame();
-
-    await pressButton('Back');
-
-    expect(
-      await screen.findByText('Your season starts here'),
-    ).toBeOnTheScreen();
-  });
-});

@@ -124,7 +124,8 @@ test('a team added from the game editor is selected, and the form is kept', asyn
   await pressButton(/^Team:/);
   await pressButton('Add team');
   await typeText('Team name', 'Herons');
-  await pressButton('Save');
+  // Not awaited: the game form validates the new team after the press has ended.
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(await screen.findByLabelText('Team: Herons')).toBeOnTheScreen();
   expect(screen.getByLabelText('Opponent')).toHaveDisplayValue('Night Owls');

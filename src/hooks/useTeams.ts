@@ -19,6 +19,11 @@ export function useTeams(): Team[] {
   return useTeamsQuery().data ?? [];
 }
 
+/** Empty while loading. */
+export function useActiveTeams(): Team[] {
+  return useTeams().filter(team => !team.archived);
+}
+
 export function useTeam(teamId: string | null | undefined): Team | undefined {
   return useTeams().find(team => team.id === teamId);
 }

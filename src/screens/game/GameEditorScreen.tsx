@@ -10,7 +10,7 @@ import { useEditor } from '@/hooks/useEditor';
 import { useGameFields, useSaveGame } from '@/hooks/useGames';
 import { useSelectedPlayer } from '@/hooks/usePlayers';
 import { useConfirmRecordSave } from '@/hooks/usePlayerSelection';
-import { useTeams } from '@/hooks/useTeams';
+import { useActiveTeams } from '@/hooks/useTeams';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { BattingSection } from './BattingSection';
@@ -43,7 +43,7 @@ function GameForm({
   );
   // With several teams the prefilled one is a guess, so it leads the form.
   // Read once, so that the field stays where it is when it adds a team.
-  const activeTeams = useTeams().filter(team => !team.archived);
+  const activeTeams = useActiveTeams();
   const [hasSeveralTeams] = useState(activeTeams.length > 1);
   return (
     <EditorScreen

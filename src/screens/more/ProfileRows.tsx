@@ -7,13 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/MenuRow';
 import { RowGroup } from '@/components/RowGroup';
 import { usePlayers } from '@/hooks/usePlayers';
-import { useTeams } from '@/hooks/useTeams';
+import { useActiveTeams } from '@/hooks/useTeams';
 
 export function ProfileRows(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const playerCount = usePlayers().length;
-  const teamCount = useTeams().filter(team => !team.archived).length;
+  const teamCount = useActiveTeams().length;
   return (
     <RowGroup>
       <MenuRow
