@@ -9,7 +9,7 @@ import { SpreadsheetFileError } from './SpreadsheetFileError';
 
 /** What Excel writes besides Windows-1252. The EUC-KR decoder covers all of CP949. */
 const MULTI_BYTE_ENCODINGS = ['UTF-8', 'EUC-KR'];
-const ENCODING_SAMPLE_BYTES = 4096;
+const ENCODING_SAMPLE_BYTES = 1024;
 
 /** A byte order mark overrides the detected encoding. */
 function decodeText(bytes: Uint8Array): string {
