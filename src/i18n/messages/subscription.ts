@@ -44,9 +44,9 @@ export const subscription = defineMessages({
     priceFailed: "The store couldn't be reached for the price.",
     renewalTerms: {
       apple:
-        'Billed to your Apple Account. It renews automatically unless you cancel in the App Store at least 24 hours before the period ends.',
+        'Billed to your Apple Account. Renews automatically unless you cancel at least 24 hours before the period ends.',
       google:
-        'Billed to your Google Play account. It renews automatically until you cancel in Google Play.',
+        'Billed to your Google Play account. Renews automatically until you cancel in Google Play.',
     },
     signIn: 'Sign in to subscribe',
     subscribe: 'Subscribe',
