@@ -181,6 +181,18 @@ describe('failures', () => {
     expect(await device.getPendingCount()).toBe(0);
   });
 
+  test('the backoff stops growing at 5 minutes', async () => {
+    const { device } = await createDeviceWithPendingGame();
+    device.connection.failRequests('database_unavailable');
+    await device.signIn();
+    await advanceTimers(device, 3_600_000);
+    const pushCount = device.listRequests(PUSH).length;
+
+    await advanceTimers(device, 600_000);
+
+    expect(device.listRequests(PUSH)).toHaveLength(pushCount + 2);
+  });
+
   test('the next save retries without waiting for a long backoff', async () => {
     const { device } = await createDeviceWithPendingGame();
     device.connection.failRequests('database_unavailable');

@@ -10,6 +10,12 @@ export interface CloudSnapshot extends PulledRecords {
   cursor: string;
 }
 
+interface DownloadListener {
+  onProgress(progress: DownloadProgress): void;
+  /** A restore of the server has invalidated the pages received so far. */
+  onRestart(): void;
+}
+
 function getKey({ type, id }: UnreadableRecord): string {
   return `${type}:${id}`;
 }
@@ -25,7 +31,7 @@ export class FullDownload {
 
   async fetchSnapshot(
     scope: SyncScope,
-    reportProgress: (progress: DownloadProgress) => void,
+    listener: DownloadListener,
   ): Promise<CloudSnapshot> {
     try {
       await pullPages(scope, this.cursor || undefined, page => {
@@ -33,12 +39,13 @@ export class FullDownload {
         this.cursor = page.cursor;
         const receivedCount = this.validByKey.size + this.unreadableByKey.size;
         const totalCount = receivedCount + page.remainingCount;
-        reportProgress({ receivedCount, totalCount });
+        listener.onProgress({ receivedCount, totalCount });
       });
     } catch (error) {
       if (this.cursor && isCursorInvalid(error)) {
         this.clearRecords();
-        return this.fetchSnapshot(scope, reportProgress);
+        listener.onRestart();
+        return this.fetchSnapshot(scope, listener);
       }
       throw error;
     }

@@ -11,7 +11,12 @@ import {
 } from './pullChanges';
 import { pushChanges } from './pushChanges';
 import { type SyncScope, writeInScope } from './syncScope';
-import type { MergeChoice, SyncStatus, SyncStatusStore } from './syncStatus';
+import type {
+  DownloadProgress,
+  MergeChoice,
+  SyncStatus,
+  SyncStatusStore,
+} from './syncStatus';
 
 /**
  * The steps of a sync with one account, until `scope.signal` aborts. The engine
@@ -81,17 +86,20 @@ export class SyncSession {
   }
 
   private fetchSnapshot(): Promise<CloudSnapshot> {
-    const { download, question } = this.statusStore.getState();
-    if (question !== null) {
-      // The download is complete, and this only adds the changes since.
-      return this.download.fetchSnapshot(this.scope, () => {});
-    }
-    this.updateStatus({
-      download: download ?? { receivedCount: 0, totalCount: 0 },
+    const { download } = this.statusStore.getState();
+    this.reportProgress(download ?? { receivedCount: 0, totalCount: 0 });
+    return this.download.fetchSnapshot(this.scope, {
+      onProgress: progress => this.reportProgress(progress),
+      // An answer would apply an incomplete download.
+      onRestart: () => this.updateStatus({ question: null }),
     });
-    return this.download.fetchSnapshot(this.scope, progress =>
-      this.updateStatus({ download: progress }),
-    );
+  }
+
+  /** With an open question the download is complete, and only gains the changes since. */
+  private reportProgress(download: DownloadProgress): void {
+    if (this.statusStore.getState().question === null) {
+      this.updateStatus({ download });
+    }
   }
 
   private async storeSnapshot(
