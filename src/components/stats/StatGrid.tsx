@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { MAX_FONT_SCALE, spacing } from '@/theme/tokens';
+import { useFontScale } from '@/theme/fontScaling';
+import { spacing } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
@@ -56,7 +57,7 @@ export function StatGrid({
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const [explainedName, setExplainedName] = useState<string>();
   const explainedStat = stats.find(stat => stat.name === explainedName);
-  const textWidth = width / Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+  const textWidth = width / useFontScale();
   const isHeadline = variant === 'headline';
   const isLarge = isHeadline && canFitLargeValues(stats, textWidth);
   const cellStyle = isHeadline
