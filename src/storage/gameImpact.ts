@@ -1,15 +1,14 @@
 import { and } from 'drizzle-orm';
 
-import type { Game } from '@/domain/game';
 import type { Milestone } from '@/domain/milestones';
-import { findDefaultPlayer } from '@/domain/player';
 import { getAvg, type Ratio } from '@/domain/rates';
 
 import type { Connection } from './database';
 import { compareGameOrder } from './gameOrder';
 import { getGameCondition } from './gameRepository';
 import { listMilestonesOfGame } from './milestoneQueries';
-import { findLiveRecord, listLiveRecords } from './recordReads';
+import { findOwner } from './playerScope';
+import { findLiveRecord } from './recordReads';
 import { games } from './schema';
 import { sumValues } from './statsQueries';
 
@@ -17,15 +16,6 @@ export interface GameImpact {
   seasonAvgBefore: Ratio;
   seasonAvgAfter: Ratio;
   milestones: Milestone[];
-}
-
-/** A game whose player is deleted or missing belongs to the default player. */
-async function getOwnerId(connection: Connection, game: Game): Promise<string> {
-  const players = await listLiveRecords(connection, 'player');
-  const owner =
-    players.find(({ id }) => id === game.playerId) ??
-    findDefaultPlayer(players);
-  return owner?.id ?? game.playerId;
 }
 
 /** Returns what `gameId` changed for its player, or null if it is not live. */
@@ -37,7 +27,7 @@ export async function getGameImpact(
   if (!game) {
     return null;
   }
-  const playerId = await getOwnerId(connection, game);
+  const playerId = (await findOwner(connection, game))?.id ?? game.playerId;
   const [before = { h: 0, ab: 0 }] = await connection
     .select({ h: sumValues(games.h), ab: sumValues(games.ab) })
     .from(games)

@@ -1,7 +1,7 @@
 import { eq, notInArray, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { findDefaultPlayer } from '@/domain/player';
+import { findDefaultPlayer, type Player } from '@/domain/player';
 
 import type { Connection } from './database';
 import { listLiveRecords } from './recordReads';
@@ -22,4 +22,16 @@ export async function getPlayerCondition(
   }
   const otherIds = players.map(({ id }) => id).filter(id => id !== playerId);
   return notInArray(playerIdColumn, otherIds);
+}
+
+/** Returns the player for whom `getPlayerCondition` selects `record`. */
+export async function findOwner(
+  connection: Connection,
+  record: { playerId: string },
+): Promise<Player | undefined> {
+  const players = await listLiveRecords(connection, 'player');
+  return (
+    players.find(({ id }) => id === record.playerId) ??
+    findDefaultPlayer(players)
+  );
 }

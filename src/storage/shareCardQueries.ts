@@ -1,11 +1,11 @@
 import type { Game } from '@/domain/game';
-import { findDefaultPlayer, type Player } from '@/domain/player';
+import type { Player } from '@/domain/player';
 import type { Team } from '@/domain/team';
 import type { Totals } from '@/domain/totals';
 
 import type { Connection } from './database';
 import { findLatestGame, type GameFilter } from './gameRepository';
-import { listPlayers } from './playerRepository';
+import { findOwner } from './playerScope';
 import { findLiveRecord } from './recordReads';
 import { getStats } from './statsQueries';
 import { listTeams } from './teamRepository';
@@ -40,10 +40,7 @@ export async function getGameCardContent(
   gameId: string,
 ): Promise<GameCardContent | null> {
   const game = await findLiveRecord(connection, 'game', gameId);
-  const players = await listPlayers(connection);
-  const player =
-    players.find(({ id }) => id === game?.playerId) ??
-    findDefaultPlayer(players);
+  const player = game && (await findOwner(connection, game));
   return game && player
     ? { game, player, team: await findTeam(connection, game.teamId) }
     : null;
