@@ -169,3 +169,12 @@ describe('Stats', () => {
     expect(await screen.findByText('1 h 30 min of practice')).toBeOnTheScreen();
   });
 });
+
+test('Splits has no ERA column for a player who did not pitch', async () => {
+  await openStats(THREE_GAMES);
+
+  await pressButton('Splits');
+
+  expect(await screen.findByText('5-for-12')).toBeOnTheScreen();
+  expect(screen.queryByText('ERA')).toBeNull();
+});

@@ -7,8 +7,10 @@ import { spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-interface DatedRowProps {
+export interface DatedRowProps {
   date: string;
+  /** Shown below the day. A list without month headers needs `shortMonth`. */
+  dateCaption?: 'weekday' | 'shortMonth';
   title: string;
   /** Shown before the title, such as a colored dot. */
   titleAccessory?: ReactNode;
@@ -18,9 +20,10 @@ interface DatedRowProps {
   onPress(): void;
 }
 
-/** A list row that leads with the day of the month and the weekday. */
+/** A list row that leads with the day of the month. */
 export function DatedRow({
   date,
+  dateCaption = 'weekday',
   title,
   titleAccessory,
   subtitle,
@@ -33,7 +36,7 @@ export function DatedRow({
       <View style={styles.date}>
         <AppText variant="number">{formatDate(date, 'dayOfMonth')}</AppText>
         <AppText variant="micro" color="onSurfaceVariant">
-          {formatDate(date, 'weekday')}
+          {formatDate(date, dateCaption)}
         </AppText>
       </View>
       <View style={styles.text}>

@@ -2,7 +2,6 @@ import { defineMessages } from '../defineMessages';
 
 export const insights = defineMessages({
   en: {
-    seasonTitle: '{{season}} season',
     hitStreak: '{{streakLength, number}}-game hit streak',
     seasonAvg: 'Season {{after}}',
     seasonAvgChange: 'Season {{before}} → {{after}}',
@@ -92,7 +91,6 @@ export const insights = defineMessages({
     },
   },
   ko: {
-    seasonTitle: '{{season}} 시즌',
     hitStreak: '{{streakLength, number}}경기 연속 안타',
     seasonAvg: '시즌 타율 {{after}}',
     seasonAvgChange: '시즌 타율 {{before}} → {{after}}',

@@ -19,7 +19,7 @@ export function FilterCaption({
       {joinParts([
         season === undefined
           ? t('stats.career')
-          : t('insights.seasonTitle', { season }),
+          : t('game.seasonOf', { season }),
         team?.name,
         gameType && t(`game.gameTypes.${gameType}`),
       ])}

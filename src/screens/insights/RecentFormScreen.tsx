@@ -10,7 +10,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useRecentForm } from '@/hooks/useInsights';
 import type { ScreenProps } from '@/navigation/routes';
 import { GameRow } from '@/screens/records/GameRow';
-import { CountsSummary } from '@/screens/stats/CountsSummary';
+import { CountsSummary, hasPitching } from '@/screens/stats/CountsSummary';
 import type { RecentForm } from '@/storage/splitQueries';
 import { spacing } from '@/theme/tokens';
 
@@ -44,9 +44,10 @@ function RecentFormContent({ form }: { form: RecentForm }): ReactElement {
           <CountsSummary
             title={t('insights.form.total')}
             counts={recentCounts}
+            hasEraColumn={hasPitching(recentCounts)}
           />
           {recentGames.map(game => (
-            <GameRow key={game.id} game={game} />
+            <GameRow key={game.id} game={game} dateCaption="shortMonth" />
           ))}
         </RowGroup>
       </View>

@@ -12,13 +12,13 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useSplitPage } from '@/hooks/useInsights';
 import { describeTeamRecord, joinParts } from '@/i18n/describeLines';
 import type { ScreenProps } from '@/navigation/routes';
-import { CountsSummary } from '@/screens/stats/CountsSummary';
+import { CountsSummary, hasPitching } from '@/screens/stats/CountsSummary';
 import {
   SPLIT_KINDS,
   SPLIT_PAGE_SIZE,
   type SplitKind,
 } from '@/storage/splitQueries';
-import { SCREEN_MARGIN } from '@/theme/tokens';
+import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 
 import { FilterCaption } from './FilterCaption';
 import { NoMatchingGames } from './NoMatchingGames';
@@ -77,6 +77,7 @@ export function SplitsScreen({
                       describeTeamRecord(split.teamRecord, t),
                     ])}
                     counts={split}
+                    hasEraColumn={splits.some(hasPitching)}
                   />
                 </View>
               ))}
@@ -96,5 +97,5 @@ export function SplitsScreen({
 }
 
 const styles = StyleSheet.create({
-  kinds: { marginHorizontal: -SCREEN_MARGIN },
+  kinds: { marginHorizontal: -SCREEN_MARGIN, marginTop: spacing.sm },
 });

@@ -13,6 +13,10 @@ import {
 import type { Counts } from '@/storage/splitQueries';
 import { spacing } from '@/theme/tokens';
 
+export function hasPitching({ pitching }: Counts): boolean {
+  return pitching.gameCount > 0;
+}
+
 function RateColumn(props: { label: string; value: string }): ReactElement {
   return (
     <View style={styles.rate}>
@@ -30,22 +34,26 @@ interface CountsSummaryProps {
   title: string;
   subtitle?: string;
   counts: Counts;
+  /** The same for every row of a list, so that the columns align. */
+  hasEraColumn: boolean;
 }
 
 /** The content of a list row for a group of games: its lines, AVG and ERA. */
 export function CountsSummary({
   title,
   subtitle,
-  counts: { batting, pitching },
+  counts,
+  hasEraColumn,
 }: CountsSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const { batting, pitching } = counts;
   const captions = [
     subtitle,
     joinParts([
       describeHits(batting, t),
       batting.hr > 0 && t('line.hr', { count: batting.hr }),
     ]),
-    pitching.gameCount > 0 && describePitching(pitching, t),
+    hasPitching(counts) && describePitching(pitching, t),
   ].filter(Boolean);
   return (
     <View style={styles.row}>
@@ -63,10 +71,12 @@ export function CountsSummary({
         label={t('statNames.batting.avg.label')}
         value={formatBattingRate(getAvg(batting))}
       />
-      <RateColumn
-        label={t('statNames.pitching.era.label')}
-        value={formatEra(getEra(pitching))}
-      />
+      {hasEraColumn && (
+        <RateColumn
+          label={t('statNames.pitching.era.label')}
+          value={formatEra(getEra(pitching))}
+        />
+      )}
     </View>
   );
 }

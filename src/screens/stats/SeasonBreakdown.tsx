@@ -9,7 +9,7 @@ import type { SeasonTotals } from '@/domain/totals';
 import { joinParts } from '@/i18n/describeLines';
 import { spacing } from '@/theme/tokens';
 
-import { CountsSummary } from './CountsSummary';
+import { CountsSummary, hasPitching } from './CountsSummary';
 
 interface SeasonBreakdownProps {
   seasons: SeasonTotals[];
@@ -36,6 +36,7 @@ export function SeasonBreakdown({
                 t('stats.gameCount', { count: totals.gameCount }),
               ])}
               counts={totals}
+              hasEraColumn={seasons.some(hasPitching)}
             />
           </Touchable>
         ))}

@@ -33,7 +33,7 @@ function toSeasonPoint(
     ratio: TREND_RATES[rateName].getRatio(totals),
     xLabel: String(season),
     period: String(season),
-    title: t('insights.seasonTitle', { season }),
+    title: t('game.seasonOf', { season }),
     subtitle:
       rateName === 'era'
         ? describePitching(pitching, t)
