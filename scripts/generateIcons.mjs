@@ -54,14 +54,12 @@ async function renderImage(
 ) {
   const canvasPixels = Math.round((pixelSize * CANVAS_SIZE) / cropSize);
   const margin = Math.floor((canvasPixels - pixelSize) / 2);
-  const image = sharp(source)
-    .resize(canvasPixels, canvasPixels)
-    .extract({
-      left: margin,
-      top: margin,
-      width: pixelSize,
-      height: pixelSize,
-    });
+  const image = sharp(source).resize(canvasPixels, canvasPixels).extract({
+    left: margin,
+    top: margin,
+    width: pixelSize,
+    height: pixelSize,
+  });
   await mkdir(path.dirname(outputPath), { recursive: true });
   // Flattening also removes the alpha channel, which the App Store rejects in an icon.
   await (background ? image.flatten({ background }) : image).toFile(outputPath);
