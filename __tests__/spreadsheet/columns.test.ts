@@ -3,7 +3,12 @@ import {
   listAmbiguousHeaders,
 } from '@/spreadsheet/matchColumns';
 
-import { analyzeFile, convertRow, readTables } from './spreadsheetSupport';
+import {
+  analyzeFile,
+  convertFile,
+  convertRow,
+  readTables,
+} from './spreadsheetSupport';
 
 test.each(['ab,h', 'At-Bats,HITS', '타수,안타', '타수(AB),안타 (개)'])(
   'matches the headers %s',
@@ -39,6 +44,30 @@ test('an unnamed column of @ marks gives home or away', async () => {
   const { game } = await convertRow(',AB', '@,4');
 
   expect(game.homeAway).toBe('away');
+});
+
+test('a Location column of Home and Away gives home or away', async () => {
+  const { game } = await convertRow('Location', 'Away');
+
+  expect(game).toMatchObject({ homeAway: 'away', venue: null });
+});
+
+test.each([
+  ['날짜,상대,타격,,', ',,타수,안타,홈런', '2026-04-05,아울스,4,2,1'],
+  ['날짜,상대,구장,타격,', ',,,타수,안타', '2026-04-05,아울스,난지,4,2'],
+])('joins the header rows %j and %j', async (...lines) => {
+  const { games, refusedRows } = await convertFile(lines);
+
+  expect([games, refusedRows]).toMatchObject([
+    [{ batting: { ab: 4, h: 2 } }],
+    [],
+  ]);
+});
+
+test("a second result column after the innings is the pitcher's decision", async () => {
+  const { game } = await convertRow('결과,이닝,승패', '승 7:4,6,승');
+
+  expect(game.pitching.decision).toBe('W');
 });
 
 describe('names that batters and pitchers share', () => {
@@ -78,6 +107,12 @@ describe('names that batters and pitchers share', () => {
     });
   });
 
+  test('give their second occurrence to the other line', async () => {
+    const { game } = await convertRow('AB,H,H,IP', '4,2,5,6');
+
+    expect(game).toMatchObject({ batting: { h: 2 }, pitching: { h: 5 } });
+  });
+
   test('are batting beside their Korean pitching names', async () => {
     const { game } = await convertRow(
       '이닝,피안타,타수,볼넷,안타',
@@ -99,6 +134,17 @@ test("득점 and 실점 without innings are the game's score", async () => {
     oppScore: 4,
     batting: { r: 0 },
     pitching: null,
+  });
+});
+
+test("득점 and 실점 before both lines are the game's score", async () => {
+  const { game } = await convertRow('득점,실점,타수,이닝,자책', '7,4,3,2,1');
+
+  expect(game).toMatchObject({
+    teamScore: 7,
+    oppScore: 4,
+    batting: { r: 0 },
+    pitching: { r: 1 },
   });
 });
 

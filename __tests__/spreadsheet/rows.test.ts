@@ -1,4 +1,4 @@
-import { convertFile } from './spreadsheetSupport';
+import { analyzeFile, convertFile } from './spreadsheetSupport';
 
 const HEADER = 'Date,Opp,AB,H';
 const GAME = '2026-04-05,Owls,4,2';
@@ -84,3 +84,73 @@ test("takes only the chosen player's rows from a team sheet", async () => {
 
   expect(games).toMatchObject([{ batting: { ab: 3 } }]);
 });
+
+test('a row with an empty name belongs to the player above it', async () => {
+  const lines = [
+    `Name,${HEADER}`,
+    `Jiho,${GAME}`,
+    `,${GAME}`,
+    'Mina,2026-04-05,Owls,3,0',
+  ];
+
+  const { games } = await convertFile(lines, { playerName: 'Mina' });
+
+  expect(games).toMatchObject([{ batting: { ab: 3 } }]);
+});
+
+describe('dates without a year', () => {
+  const ROW = 'Apr 5,Owls,4,2';
+  const MULTI_YEAR_FILES = [
+    ['year headings', ['2024 시즌', HEADER, ROW, ROW, '2025', ROW]],
+    [
+      'merged season cells',
+      [`Year,${HEADER}`, `2024,${ROW}`, `,${ROW}`, `2025,${ROW}`],
+    ],
+    [
+      'two-digit seasons',
+      [`시즌,${HEADER}`, `24,${ROW}`, `24,${ROW}`, `25시즌,${ROW}`],
+    ],
+  ];
+
+  test.each(MULTI_YEAR_FILES)('take their years from %s', async (_, lines) => {
+    const { games } = await convertFile(lines);
+
+    expect(games.map(game => game.date)).toEqual([
+      '2024-04-05',
+      '2024-04-05',
+      '2025-04-05',
+    ]);
+  });
+
+  test.each(MULTI_YEAR_FILES)('need no question with %s', async (_, lines) => {
+    expect((await analyzeFile(lines)).needsYear).toBe(false);
+  });
+
+  test.each(['Herons since 1998', '2024,,40,12'])(
+    'take no year from the row %j',
+    async row => {
+      expect((await analyzeFile([HEADER, row, ROW])).needsYear).toBe(true);
+    },
+  );
+});
+
+test('an empty season cell does not change the season of a full date', async () => {
+  const { games } = await convertFile([
+    `Season,${HEADER}`,
+    `2025,${GAME}`,
+    `,${GAME}`,
+  ]);
+
+  expect(games.map(game => game.season)).toEqual([2025, 2026]);
+});
+
+test.each(['260405', '2026-04-05 G2', '2026.4.5 (일) 2차전'])(
+  'reads the date %j',
+  async date => {
+    const { games } = await convertFile([HEADER, `${date},Owls,4,2`], {
+      dateOrder: 'yearFirst',
+    });
+
+    expect(games).toMatchObject([{ date: '2026-04-05' }]);
+  },
+);

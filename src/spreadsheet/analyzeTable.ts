@@ -1,4 +1,4 @@
-import { parseResult, parseSeason, parseText } from './cellValues';
+import { parseResult } from './cellValues';
 import {
   type DateOrder,
   type DateReadings,
@@ -8,7 +8,6 @@ import {
 } from './dateCells';
 import type { ColumnFields, Field } from './fields';
 import { groupRows, type RowGroups } from './gameRows';
-import { getColumnIndexes, RowReader } from './RowReader';
 import { listColumnValues, type Table } from './table';
 
 const REQUIRED_FIELDS: Field[] = ['date', 'opponent'];
@@ -72,22 +71,22 @@ export function analyzeTable(
   fields: ColumnFields,
 ): TableAnalysis {
   const groups = groupRows(table, fields);
-  const columnIndexes = getColumnIndexes(fields);
+  const dateIndex = fields.indexOf('date');
   const dates: DateReadings[] = [];
   const playerNames = new Set<string>();
   let needsYear = false;
   let ambiguousDate: string | null = null;
 
-  for (const { cells } of groups.gameRows) {
-    const row = new RowReader(cells, columnIndexes);
-    playerNames.add(parseText(row.getCell('player')));
-    const date = parseDateCell(row.getCell('date'));
+  for (const { cells, year, playerName } of groups.gameRows) {
+    playerNames.add(playerName);
+    const dateCell = cells[dateIndex] ?? '';
+    const date = parseDateCell(dateCell);
     if (date) {
       dates.push(date);
       const hasYear = (date.monthFirst ?? date.dayFirst)?.year !== null;
-      needsYear ||= !hasYear && parseSeason(row.getCell('season')) === null;
+      needsYear ||= !hasYear && year === null;
       if (isOrderDependent(date)) {
-        ambiguousDate ??= row.getCell('date');
+        ambiguousDate ??= dateCell;
       }
     }
   }

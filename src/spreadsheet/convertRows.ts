@@ -110,15 +110,15 @@ export async function convertRows(
 
   const addProgress = createProgressCounter(reportProgress, gameRows.length);
   await processInBatches(gameRows, addProgress, batch => {
-    for (const { number, cells } of batch) {
+    for (const { number, cells, year, playerName } of batch) {
       const row = new RowReader(cells, columnIndexes);
       try {
         // An unquoted delimiter inside a cell shifts every cell after it.
         if (cells.slice(table.headers.length).some(Boolean)) {
           throw new RowError({ reason: 'extraCells' });
         }
-        if (!otherNames.has(row.readText('player'))) {
-          games.push(readGame(row, options));
+        if (!otherNames.has(playerName)) {
+          games.push(readGame(row, year ?? choices.year, options));
         }
       } catch (error) {
         if (!(error instanceof RowError)) {

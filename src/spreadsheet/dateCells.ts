@@ -19,9 +19,10 @@ const EXCEL_EPOCH_TIME = Date.UTC(1899, 11, 30);
 const MILLISECONDS_PER_DAY = 86_400_000;
 const LEAP_YEAR = 2000;
 
-/** Parts of a cell that are not the date: a remark, a time of day, a weekday. */
+/** Parts of a cell that are not the date: a remark, a game of a doubleheader, a time of day, a weekday. */
 const DECORATIONS = [
   /\([^)]*\)/g,
+  /\s((g|gm|game|dh) ?[12]|[12]차전)$/,
   /(t|\s)(오전|오후)?\s*\d{1,2}(:\d\d|시).*$/,
   /\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*\b/,
   /[월화수목금토일]요일|\s[월화수목금토일]$/,
@@ -33,6 +34,7 @@ const MONTH_NAME_FIRST =
   /^([a-z]{3,9}) ?(\d\d?)(?:st|nd|rd|th)?(?: (\d{4}|\d\d))?$/;
 const MONTH_NAME_SECOND =
   /^(\d\d?)(?:st|nd|rd|th)? ?([a-z]{3,9})(?: ?(\d{4}|\d\d))?$/;
+const SIX_DIGITS = /^(\d\d)(\d\d)(\d\d)$/;
 const NUMERIC = /^(\d\d?) (\d\d?)(?: (\d{4}|\d\d))?$/;
 const EXCEL_SERIAL = /^[2-7]\d{4}(\.\d+)?$/;
 
@@ -45,7 +47,7 @@ export function formatDateParts(
 }
 
 /** A two-digit year is 1950 to 2049. */
-function parseYear(text: string): number {
+export function parseYear(text: string): number {
   const year = Number(text);
   if (text.length > 2) {
     return year;
@@ -100,7 +102,8 @@ function normalizeDate(cell: string): string {
 /** Returns null if `cell` is not a date under any order. */
 export function parseDateCell(cell: string): DateReadings | null {
   const text = normalizeDate(cell);
-  const [, first, second, third] = NUMERIC.exec(text) ?? [];
+  const [, first, second, third] =
+    NUMERIC.exec(text) ?? SIX_DIGITS.exec(text) ?? [];
   if (!first) {
     const parts = parseUnambiguousDate(text);
     return parts && { monthFirst: parts, dayFirst: parts, yearFirst: parts };

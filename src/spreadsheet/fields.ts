@@ -68,7 +68,7 @@ const NAMES_BY_FIELD = {
   'batting.plateAppearanceResults': ['PA results', '타석 결과', ''],
   'pitching.outs': ['IP', '이닝', 'innings|innings pitched|투구 이닝'],
   'pitching.h': ['Pitching H', '피안타', ''],
-  'pitching.r': ['Pitching R', '실점', ''],
+  'pitching.r': ['Pitching R', '실점', 'ra'],
   'pitching.er': ['ER', '자책점', 'earned runs|자책'],
   'pitching.bb': ['Pitching BB', '투수 볼넷', '피볼넷'],
   'pitching.hbp': ['Pitching HBP', '투수 사구', 'hb|hit batters'],

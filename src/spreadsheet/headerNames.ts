@@ -8,6 +8,7 @@ import {
 } from './fields';
 
 const MAX_HEADER_LENGTH = 60;
+export const MIN_KNOWN_HEADER_COUNT = 2;
 
 const SIDE_PATTERNS: [LineSide, RegExp][] = [
   [
@@ -79,6 +80,6 @@ export function countKnownHeaders(cells: readonly string[]): number {
 /** Returns the index of the first of `rows` with the most known names; -1 if none has two. */
 export function findHeaderIndex(rows: readonly string[][]): number {
   const counts = rows.map(countKnownHeaders);
-  const highestCount = Math.max(2, ...counts);
+  const highestCount = Math.max(MIN_KNOWN_HEADER_COUNT, ...counts);
   return counts.indexOf(highestCount);
 }

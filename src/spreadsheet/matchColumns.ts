@@ -19,6 +19,28 @@ function hasField(matches: Matches, field: Field | null): boolean {
   return matches.some(match => match?.field === field);
 }
 
+/**
+ * Adjacent "득점, 실점" or "R, RA" are the game's score if the file has no innings,
+ * or if they come before every other column of a line.
+ */
+function matchHeaders({ headers }: Table): Matches {
+  const matches = headers.map(matchHeader);
+  const scoreIndex = matches.findIndex(
+    (match, index) =>
+      match?.field === 'batting.r' &&
+      matches[index + 1]?.field === 'pitching.r',
+  );
+  const isScore =
+    scoreIndex !== -1 &&
+    (!hasField(matches, 'pitching.outs') ||
+      scoreIndex === matches.findIndex(match => getFieldSide(match?.field)));
+  if (isScore) {
+    matches[scoreIndex] = { field: 'teamScore', isShared: false };
+    matches[scoreIndex + 1] = { field: 'oppScore', isShared: false };
+  }
+  return matches;
+}
+
 /** A shared name that occurs twice, or beside its pitching name, shows that both lines are there. */
 function hasBothLines(matches: Matches): boolean {
   return matches.some(
@@ -41,14 +63,17 @@ function findOwner(matches: Matches): SharedStatOwner | null {
 }
 
 /** Returns the headers, such as H and R, that the file leaves open to either line. */
-export function listAmbiguousHeaders({ headers }: Table): string[] {
-  const matches = headers.map(matchHeader);
+export function listAmbiguousHeaders(table: Table): string[] {
+  const matches = matchHeaders(table);
   return findOwner(matches) === null
-    ? headers.filter((_, index) => matches[index]?.isShared)
+    ? table.headers.filter((_, index) => matches[index]?.isShared)
     : [];
 }
 
-/** A shared name belongs to the line of the nearest unambiguous name on its left. */
+/**
+ * A shared name belongs to the line of the nearest unambiguous name on its left.
+ * Its second occurrence belongs to the other line.
+ */
 function getSideByPosition(
   matches: Matches,
   index: number,
@@ -56,6 +81,12 @@ function getSideByPosition(
 ): LineSide {
   if (hasField(matches, findFieldOnSide(field, 'pitching'))) {
     return 'batting';
+  }
+  const firstIndex = matches.findIndex(match => match?.field === field);
+  if (firstIndex < index) {
+    return getSideByPosition(matches, firstIndex, field) === 'batting'
+      ? 'pitching'
+      : 'batting';
   }
   const sides = matches.map(match =>
     match?.isShared ? null : getFieldSide(match?.field),
@@ -81,17 +112,20 @@ function assignSides(matches: Matches, owner: SharedStatOwner): ColumnFields {
   });
 }
 
-/** Without innings there is no pitching line, and "득점, 실점" is the game's score. */
+/** A second result column, such as 승패 after 결과, holds the pitcher's decision. */
+function assignDecision(fields: ColumnFields): ColumnFields {
+  const inningsIndex = fields.indexOf('pitching.outs');
+  return fields.map((field, index) =>
+    field === 'result' && index > inningsIndex && index > fields.indexOf(field)
+      ? 'pitching.decision'
+      : field,
+  );
+}
+
 function removePitching(fields: ColumnFields): ColumnFields {
-  return fields.map((field, index) => {
-    if (field === 'batting.r' && fields[index + 1] === 'pitching.r') {
-      return 'teamScore';
-    }
-    if (field === 'pitching.r' && fields[index - 1] === 'batting.r') {
-      return 'oppScore';
-    }
-    return getFieldSide(field) === 'pitching' ? null : field;
-  });
+  return fields.map(field =>
+    getFieldSide(field) === 'pitching' ? null : field,
+  );
 }
 
 function isHomeAwayColumn(table: Table, index: number): boolean {
@@ -105,16 +139,18 @@ export function matchColumns(
   table: Table,
   chosenOwner: SharedStatOwner | null,
 ): ColumnFields {
-  const matches = table.headers.map(matchHeader);
+  const matches = matchHeaders(table);
   const owner = findOwner(matches) ?? chosenOwner ?? 'both';
   const namedFields = assignSides(matches, owner);
   const fields = namedFields.includes('pitching.outs')
-    ? namedFields
+    ? assignDecision(namedFields)
     : removePitching(namedFields);
 
   if (!fields.includes('homeAway')) {
+    // A column named Location or 장소 often holds only "Home" and "Away".
     const homeAwayIndex = matches.findIndex(
-      (match, index) => !match && isHomeAwayColumn(table, index),
+      (match, index) =>
+        (!match || match.field === 'venue') && isHomeAwayColumn(table, index),
     );
     if (homeAwayIndex !== -1) {
       fields[homeAwayIndex] = 'homeAway';

@@ -28,8 +28,6 @@ export interface GameOptions {
   playerId: string;
   /** Returns the team of a row whose team cell is `name`. */
   findTeamId(name: string): string | null;
-  /** For a date with no year and no season. */
-  year: number | null;
   dateOrder: DateOrder;
   combinedWalks: CombinedWalksMode | null;
   dateSchema: z.ZodType<string, string>;
@@ -88,12 +86,19 @@ function validateValue<Value>(
   throw new RowError({ reason: 'invalid', field, issue });
 }
 
-/** Throws `RowError` for a row that the game editor would not save. */
-export function readGame(row: RowReader, options: GameOptions): GameFields {
+/**
+ * `year` completes a date that has none. Throws `RowError` for a row that the game
+ * editor would not save.
+ */
+export function readGame(
+  row: RowReader,
+  year: number | null,
+  options: GameOptions,
+): GameFields {
   const season = parseSeason(row.getCell('season'));
   const date = validateValue(
     options.dateSchema,
-    readDate(row, season ?? options.year, options.dateOrder),
+    readDate(row, year, options.dateOrder),
     ['date'],
   );
   const opponentText = row.readText('opponent');
