@@ -106,3 +106,24 @@ test('a team workbook', async ({ app, captureState }) => {
   await expect(app.getControl('alert', /.*/)).toHaveCount(2);
   await captureState('spreadsheet-missing-columns');
 });
+
+test('a pitching sheet for stored games', async ({ app, captureState }) => {
+  const { t } = app;
+  await app.launchWithRecords({
+    game: [buildGame({ date: '2026-04-05', opponent: 'Owls' })],
+  });
+  await openDataScreen(app, 'spreadsheet');
+  await chooseFile(app, 'pitching.csv', [
+    'Date,Opp,IP,ER',
+    '2026-04-05,Owls,6,2',
+  ]);
+  await expect(
+    app.getText(t('importReview.lineAdditions', { count: 1 })),
+  ).toBeVisible();
+  await captureState('spreadsheet-lines', { isFullHeight: true });
+
+  await app.pressButton(t('importReview.submit', { count: 1 }));
+  await app.pressButton(t('spreadsheet.undo'));
+  await expect(app.getText(t('spreadsheet.undoLinesBody'))).toBeVisible();
+  await captureState('spreadsheet-lines-undo');
+});

@@ -11,7 +11,11 @@ import { useTranslation } from 'react-i18next';
 import { toCalendarDate } from '@/domain/calendarDate';
 import type { ShareOutcome } from '@/platform/sharingServices';
 import { createProgressReporter } from '@/progress';
-import { importGames, undoImport } from '@/spreadsheet/importGames';
+import {
+  importGames,
+  type ImportResult,
+  undoImport,
+} from '@/spreadsheet/importGames';
 import type { ImportPreview } from '@/spreadsheet/previewImport';
 import {
   readSpreadsheet,
@@ -29,9 +33,8 @@ import { useStorageQuery } from './useStorage';
 const LAST_IMPORT_KEY = ['lastImport'];
 const FILE_NAME_STEMS = { game: 'games', practice: 'practices' };
 
-export interface LastImport {
+export interface LastImport extends ImportResult {
   fileName: string;
-  gameIds: string[];
 }
 
 /** `progress` is null until the user has picked a file. */
@@ -68,7 +71,7 @@ export function useLastImport(): LastImport | null {
 }
 
 export function useImportGames(fileName: string): {
-  importing: UseMutationResult<string[], Error, ImportPreview>;
+  importing: UseMutationResult<ImportResult, Error, ImportPreview>;
   progress: number;
 } {
   const { database, queryClient } = useAppContext();
@@ -79,10 +82,10 @@ export function useImportGames(fileName: string): {
     onMutate: () => setProgress(0),
     mutationFn: (preview: ImportPreview) =>
       importGames(database, preview, createProgressReporter(setProgress)),
-    onSuccess(gameIds, { playerId }) {
+    onSuccess(result, { playerId }) {
       queryClient.setQueryData<LastImport>(LAST_IMPORT_KEY, {
         fileName,
-        gameIds,
+        ...result,
       });
       selectPlayer(playerId);
     },
@@ -95,8 +98,8 @@ export function useUndoImport(): UseMutationResult<void, Error, LastImport> {
   const { database, queryClient } = useAppContext();
   const showSnackbar = useSnackbar();
   return useMutation({
-    mutationFn: ({ gameIds }: LastImport) =>
-      undoImport(database, gameIds, createProgressReporter()),
+    mutationFn: (lastImport: LastImport) =>
+      undoImport(database, lastImport, createProgressReporter()),
     onSuccess() {
       queryClient.setQueryData(LAST_IMPORT_KEY, null);
       showSnackbar({ text: t('spreadsheet.undone') });

@@ -1,10 +1,22 @@
 import type { GameFields } from '@/domain/game';
-import type { GameSummary } from '@/storage/spreadsheetQueries';
+import type {
+  GameSummary,
+  StoredGameSummary,
+} from '@/storage/spreadsheetQueries';
+
+import type { LineSide } from './fields';
+
+/** A row that holds only the line that the stored game `gameId` lacks. */
+export interface LineAddition {
+  gameId: string;
+  side: LineSide;
+  game: GameFields;
+}
 
 export interface ComparedGames {
   /** The games to add, in their original order. */
   newGames: GameFields[];
-  identicalCount: number;
+  lineAdditions: LineAddition[];
   /** Games with the date and opponent of a stored game, but other numbers. */
   similarCount: number;
 }
@@ -59,13 +71,66 @@ function subtractByKey<Item extends GameSummary>(
   });
 }
 
+/** Returns null if `game` has both lines or neither. */
+function findOnlySide({ pa, outs }: GameSummary): LineSide | null {
+  if ((pa === null) === (outs === null)) {
+    return null;
+  }
+  return pa === null ? 'pitching' : 'batting';
+}
+
+function hasCompatibleScore(left: GameSummary, right: GameSummary): boolean {
+  return (['teamScore', 'oppScore'] as const).every(
+    name =>
+      left[name] === null || right[name] === null || left[name] === right[name],
+  );
+}
+
+/** Returns a function that lists the elements of `items` that can be a given game. */
+function createCandidateFinder<Item extends GameSummary>(
+  items: readonly Item[],
+): (game: GameSummary) => Item[] {
+  const itemsByMatchup = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = getMatchupKey(item);
+    const group = itemsByMatchup.get(key) ?? [];
+    group.push(item);
+    itemsByMatchup.set(key, group);
+  }
+  return game =>
+    itemsByMatchup
+      .get(getMatchupKey(game))
+      ?.filter(item => hasCompatibleScore(item, game)) ?? [];
+}
+
+/** Pairs a row with a stored game only if each is the other's sole candidate. */
+function listLineAdditions(
+  rows: readonly (GameSummary & { game: GameFields })[],
+  storedGames: readonly StoredGameSummary[],
+): LineAddition[] {
+  const findStoredGames = createCandidateFinder(storedGames);
+  const findRows = createCandidateFinder(rows);
+  return rows.flatMap(row => {
+    const side = findOnlySide(row);
+    const [storedGame, otherStoredGame] = findStoredGames(row);
+    if (!side || !storedGame || otherStoredGame) {
+      return [];
+    }
+    const lacksLine = storedGame[side === 'batting' ? 'pa' : 'outs'] === null;
+    return lacksLine && findRows(storedGame).length === 1
+      ? [{ gameId: storedGame.id, side, game: row.game }]
+      : [];
+  });
+}
+
 /**
  * Each stored game accounts for at most one of `games`, so a doubleheader stays two
- * games. A similar game is an edited copy, unless `includeSimilar` says that it is new.
+ * games. A similar game is an edited copy or the other line of a stored game, unless
+ * `includeSimilar` says that it is new.
  */
 export function compareGames(
   games: readonly GameFields[],
-  storedGames: readonly GameSummary[],
+  storedGames: readonly StoredGameSummary[],
   includeSimilar: boolean,
 ): ComparedGames {
   const summaries = games.map(game => ({ ...summarizeGame(game), game }));
@@ -80,11 +145,23 @@ export function compareGames(
     unmatchedStoredGames,
     getMatchupKey,
   );
+  const similarCount = differentGames.length - unrelatedGames.length;
   return {
     newGames: (includeSimilar ? differentGames : unrelatedGames).map(
       ({ game }) => game,
     ),
-    identicalCount: games.length - differentGames.length,
-    similarCount: differentGames.length - unrelatedGames.length,
+    lineAdditions:
+      includeSimilar || similarCount === 0
+        ? []
+        : listLineAdditions(differentGames, unmatchedStoredGames),
+    similarCount,
   };
+}
+
+/** Returns the rows that an import writes: the new games, then the added lines. */
+export function listImportedRows({
+  newGames,
+  lineAdditions,
+}: ComparedGames): GameFields[] {
+  return [...newGames, ...lineAdditions.map(({ game }) => game)];
 }

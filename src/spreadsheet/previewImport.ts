@@ -17,7 +17,11 @@ import {
   type ConvertedRows,
   convertRows,
 } from './convertRows';
-import { type ComparedGames, compareGames } from './duplicateGames';
+import {
+  type ComparedGames,
+  compareGames,
+  listImportedRows,
+} from './duplicateGames';
 
 export interface PreviewInput extends Omit<ConversionInput, 'teams'> {
   includeSimilar: boolean;
@@ -26,7 +30,7 @@ export interface PreviewInput extends Omit<ConversionInput, 'teams'> {
 export interface ImportPreview extends ConvertedRows, ComparedGames {
   playerId: string;
   includeSimilar: boolean;
-  /** Of `newGames`. */
+  /** Of `listImportedRows`. */
   totals: Totals;
 }
 
@@ -72,12 +76,13 @@ export async function previewImport(
   );
   const compared = compareGames(converted.games, storedGames, includeSimilar);
 
+  const importedRows = listImportedRows(compared);
   const subtotals: Totals[] = [];
   await processInBatches(
-    compared.newGames,
+    importedRows,
     createProgressCounter(
       scaleProgress(reportProgress, 0.9, 1),
-      compared.newGames.length,
+      importedRows.length,
     ),
     batch => {
       subtotals.push(sumTotals(batch.map(getGameTotals)));

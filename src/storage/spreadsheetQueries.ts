@@ -15,6 +15,8 @@ export type GameSummary = Pick<
   'date' | 'opponent' | 'teamScore' | 'oppScore' | 'pa' | 'ab' | 'h' | 'outs'
 >;
 
+export type StoredGameSummary = GameSummary & { id: string };
+
 async function getActivityCondition(
   connection: Connection,
   type: ActivityType,
@@ -35,10 +37,10 @@ function getOldestFirstOrder(type: ActivityType): SQL[] {
 export async function listGameSummaries(
   connection: Connection,
   playerId: string,
-): Promise<GameSummary[]> {
-  const { date, opponent, teamScore, oppScore, pa, ab, h, outs } = games;
+): Promise<StoredGameSummary[]> {
+  const { id, date, opponent, teamScore, oppScore, pa, ab, h, outs } = games;
   return connection
-    .select({ date, opponent, teamScore, oppScore, pa, ab, h, outs })
+    .select({ id, date, opponent, teamScore, oppScore, pa, ab, h, outs })
     .from(games)
     .where(await getActivityCondition(connection, 'game', playerId));
 }

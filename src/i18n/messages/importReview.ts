@@ -41,6 +41,10 @@ export const importReview = defineMessages({
     newGames: 'To add',
     storedGames: 'Already here',
     refused: "Can't be added",
+    lineAdditions_one:
+      '{{count, number}} row adds its batting or pitching to a game you already have.',
+    lineAdditions_other:
+      '{{count, number}} rows add their batting or pitching to games you already have.',
     similar_one: 'Also add {{count, number}} look-alike game',
     similar_other: 'Also add {{count, number}} look-alike games',
     similarNote:
@@ -95,6 +99,8 @@ export const importReview = defineMessages({
     newGames: '추가할 경기',
     storedGames: '이미 있음',
     refused: '추가 불가',
+    lineAdditions_other:
+      '{{count, number}}경기는 이미 있는 경기에 타격이나 투구 기록만 더해요.',
     similar_other: '비슷한 {{count, number}}경기도 추가',
     similarNote:
       '날짜와 상대는 같고 숫자만 다른 경기가 이미 있어요. 더블헤더라면 켜 주세요.',

@@ -24,6 +24,8 @@ export const spreadsheet = defineMessages({
     undoTitle: 'Undo this import?',
     undoBody:
       "The games it added are deleted, with any changes you've made to them.",
+    undoLinesBody:
+      "The games it added are deleted, with any changes you've made to them. Games you already had lose only the batting or pitching it added.",
     undoAction: 'Delete these games',
     undone: 'Import undone',
     exportTitle: 'Export',
@@ -67,6 +69,8 @@ export const spreadsheet = defineMessages({
     undoTitle: '가져오기를 되돌릴까요?',
     undoBody:
       '이번에 추가한 경기가 삭제돼요. 그 뒤에 고친 내용도 함께 사라져요.',
+    undoLinesBody:
+      '이번에 추가한 경기와 그 뒤에 고친 내용이 삭제돼요. 원래 있던 경기에서는 이번에 더한 타격이나 투구 기록만 지워요.',
     undoAction: '추가한 경기 삭제',
     undone: '가져오기를 되돌렸어요',
     exportTitle: '내보내기',

@@ -17,6 +17,7 @@ export function LastImportNote(): ReactNode {
   const lastImport = useLastImport();
   const undoing = useUndoImport();
   const [isConfirming, setIsConfirming] = useState(false);
+  const hasAddedLines = Boolean(lastImport?.addedLines.length);
   return (
     lastImport && (
       <StickyNote color="pitchingTileBackground" style={styles.note}>
@@ -27,7 +28,9 @@ export function LastImportNote(): ReactNode {
             variant="subtitle"
             color="statValue"
           >
-            {t('spreadsheet.imported', { count: lastImport.gameIds.length })}
+            {t('spreadsheet.imported', {
+              count: lastImport.gameIds.length + lastImport.addedLines.length,
+            })}
           </AppText>
           <AppText variant="caption" color="statTileLabel" numberOfLines={2}>
             {lastImport.fileName}
@@ -52,8 +55,14 @@ export function LastImportNote(): ReactNode {
         {isConfirming && (
           <ConfirmSheet
             title={t('spreadsheet.undoTitle')}
-            body={t('spreadsheet.undoBody')}
-            confirmLabel={t('spreadsheet.undoAction')}
+            body={t(
+              hasAddedLines
+                ? 'spreadsheet.undoLinesBody'
+                : 'spreadsheet.undoBody',
+            )}
+            confirmLabel={t(
+              hasAddedLines ? 'spreadsheet.undo' : 'spreadsheet.undoAction',
+            )}
             onConfirm={() => undoing.mutate(lastImport)}
             onDismiss={() => setIsConfirming(false)}
           />

@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { GameScore } from '@/components/GameScore';
+import { Notice } from '@/components/Notice';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SwitchRow } from '@/components/SwitchRow';
@@ -13,6 +15,7 @@ import type { GameFields } from '@/domain/game';
 import { useFormatters } from '@/hooks/useFormatters';
 import { describeGameLines } from '@/i18n/describeLines';
 import { CountGrid } from '@/screens/backup/CountGrid';
+import { listImportedRows } from '@/spreadsheet/duplicateGames';
 import type { ImportPreview } from '@/spreadsheet/previewImport';
 import { spacing } from '@/theme/tokens';
 
@@ -55,20 +58,29 @@ export function PreviewSection({
   onIncludeSimilar,
 }: PreviewSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { games, newGames, refusedRows, similarCount, totals } = preview;
+  const { games, lineAdditions, refusedRows, similarCount, totals } = preview;
+  const importedRows = listImportedRows(preview);
   return (
     <>
       <Card>
         <CountGrid
           cells={[
-            { label: t('importReview.newGames'), count: newGames.length },
+            { label: t('importReview.newGames'), count: importedRows.length },
             {
               label: t('importReview.storedGames'),
-              count: games.length - newGames.length,
+              count: games.length - importedRows.length,
             },
             { label: t('importReview.refused'), count: refusedRows.length },
           ]}
         />
+        {lineAdditions.length > 0 && (
+          <Notice
+            icon={Info}
+            text={t('importReview.lineAdditions', {
+              count: lineAdditions.length,
+            })}
+          />
+        )}
         {similarCount > 0 && (
           <>
             <Divider />
@@ -82,11 +94,11 @@ export function PreviewSection({
         )}
       </Card>
       {refusedRows.length > 0 && <RefusedRowList rows={refusedRows} />}
-      {newGames.length > 0 && (
+      {importedRows.length > 0 && (
         <>
           <SectionHeader title={t('importReview.firstGames')} />
           <RowGroup>
-            {newGames.slice(0, PREVIEW_GAME_COUNT).map((game, index) => (
+            {importedRows.slice(0, PREVIEW_GAME_COUNT).map((game, index) => (
               <PreviewGameRow key={index} game={game} />
             ))}
           </RowGroup>

@@ -13,6 +13,7 @@ import { StackScreen } from '@/components/StackScreen';
 import { type ImportReview, useImportReview } from '@/hooks/useImportReview';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { useImportGames } from '@/hooks/useSpreadsheet';
+import { listImportedRows } from '@/spreadsheet/duplicateGames';
 import type { Spreadsheet } from '@/spreadsheet/readSpreadsheet';
 
 import { ColumnsStep } from './ColumnsStep';
@@ -88,7 +89,7 @@ export function ReviewStep({
     );
   }
   const preview = review.previewQuery.data;
-  const count = preview?.newGames.length ?? 0;
+  const count = preview ? listImportedRows(preview).length : 0;
   const idleLabel = t(
     preview ? 'importReview.nothingNew' : 'importReview.submitPending',
   );
