@@ -22,6 +22,8 @@ export function ChoiceButton({
   onPress,
 }: ChoiceButtonProps): ReactElement {
   const styles = useStyles();
+  // A word that is too wide shrinks instead of breaking in the middle.
+  const isSingleWord = !option.label.includes(' ');
   return (
     <Touchable
       role={role}
@@ -31,9 +33,11 @@ export function ChoiceButton({
       style={[styles.button, isSelected && styles.selected]}
     >
       <AppText
-        variant="bodyStrong"
+        variant="captionStrong"
         color={isSelected ? 'onPrimaryContainer' : 'onSurface'}
         align="center"
+        numberOfLines={isSingleWord ? 1 : undefined}
+        adjustsFontSizeToFit={isSingleWord}
         style={styles.label}
       >
         {option.label}
@@ -61,6 +65,6 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderColor: colors.primary,
       backgroundColor: colors.primaryContainer,
     },
-    label: { fontSize: 14, lineHeight: 18 },
+    label: { letterSpacing: -0.3 },
   }),
 );
