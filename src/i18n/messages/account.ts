@@ -80,7 +80,7 @@ export const account = defineMessages({
       server: 'Our server is having trouble. Please try again in a moment.',
       unknown: "That didn't work. Please try again.",
       rateLimited: 'Too many requests. Please try again in {{count}} min.',
-      codeIncorrect: "That code isn't right. Check the latest e-mail.",
+      codeIncorrect: "That code isn't right. Use the latest one.",
       codeExpired: 'That code has expired. Send a new one.',
       tooManyTries: 'Too many tries. Send a new code.',
       emailNotSent:

@@ -4,9 +4,9 @@ export const subscription = defineMessages({
   en: {
     title: 'Subscription',
     planName: 'Cloud Sync',
-    tagline: 'Your whole career, on every phone you own.',
+    tagline: 'Your whole career, on every phone.',
     statuses: {
-      none: 'Not subscribed',
+      none: 'None',
       active: 'Active',
       grace: 'Payment due',
       expired: 'Expired',
@@ -20,14 +20,14 @@ export const subscription = defineMessages({
         'Sync has stopped. Nothing was deleted. Subscribe again, or update your payment method if a payment failed.',
     },
     benefits: {
-      devicesTitle: 'The same records everywhere',
+      devicesTitle: 'Same records everywhere',
       devicesBody: 'Games, practices and schedules follow you between phones.',
       recoveryTitle: 'Ready for a new phone',
-      recoveryBody: 'Your records and photos come back.',
+      recoveryBody: 'Records and photos come back.',
       offlineTitle: 'Works without a signal',
-      offlineBody: "Changes sync once you're back online.",
+      offlineBody: 'Changes sync when you reconnect.',
     },
-    freeNote: 'Records, stats and file backups are always free.',
+    freeNote: 'Records, stats and backups stay free.',
     singlePeriods: {
       day: 'per day',
       week: 'per week',

@@ -23,7 +23,7 @@ export const sync = defineMessages({
     pendingLine_one: '{{count, number}} change waiting to sync',
     pendingLine_other: '{{count, number}} changes waiting to sync',
     footnote:
-      'Sync runs when you open the app and a few seconds after you save. If a record is changed on two phones, the later change is kept.',
+      'Sync runs at launch and after each save. If two phones change one record, the later change is kept.',
     conditions: {
       signedOut: {
         title: 'Sign in to keep syncing',
