@@ -1,19 +1,26 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing, type ViewStyle } from 'react-native';
+import {
+  AccessibilityInfo,
+  Animated,
+  Easing,
+  type ViewStyle,
+} from 'react-native';
 
 const ENTRANCE_OFFSET = 64;
 const ENTRANCE_DURATION_MS = 200;
 
-/** Slides a view up on mount. */
+/** Slides a view up on mount, or shows it at once under Reduce Motion. */
 export function useEntranceAnimation(): Animated.WithAnimatedObject<ViewStyle> {
   const [translateY] = useState(() => new Animated.Value(ENTRANCE_OFFSET));
   useEffect(() => {
-    Animated.timing(translateY, {
-      toValue: 0,
-      duration: ENTRANCE_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
-    }).start();
+    void AccessibilityInfo.isReduceMotionEnabled().then(isMotionReduced => {
+      Animated.timing(translateY, {
+        toValue: 0,
+        duration: isMotionReduced ? 0 : ENTRANCE_DURATION_MS,
+        easing: Easing.out(Easing.cubic),
+        useNativeDriver: true,
+      }).start();
+    });
   }, [translateY]);
   return { transform: [{ translateY }] };
 }
