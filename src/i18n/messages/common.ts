@@ -26,7 +26,7 @@ export const common = defineMessages({
     loadFailedBody: 'Your records are safe. Please try again.',
     missingTitle: 'This is no longer here',
     missingBody: 'It may have been deleted on another phone.',
-    fixErrors: 'Fix the marked fields to save.',
+    fixErrors: 'Fix the marked fields first.',
     discard: {
       title: 'Leave without saving?',
       body: "What you've entered here will be lost.",
@@ -65,7 +65,7 @@ export const common = defineMessages({
     loadFailedBody: '기록은 안전해요. 다시 시도해 주세요.',
     missingTitle: '찾을 수 없는 기록이에요',
     missingBody: '다른 기기에서 삭제되었을 수 있어요.',
-    fixErrors: '표시된 항목을 고치면 저장할 수 있어요.',
+    fixErrors: '표시된 항목을 먼저 고쳐 주세요.',
     discard: {
       title: '저장하지 않고 나갈까요?',
       body: '입력한 내용이 사라져요.',

@@ -50,7 +50,7 @@ function PriceContent(): ReactElement {
   }
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       color={colors.primary}
     />
   );
