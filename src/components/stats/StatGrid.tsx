@@ -14,7 +14,7 @@ export type { Stat };
 
 interface StatGridProps extends ExplainableProps {
   stats: Stat[];
-  /** `headline` is one row of large rates; `counts` wraps small cells. */
+  /** `headline` is a row of rates, as large as fits; `counts` wraps small cells. */
   variant: 'headline' | 'counts';
 }
 
@@ -41,11 +41,9 @@ function getColumnCount(stats: Stat[], width: number): number {
   return Math.ceil(stats.length / rowCount);
 }
 
-function canFitLargeValues(stats: Stat[], width: number): boolean {
+function getRowWidth(stats: Stat[], digitWidth: number, gap: number): number {
   const characterCount = stats.map(stat => stat.value).join('').length;
-  return (
-    characterCount * LARGE_DIGIT_WIDTH + stats.length * spacing.sm <= width
-  );
+  return characterCount * digitWidth + stats.length * gap;
 }
 
 export function StatGrid({
@@ -59,8 +57,12 @@ export function StatGrid({
   const explainedStat = stats.find(stat => stat.name === explainedName);
   const textWidth = width / useFontScale();
   const isHeadline = variant === 'headline';
-  const isLarge = isHeadline && canFitLargeValues(stats, textWidth);
-  const cellStyle = isHeadline
+  const isLarge =
+    isHeadline &&
+    getRowWidth(stats, LARGE_DIGIT_WIDTH, spacing.sm) <= textWidth;
+  const isOneRow =
+    isHeadline && getRowWidth(stats, DIGIT_WIDTH, spacing.md) <= textWidth;
+  const cellStyle = isOneRow
     ? styles.headlineCell
     : {
         width: `${

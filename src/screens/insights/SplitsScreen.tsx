@@ -23,6 +23,9 @@ import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 import { FilterCaption } from './FilterCaption';
 import { NoMatchingGames } from './NoMatchingGames';
 
+/** Keeps a team record on one line, so that "49 L" is never split. */
+const NO_BREAK_SPACE = '\u00a0';
+
 export function SplitsScreen({
   route: { params: filter },
 }: ScreenProps<'Splits'>): ReactElement {
@@ -74,7 +77,10 @@ export function SplitsScreen({
                     title={describeKey(kind, split.key)}
                     subtitle={joinParts([
                       t('stats.gameCount', { count: split.gameCount }),
-                      describeTeamRecord(split.teamRecord, t),
+                      describeTeamRecord(split.teamRecord, t).replace(
+                        / /g,
+                        NO_BREAK_SPACE,
+                      ),
                     ])}
                     counts={split}
                     hasEraColumn={splits.some(hasPitching)}
