@@ -181,6 +181,7 @@ describe('사사구', () => {
 
 test.each([
   ['AB,Safeties', '4,2', 'missingHits'],
+  ['AB,H,Innings', '4,2,7', 'missingRuns'],
   ['IP,R', '6,2', 'missingEarnedRuns'],
   ['Result', 'W', 'missingScores'],
 ])(

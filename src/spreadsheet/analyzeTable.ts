@@ -13,7 +13,11 @@ import { listColumnValues, type Table } from './table';
 const REQUIRED_FIELDS: Field[] = ['date', 'opponent'];
 
 /** A value that the import fills in, or drops, for lack of a column. */
-export type Assumption = 'missingHits' | 'missingEarnedRuns' | 'missingScores';
+export type Assumption =
+  | 'missingHits'
+  | 'missingRuns'
+  | 'missingEarnedRuns'
+  | 'missingScores';
 
 /** What a table settles under one column assignment, and what it leaves open. */
 export interface TableAnalysis extends RowGroups {
@@ -49,8 +53,10 @@ function listAssumptions(table: Table, fields: ColumnFields): Assumption[] {
   if (fields.includes('batting.ab') && !fields.includes('batting.h')) {
     assumptions.push('missingHits');
   }
-  if (fields.includes('pitching.r') && !fields.includes('pitching.er')) {
-    assumptions.push('missingEarnedRuns');
+  if (fields.includes('pitching.outs') && !fields.includes('pitching.er')) {
+    assumptions.push(
+      fields.includes('pitching.r') ? 'missingEarnedRuns' : 'missingRuns',
+    );
   }
   const hasScoreColumn =
     fields.includes('score') ||

@@ -33,6 +33,8 @@ export const importReview = defineMessages({
       'No "{{name}}" column was found. Open Columns and choose it.',
     missingHits:
       'No hits column was found, so every game has 0 hits. You can choose one in Columns.',
+    missingRuns:
+      "Innings were found but no runs allowed, so ERA will be 0.00. If you didn't pitch them, leave innings out in Columns.",
     missingEarnedRuns:
       'No earned runs column was found, so every run counts as earned.',
     missingScores: 'A win or a loss is kept only when the row has its score.',
@@ -92,6 +94,8 @@ export const importReview = defineMessages({
     missingColumn: '"{{name}}" 열을 찾지 못했어요. 열 맞추기에서 골라 주세요.',
     missingHits:
       '안타 열을 찾지 못해 모두 무안타로 들어가요. 열 맞추기에서 고를 수 있어요.',
+    missingRuns:
+      '이닝은 있는데 실점 열이 없어 평균자책점이 0.00이 돼요. 내가 던진 이닝이 아니라면 열 맞추기에서 빼 주세요.',
     missingEarnedRuns: '자책점 열을 찾지 못해 실점을 모두 자책점으로 봐요.',
     missingScores: '승패는 점수가 함께 적힌 행에만 남아요.',
     answerFirst: '위 질문에 답하면 경기를 미리 보여 드려요.',
