@@ -68,6 +68,12 @@ export const test = baseTest.extend({
   app: async ({ page, language, theme }, provideFixture) => {
     const pageErrors = [];
     page.on('pageerror', error => pageErrors.push(error.message));
+    // Playwright's clock catches an error thrown in a timer and logs it instead.
+    page.on('console', message => {
+      if (/^(Type|Reference|Range)Error:/.test(message.text())) {
+        pageErrors.push(message.text());
+      }
+    });
     await provideFixture(new AppDriver(page, { language, theme }));
     expect(pageErrors).toEqual([]);
   },

@@ -1,5 +1,10 @@
-import { type RefObject, useRef } from 'react';
-import { type ScrollView, type ScrollViewProps, TextInput } from 'react-native';
+import { type RefObject, useCallback, useEffect, useRef } from 'react';
+import {
+  Keyboard,
+  type ScrollView,
+  type ScrollViewProps,
+  TextInput,
+} from 'react-native';
 
 /** Leaves room below the input for its error message or suggestions. */
 const MARGIN_BELOW_INPUT = 56;
@@ -13,7 +18,10 @@ export function useFocusedInputScroll(
 ): ScrollViewProps {
   const scrollOffset = useRef(0);
 
-  function revealFocusedInput(): void {
+  const revealFocusedInput = useCallback(() => {
+    if (!Keyboard.isVisible()) {
+      return;
+    }
     const input = TextInput.State.currentlyFocusedInput();
     const scrollView = scrollViewRef.current;
     scrollView?.getNativeScrollRef()?.measureInWindow((_x, top, _w, height) => {
@@ -25,7 +33,16 @@ export function useFocusedInputScroll(
         }
       });
     });
-  }
+  }, [scrollViewRef]);
+
+  // iOS shrinks the view before `keyboardDidShow`, and Android after it.
+  useEffect(() => {
+    const subscription = Keyboard.addListener(
+      'keyboardDidShow',
+      revealFocusedInput,
+    );
+    return () => subscription.remove();
+  }, [revealFocusedInput]);
 
   return {
     scrollEventThrottle: 16,
