@@ -1,6 +1,11 @@
 import assert from 'node:assert';
 
-import { Inject, Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import {
+  Inject,
+  Injectable,
+  type OnApplicationShutdown,
+  type OnModuleInit,
+} from '@nestjs/common';
 import { Piscina } from 'piscina';
 
 import { ApiException } from '../common/api.exception.js';
@@ -22,7 +27,7 @@ import type { PullQuery } from './sync.dto.js';
 const WORKER_COUNT = 2;
 
 @Injectable()
-export class SyncService implements OnApplicationShutdown {
+export class SyncService implements OnModuleInit, OnApplicationShutdown {
   private readonly workerPool = new Piscina<Buffer, PreparedPush>({
     filename: new URL('push.worker.js', import.meta.url).href,
     minThreads: WORKER_COUNT,
@@ -55,6 +60,18 @@ export class SyncService implements OnApplicationShutdown {
     assert(page, 'The page query returned no row.');
     const cursor = formatCursor(user, page.lastRevision);
     return `{"records":${page.recordsJson},"cursor":"${cursor}","remainingCount":${page.remainingCount}}`;
+  }
+
+  /**
+   * Waits for a reply from each worker. Node 20 aborts the process if a shutdown
+   * terminates a worker that is still loading its modules.
+   */
+  async onModuleInit(): Promise<void> {
+    await Promise.all(
+      Array.from({ length: WORKER_COUNT }, () =>
+        this.workerPool.run(Buffer.alloc(0)),
+      ),
+    );
   }
 
   async onApplicationShutdown(): Promise<void> {
