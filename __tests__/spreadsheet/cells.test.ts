@@ -143,6 +143,23 @@ test.each([
   expect(games).toMatchObject([{ opponent, homeAway }]);
 });
 
+test.each([
+  ['vs Owls', 'Home', 'home'],
+  ['@ Owls', 'Away', 'away'],
+  ['vs Owls', 'Away', 'away'],
+  ['@ Owls', '', 'away'],
+])(
+  'removes the prefix of %s beside the home/away cell %j',
+  async (opponentCell, homeAwayCell, homeAway) => {
+    const { games } = await convertFile([
+      'Date,Opp,H/A',
+      `2026-04-05,${opponentCell},${homeAwayCell}`,
+    ]);
+
+    expect(games).toMatchObject([{ opponent: 'Owls', homeAway }]);
+  },
+);
+
 test('derives PA when it is absent', async () => {
   expect(
     (await convertRow('AB,BB,HBP,SF,SH', '2,1,1,1,1')).game.batting.pa,

@@ -70,6 +70,49 @@ test("a second result column after the innings is the pitcher's decision", async
   expect(game.pitching.decision).toBe('W');
 });
 
+describe('one column for each decision', () => {
+  test.each([
+    ['W,L,SV,HLD', '1,0,0,0', 'W'],
+    ['W,L,SV,HLD', '0,1,0,0', 'L'],
+    ['W,L,SV,HLD', '0,0,0,0', 'none'],
+    ['승,패,세,홀', ',,1,', 'S'],
+    ['승,패,세,홀', '-,-,-,O', 'H'],
+  ])('%s with %s gives %s', async (headers, cells, decision) => {
+    const { game } = await convertRow(`${headers},IP`, `${cells},2`);
+
+    expect(game.pitching.decision).toBe(decision);
+  });
+
+  test('is read in a file with a totals row', async () => {
+    const { games } = await convertFile([
+      'Date,Opp,IP,W',
+      '2026-04-05,Owls,6,1',
+      '2026-04-12,Cats,5,1',
+      'Total,,11,2',
+    ]);
+
+    expect(games.map(game => game.pitching.decision)).toEqual(['W', 'W']);
+  });
+
+  test.each([
+    ['running totals', '6,2,1'],
+    ["the team's result in a game without pitching", ',1,0'],
+  ])('is not imported if it holds %s', async (_, cells) => {
+    const { fields } = await analyzeFile([
+      'Date,Opp,IP,W,L',
+      `2026-04-05,Owls,${cells}`,
+    ]);
+
+    expect(fields).toEqual(['date', 'opponent', 'pitching.outs', null, null]);
+  });
+
+  test('refuses a row with two decisions', async () => {
+    const { problem } = await convertRow('IP,W,SV', '2,1,1');
+
+    expect(problem).toEqual({ reason: 'multipleDecisions' });
+  });
+});
+
 describe('names that batters and pitchers share', () => {
   async function listQuestionHeaders(headers) {
     const [table] = await readTables([

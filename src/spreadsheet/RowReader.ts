@@ -5,7 +5,12 @@ import type { ColumnFields, Field } from './fields';
 
 export type RowProblem =
   | {
-      reason: 'extraCells' | 'otherTable' | 'resultMismatch' | 'missingInnings';
+      reason:
+        | 'extraCells'
+        | 'otherTable'
+        | 'resultMismatch'
+        | 'missingInnings'
+        | 'multipleDecisions';
     }
   | { reason: 'unreadable'; field: Field; cell: string }
   | { reason: 'invalid'; field: Field | null; issue: z.core.$ZodIssue };

@@ -8,7 +8,7 @@ import type { Language } from '@/domain/settings';
 import { formatInnings } from '@/domain/statFormat';
 import type { Team } from '@/domain/team';
 
-import { PLATE_APPEARANCE_CODES } from './cellValues';
+import { parseOpponent, PLATE_APPEARANCE_CODES } from './cellValues';
 import { type Field, FIELDS, getFieldLabel } from './fields';
 
 export type Cell = string | number | null | undefined;
@@ -51,7 +51,6 @@ export function createGameColumns(
   for (const name of [
     'date',
     'season',
-    'opponent',
     'venue',
     'teamScore',
     'oppScore',
@@ -68,6 +67,9 @@ export function createGameColumns(
   const allGetters: typeof getters = {
     ...getters,
     team: game => game.teamId && teamNames.get(game.teamId),
+    // An import removes one prefix, so a name such as "At Bats" needs one before it.
+    opponent: ({ opponent }) =>
+      parseOpponent(opponent).homeAway ? `vs ${opponent}` : opponent,
     homeAway: game => getHomeAwayLabel(game.homeAway),
     gameType: game => getTypeLabel(game.gameType),
     result: game => getResultLabel(getGameResult(game)),

@@ -77,6 +77,10 @@ const NAMES_BY_FIELD = {
   'pitching.hr': ['Pitching HR', '피홈런', 'hra'],
   'pitching.pitches': ['Pitches', '투구수', 'pit|np|pc|#p|pitch count'],
   'pitching.decision': ['Decision', '투수 결과', 'dec|등판 결과'],
+  'pitching.win': ['Pitching W', '투수 승', ''],
+  'pitching.loss': ['Pitching L', '투수 패', ''],
+  'pitching.save': ['Pitching SV', '투수 세이브', ''],
+  'pitching.hold': ['Pitching HLD', '투수 홀드', ''],
   memo: ['Memo', '메모', 'note|notes|comment|comments|remarks|비고|특이 사항'],
 } as const;
 

@@ -1,4 +1,5 @@
 import { parseHomeAway } from './cellValues';
+import { assignDecisionFlags } from './decisionColumns';
 import {
   type ColumnFields,
   type Field,
@@ -143,7 +144,7 @@ export function matchColumns(
   const owner = findOwner(matches) ?? chosenOwner ?? 'both';
   const namedFields = assignSides(matches, owner);
   const fields = namedFields.includes('pitching.outs')
-    ? assignDecision(namedFields)
+    ? assignDecisionFlags(table, assignDecision(namedFields))
     : removePitching(namedFields);
 
   if (!fields.includes('homeAway')) {

@@ -101,13 +101,7 @@ export function readGame(
     readDate(row, year, options.dateOrder),
     ['date'],
   );
-  const opponentText = row.readText('opponent');
-  const { opponent, homeAway } = row.hasColumn('homeAway')
-    ? {
-        opponent: opponentText,
-        homeAway: row.readValue('homeAway', parseHomeAway),
-      }
-    : parseOpponent(opponentText);
+  const { opponent, homeAway } = parseOpponent(row.readText('opponent'));
   return validateValue(gameFieldsSchema, {
     playerId: options.playerId,
     teamId: options.findTeamId(row.readText('team')),
@@ -116,7 +110,7 @@ export function readGame(
     season: season ?? getYear(date),
     opponent,
     venue: row.readText('venue'),
-    homeAway: homeAway ?? 'home',
+    homeAway: row.readValue('homeAway', parseHomeAway) ?? homeAway ?? 'home',
     gameType: row.readValue('gameType', parseGameType) ?? 'league',
     ...readScore(row),
     memo: row.readText('memo'),

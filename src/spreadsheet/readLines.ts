@@ -5,12 +5,8 @@ import {
 } from '@/domain/battingLine';
 import { PITCHING_COUNT_NAMES, type PitchingLine } from '@/domain/pitchingLine';
 
-import {
-  parseCount,
-  parseDecision,
-  parseInnings,
-  parsePlateAppearances,
-} from './cellValues';
+import { parseCount, parseInnings, parsePlateAppearances } from './cellValues';
+import { readDecision } from './decisionColumns';
 import type { LineSide } from './fields';
 import { RowError, type RowReader } from './RowReader';
 
@@ -76,7 +72,7 @@ export function readPitchingLine(
   const outs = row.readValue('pitching.outs', parseInnings);
   const runs = row.readValue('pitching.r', parseCount);
   const earnedRuns = row.readValue('pitching.er', parseCount);
-  const decision = row.readValue('pitching.decision', parseDecision);
+  const decision = readDecision(row);
   const { bb, hbp } = readWalks(row, 'pitching', mode);
   const line = {
     outs: outs ?? 0,

@@ -23,6 +23,7 @@ export const importProblems = defineMessages({
       "It's in a second table with other columns. Move that table to its own sheet.",
     missingInnings:
       'It has pitching numbers but no innings. Enter 0 if there were no outs.',
+    multipleDecisions: 'Mark only one of win, loss, save and hold.',
     resultMismatch: "The result doesn't agree with the score.",
     unreadable: '"{{cell}}" can\'t be read.',
   },
@@ -45,6 +46,7 @@ export const importProblems = defineMessages({
     otherTable: '열 구성이 다른 두 번째 표예요. 다른 시트로 옮겨 주세요.',
     missingInnings:
       '투구 기록은 있는데 이닝이 비어 있어요. 아웃이 없었다면 0을 적어 주세요.',
+    multipleDecisions: '승, 패, 세이브, 홀드 중 하나만 표시해 주세요.',
     resultMismatch: '승패와 점수가 맞지 않아요.',
     unreadable: '"{{cell}}" 값을 읽을 수 없어요.',
   },
