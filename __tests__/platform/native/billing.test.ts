@@ -116,6 +116,16 @@ test.each([
   expect(updateListeners.size + errorListeners.size).toBe(0);
 });
 
+test("reads the error code from a native error's JSON message", async () => {
+  fakeIap.getAvailablePurchases.mockRejectedValueOnce(
+    new Error('{"code":"network-error","message":"Network error"}'),
+  );
+
+  await expect(createAdapter('android').restore()).rejects.toMatchObject({
+    reason: 'unreachable',
+  });
+});
+
 test("reports Google Play's pending payment", async () => {
   answerPurchase(updateListeners, buildPurchase({ purchaseState: 'pending' }));
 

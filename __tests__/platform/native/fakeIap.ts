@@ -62,6 +62,9 @@ export const fakeIap = {
   ErrorCode: jest.requireActual(
     '../../../node_modules/react-native-iap/src/types',
   ).ErrorCode,
+  parseErrorStringToJsonObj: jest.requireActual(
+    '../../../node_modules/react-native-iap/src/utils/error',
+  ).parseErrorStringToJsonObj,
   initConnection: jest.fn(),
   fetchProducts: jest.fn(),
   requestPurchase: jest.fn(),

@@ -1,6 +1,7 @@
 import {
   ErrorCode,
   finishTransaction,
+  parseErrorStringToJsonObj,
   type ProductSubscription,
   type ProductSubscriptionAndroid,
   type Purchase,
@@ -13,9 +14,8 @@ import {
   type Plan,
   type StoreSubscription,
 } from '../billing';
-import { getErrorCode } from './getErrorCode';
 
-const FAILURES_BY_ERROR_CODE = new Map<unknown, BillingFailure>([
+const FAILURES_BY_ERROR_CODE = new Map<string, BillingFailure>([
   [ErrorCode.UserCancelled, 'cancelled'],
   [ErrorCode.DeferredPayment, 'pending'],
   [ErrorCode.Pending, 'pending'],
@@ -41,11 +41,13 @@ const UNITS_BY_ISO_DESIGNATOR: Record<string, Plan['period']['unit']> = {
 };
 
 export function convertToBillingError(error: unknown): BillingError {
-  return error instanceof BillingError
-    ? error
-    : new BillingError(
-        FAILURES_BY_ERROR_CODE.get(getErrorCode(error)) ?? 'refused',
-      );
+  if (error instanceof BillingError) {
+    return error;
+  }
+  // `getAvailablePurchases` and `deepLinkToSubscriptions` reject with the native
+  // error, which has no `code`: its message is JSON that contains the code.
+  const { code } = parseErrorStringToJsonObj(error);
+  return new BillingError(FAILURES_BY_ERROR_CODE.get(code) ?? 'refused');
 }
 
 /** The base plan has one pricing phase; a trial or discount offer has more. */
