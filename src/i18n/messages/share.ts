@@ -7,7 +7,7 @@ export const share = defineMessages({
     player: 'Share card',
     shareImage: 'Share image',
     includeMemo: 'Include my memo',
-    includeMemoHint: 'Anyone who gets the image can read it.',
+    includeMemoHint: 'Anyone with the image can read it.',
     diskFull: 'Your phone is out of space. Free some up and try again.',
     failed: "Couldn't share the image. Please try again.",
   },
