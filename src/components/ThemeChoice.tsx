@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
 import { THEME_NAMES } from '@/domain/settings';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useSetting } from '@/hooks/useSetting';
 import { THEMES } from '@/theme/themes';
 import { radius, spacing } from '@/theme/tokens';
@@ -20,6 +21,7 @@ import { Touchable } from './Touchable';
 export function ThemeChoice(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const isShortScreen = useIsShortScreen();
   const [selectedName, setTheme] = useSetting('theme');
   return (
     <View role="radiogroup" aria-label={t('more.theme')}>
@@ -48,9 +50,11 @@ export function ThemeChoice(): ReactElement {
                   label={t('statNames.batting.avg.label')}
                   value=".341"
                 />
-                <Card style={styles.score}>
-                  <GameScore game={{ teamScore: 7, oppScore: 4 }} />
-                </Card>
+                {!isShortScreen && (
+                  <Card style={styles.score}>
+                    <GameScore game={{ teamScore: 7, oppScore: 4 }} />
+                  </Card>
+                )}
               </View>
               <AppText variant="bodyStrong" align="center">
                 {t(`more.themes.${name}`)}
