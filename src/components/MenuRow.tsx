@@ -38,7 +38,7 @@ export function MenuRow({
         variant="caption"
         color="onSurfaceVariant"
         align="right"
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.value}
       >
         {value}

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { radius } from '@/theme/tokens';
+import { radius, spacing } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 import { AppText } from '../AppText';
@@ -24,14 +24,16 @@ export function FieldFrame({
 }: FieldFrameProps & { children: ReactNode }): ReactElement {
   return (
     <View style={styles.field}>
-      <AppText variant="captionStrong" numberOfLines={1}>
-        {label}
-        {fullName !== undefined && fullName !== label && (
-          <AppText variant="micro" color="onSurfaceVariant">
-            {`  ${fullName}`}
-          </AppText>
-        )}
-      </AppText>
+      <View style={styles.label}>
+        <AppText variant="captionStrong" numberOfLines={1}>
+          {label}
+          {fullName !== undefined && fullName !== label && (
+            <AppText variant="micro" color="onSurfaceVariant">
+              {`  ${fullName}`}
+            </AppText>
+          )}
+        </AppText>
+      </View>
       {children}
       {error !== undefined && (
         <Notice icon={CircleAlert} text={error} isError />
@@ -58,6 +60,8 @@ export function useInputBoxStyle(
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  // Extends into the column gap: "PA Plate appearances" is wider than its input at 320 pt.
+  label: { marginRight: -spacing.sm },
   box: {
     minHeight: 48,
     flexDirection: 'row',

@@ -104,5 +104,5 @@ export function PhotoField({
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
 });
