@@ -25,11 +25,11 @@ export const privacy = defineMessages({
       },
       requests: {
         title: 'When the app contacts our server',
-        body: 'The server logs what kind of request it got, when, and whether it succeeded, but not its contents. To limit abuse, it keeps a hash of the IP address or e-mail address behind a sign-in or feedback request for about two hours at most.',
+        body: 'The server logs what kind of request it got, when, and whether it succeeded, but not its contents. To limit abuse, it keeps a hash of the IP address or e-mail address behind a sign-in, receipt or feedback request for about two hours at most.',
       },
       deletion: {
         title: 'Deleting your data',
-        body: 'When a deleted record syncs, its contents are removed from the server; only its type, identifier and timestamps remain. A photo that no card uses is removed within about a week. Without sync, the phone clears a deleted record after 30 days. It can remain in backups made earlier, including the app’s automatic ones.\n\nDeleting your account under More > Account removes your identity, sign-ins, synced records, photos and purchase details from our server. The records on your phone stay unless you also choose to erase this device. Backup files that you saved elsewhere are yours to delete.',
+        body: 'When a deleted record syncs, its contents are removed from the server; only its type, identifier and timestamps remain. A photo that no card uses is removed within about a week. Without sync, the phone clears a deleted record after 30 days. It can remain in backups made earlier, including the app’s automatic ones and the server’s.\n\nDeleting your account under More > Account removes your identity, sign-ins, synced records, photos and purchase details from our server. The records on your phone stay unless you also choose to erase this device. Backup files that you saved elsewhere are yours to delete.',
       },
       contact: {
         title: 'Questions',
@@ -60,11 +60,11 @@ export const privacy = defineMessages({
       },
       requests: {
         title: '앱이 서버에 접속할 때',
-        body: '요청의 종류, 시각, 성공 여부만 로그로 남기고 내용은 남기지 않아요. 부정 이용을 막기 위해 로그인과 의견 요청의 IP 주소나 이메일 주소를 해시값으로 바꿔 최대 두 시간 정도 보관해요.',
+        body: '요청의 종류, 시각, 성공 여부만 로그로 남기고 내용은 남기지 않아요. 부정 이용을 막기 위해 로그인, 영수증 확인, 의견 요청의 IP 주소나 이메일 주소를 해시값으로 바꿔 최대 두 시간 정도 보관해요.',
       },
       deletion: {
         title: '데이터 삭제',
-        body: '삭제한 기록이 동기화되면 서버에서 내용이 지워지고 종류, 식별자, 시각만 남아요. 어느 카드에서도 쓰지 않는 사진은 일주일 정도 안에 지워져요. 동기화를 쓰지 않으면 삭제한 기록은 30일 뒤 휴대폰에서 정리돼요. 앱의 자동 백업을 비롯해 전에 만든 백업에는 남아 있을 수 있어요.\n\n더보기 > 계정에서 계정을 삭제하면 계정 정보, 로그인 정보, 동기화한 기록, 사진, 구매 정보가 서버에서 지워져요. ‘이 기기도 지우기’를 함께 선택하지 않으면 휴대폰의 기록은 그대로 남아요. 다른 곳에 저장한 백업 파일은 직접 지워 주세요.',
+        body: '삭제한 기록이 동기화되면 서버에서 내용이 지워지고 종류, 식별자, 시각만 남아요. 어느 카드에서도 쓰지 않는 사진은 일주일 정도 안에 지워져요. 동기화를 쓰지 않으면 삭제한 기록은 30일 뒤 휴대폰에서 정리돼요. 앱의 자동 백업과 서버 백업을 비롯해 전에 만든 백업에는 남아 있을 수 있어요.\n\n더보기 > 계정에서 계정을 삭제하면 계정 정보, 로그인 정보, 동기화한 기록, 사진, 구매 정보가 서버에서 지워져요. ‘이 기기도 지우기’를 함께 선택하지 않으면 휴대폰의 기록은 그대로 남아요. 다른 곳에 저장한 백업 파일은 직접 지워 주세요.',
       },
       contact: {
         title: '문의',
