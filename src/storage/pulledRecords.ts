@@ -38,7 +38,7 @@ async function putTombstones(
       (type, id, createdAt, updatedAt, deletedAt, pending)
     select ${type}, value ->> 'id', value ->> 'createdAt',
       value ->> 'updatedAt', value ->> 'deletedAt', 0
-    from json_each(${JSON.stringify(deletions)})`);
+    from jsonb_each(${JSON.stringify(deletions)})`);
 }
 
 /**

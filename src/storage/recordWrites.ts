@@ -15,7 +15,8 @@ import { tombstones } from './schema';
 
 /**
  * Stores `records` with the timestamps they have, replacing any stored record or
- * tombstone with the same id. The batch is bound as one JSON parameter.
+ * tombstone with the same id. The batch is bound as one JSON parameter, which
+ * `jsonb_each` (SQLite 3.51) parses once for all columns.
  */
 export async function putRecords<Type extends RecordType>(
   { connection }: Transaction,
@@ -32,7 +33,7 @@ export async function putRecords<Type extends RecordType>(
   await connection.run(sql`
     insert or replace into ${RECORD_TABLES[type]} (pending, ${columns})
     select ${Number(pending)}, ${values}
-    from json_each(${JSON.stringify(records)})`);
+    from jsonb_each(${JSON.stringify(records)})`);
 
   const ids = records.map(record => record.id);
   await connection
