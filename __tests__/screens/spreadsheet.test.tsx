@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+
+import { eraseDevice } from '@/account/eraseDevice';
 
 import { createFile, listGames } from '../spreadsheet/spreadsheetSupport';
 import {
@@ -8,9 +10,14 @@ import {
   renderApp,
   typeText,
 } from '../support/renderApp';
-import { buildGame } from '../support/testContext';
+import { buildGame, buildPlayer, seedRecords } from '../support/testContext';
 
 const HEADER = 'Date,Opp,AB,H';
+
+// A preview starts in an effect and outlives act(). While the time is constant no
+// time slice ends, so it makes no progress update, however slow the machine is.
+beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(Date.now()));
+afterEach(() => Date.now.mockRestore());
 
 async function openSpreadsheetScreen(records = {}) {
   const context = await renderApp(records);
@@ -19,8 +26,8 @@ async function openSpreadsheetScreen(records = {}) {
   return context;
 }
 
-async function chooseFile(lines) {
-  const context = await openSpreadsheetScreen();
+async function chooseFile(lines, records = {}) {
+  const context = await openSpreadsheetScreen(records);
   jest
     .spyOn(context.platform.documentPicker, 'pickDocument')
     .mockResolvedValue(createFile(lines));
@@ -36,14 +43,14 @@ test('Home leads a new player to the import', async () => {
 
   expect(
     await screen.findByRole('button', { name: 'Choose a file' }),
-  ).toBeTruthy();
+  ).toBeVisible();
 });
 
 test('the preview names a refused row and its reason', async () => {
   await chooseFile([HEADER, '2026-04-05,Owls,4,2', '2026-04-12,Cats,2,3']);
 
-  expect(await screen.findByText('Row 3')).toBeTruthy();
-  expect(screen.getByText("Hits can't be more than at-bats.")).toBeTruthy();
+  expect(await screen.findByText('Row 3')).toBeVisible();
+  expect(screen.getByText("Hits can't be more than at-bats.")).toBeVisible();
 });
 
 test('games are added only after the open questions are answered', async () => {
@@ -66,7 +73,7 @@ test('a corrected column changes the preview', async () => {
   await pressControl('radio', 'H');
   await pressButton('Done');
 
-  expect(await screen.findByText('2-for-4')).toBeTruthy();
+  expect(await screen.findByText('2-for-4')).toBeVisible();
 });
 
 test('an import can be undone', async () => {
@@ -80,6 +87,21 @@ test('an import can be undone', async () => {
   expect(await listGames(context)).toEqual([]);
 });
 
+test('erasing the device removes the note of the last import', async () => {
+  const context = await chooseFile([HEADER, '2026-04-05,Owls,4,2']);
+  await pressButton('Add 1 game');
+  await screen.findByText('1 game added');
+
+  await act(() => eraseDevice(context));
+
+  await screen.findByRole('button', { name: 'Continue' });
+  await act(() => seedRecords(context.database, { player: [buildPlayer()] }));
+  await openTab('More');
+  await pressButton(/^Spreadsheet/);
+  await screen.findByRole('button', { name: 'Choose a file' });
+  expect(screen.queryByText('1 game added')).toBeNull();
+});
+
 test('Back leaves the preview for the Spreadsheet screen', async () => {
   await chooseFile([HEADER, '2026-04-05,Owls,4,2']);
   await screen.findByText('Add 1 game');
@@ -88,7 +110,7 @@ test('Back leaves the preview for the Spreadsheet screen', async () => {
 
   expect(
     await screen.findByRole('button', { name: 'Choose a file' }),
-  ).toBeTruthy();
+  ).toBeVisible();
 });
 
 test('an unreadable file shows its cause', async () => {
@@ -96,7 +118,7 @@ test('an unreadable file shows its cause', async () => {
 
   expect(
     await screen.findByRole('alert', { name: /No games were found/ }),
-  ).toBeTruthy();
+  ).toBeVisible();
 });
 
 test('an export opens the share sheet with a dated CSV file', async () => {

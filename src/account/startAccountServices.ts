@@ -29,7 +29,7 @@ export function startAccountServices(context: AppContext): () => void {
   let watchedUserId: string | undefined;
   let stopWatching: (() => void) | undefined;
 
-  function followAccount(): void {
+  function handleSessionChange(): void {
     const userId = sessionStore.getState().account?.userId;
     if (userId !== watchedUserId) {
       watchedUserId = userId;
@@ -38,8 +38,8 @@ export function startAccountServices(context: AppContext): () => void {
     }
   }
 
-  followAccount();
-  const unsubscribeFromSession = sessionStore.subscribe(followAccount);
+  handleSessionChange();
+  const unsubscribeFromSession = sessionStore.subscribe(handleSessionChange);
   const stopSendingFeedback = runOnRetryTriggers(platform, () => {
     void feedbackQueue.sendQueuedFeedback();
   });

@@ -1,10 +1,5 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
 import { hasActiveSubscription } from '@/account/accountSession';
 import { type BackupAttempt, shareBackup } from '@/backup/createBackup';
@@ -15,7 +10,12 @@ import {
   type RecordCounts,
 } from '@/storage/backupQueries';
 
-import { useAppContext } from './useAppContext';
+import { useAccount } from './useAccount';
+import { useAppContext, usePlatform } from './useAppContext';
+import {
+  type ProgressMutation,
+  useProgressMutation,
+} from './useProgressMutation';
 import { useSetting } from './useSetting';
 import { useStorageQuery } from './useStorage';
 
@@ -41,15 +41,13 @@ export function useBackupSummary(): UseQueryResult<BackupSummary> {
 }
 
 export function useShareBackup(onSaved: () => void): {
-  sharing: UseMutationResult<BackupAttempt, Error, void>;
-  progress: number;
+  sharing: ProgressMutation<void>;
   /** The latest attempt. Only the outcome `shared` sets `lastBackupAt`. */
   attempt: BackupAttempt | null;
   /** Also replaces an `unknown` outcome with the user's answer. */
   recordAttempt(attempt: BackupAttempt): void;
 } {
   const context = useAppContext();
-  const [progress, setProgress] = useState(0);
   const [attempt, setAttempt] = useState<BackupAttempt | null>(null);
 
   function recordAttempt(nextAttempt: BackupAttempt): void {
@@ -60,15 +58,11 @@ export function useShareBackup(onSaved: () => void): {
     }
   }
 
-  const sharing = useMutation({
-    onMutate() {
-      setProgress(0);
-      setAttempt(null);
-    },
-    mutationFn: () => shareBackup(context, setProgress),
-    onSuccess: recordAttempt,
+  const sharing = useProgressMutation(async (_: void, setProgress) => {
+    setAttempt(null);
+    recordAttempt(await shareBackup(context, setProgress));
   });
-  return { sharing, progress, attempt, recordAttempt };
+  return { sharing, attempt, recordAttempt };
 }
 
 export interface BackupReminder {
@@ -81,10 +75,8 @@ export interface BackupReminder {
  * the last backup and the last dismissal.
  */
 export function useBackupReminder(): BackupReminder | null {
-  const { platform, sessionStore } = useAppContext();
-  const isSyncing = useStore(sessionStore, ({ account }) =>
-    hasActiveSubscription(account),
-  );
+  const { clock } = usePlatform();
+  const isSyncing = hasActiveSubscription(useAccount());
   const [lastBackupAt] = useSetting('lastBackupAt');
   const [dismissedAt, setDismissedAt] = useSetting('backupReminderDismissedAt');
   const { data } = useStorageQuery(
@@ -106,6 +98,6 @@ export function useBackupReminder(): BackupReminder | null {
   return {
     changedCount: data.sinceBackup,
     dismissReminder: () =>
-      setDismissedAt(new Date(platform.clock.getTime()).toISOString()),
+      setDismissedAt(new Date(clock.getTime()).toISOString()),
   };
 }

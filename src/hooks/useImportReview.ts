@@ -13,9 +13,9 @@ import {
 } from '@/spreadsheet/convertRows';
 import type { Field } from '@/spreadsheet/fields';
 import {
-  listAmbiguousHeaders,
   type ColumnCorrection,
   correctColumns,
+  listAmbiguousHeaders,
   matchColumns,
   type SharedStatOwner,
 } from '@/spreadsheet/matchColumns';

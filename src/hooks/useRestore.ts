@@ -3,7 +3,6 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import {
   type AutomaticBackup,
@@ -20,11 +19,12 @@ import {
 import type { PickedDocument } from '@/platform/pickerServices';
 import { countRecordsByType, sumRecordCounts } from '@/storage/backupQueries';
 
-import { useAppContext } from './useAppContext';
+import { useAppContext, usePlatform } from './useAppContext';
+import {
+  type ProgressMutation,
+  useProgressMutation,
+} from './useProgressMutation';
 import { useStorageQuery } from './useStorage';
-
-/** A whole backup is held in memory, so it is released with its screen. */
-const NO_CACHE = { gcTime: 0 };
 
 export interface OpenedBackup {
   backup: Backup;
@@ -37,26 +37,18 @@ export type RestoreChoice =
 
 /** A storage query, because an automatic backup is always followed by a commit. */
 export function useAutomaticBackups(): UseQueryResult<AutomaticBackup[]> {
-  const { files } = useAppContext().platform;
+  const { files } = usePlatform();
   return useStorageQuery(['automaticBackups'], () =>
     listAutomaticBackups(files),
   );
 }
 
-/**
- * `opening.mutate` reads an automatic backup, or with null a file that the user
- * picks. `progress` is null until there is a file to read.
- */
-export function useOpenBackup(): {
-  opening: UseMutationResult<
-    OpenedBackup | null,
-    Error,
-    AutomaticBackup | null
-  >;
-  progress: number | null;
-} {
-  const { files, documentPicker } = useAppContext().platform;
-  const [progress, setProgress] = useState<number | null>(null);
+/** Reads an automatic backup, or with null a file that the user picks. */
+export function useOpenBackup(): ProgressMutation<
+  OpenedBackup | null,
+  AutomaticBackup | null
+> {
+  const { files, documentPicker } = usePlatform();
 
   async function findFile(
     automaticBackup: AutomaticBackup | null,
@@ -68,20 +60,15 @@ export function useOpenBackup(): {
     return { byteCount: bytes.length, readBytes: async () => bytes };
   }
 
-  const opening = useMutation({
-    ...NO_CACHE,
-    onMutate: () => setProgress(null),
-    async mutationFn(automaticBackup: AutomaticBackup | null) {
-      const file = await findFile(automaticBackup);
-      if (!file) {
-        return null;
-      }
-      setProgress(0);
-      const backup = await readBackup(file, setProgress);
-      return { backup, isAutomatic: automaticBackup !== null };
-    },
+  return useProgressMutation(async (automaticBackup, setProgress) => {
+    const file = await findFile(automaticBackup);
+    if (!file) {
+      return null;
+    }
+    setProgress(0);
+    const backup = await readBackup(file, setProgress);
+    return { backup, isAutomatic: automaticBackup !== null };
   });
-  return { opening, progress };
 }
 
 /** Tries a sync, which decides whether "Replace all" also changes the other devices. */
@@ -100,42 +87,37 @@ export function usePrepareReplace(): UseMutationResult<
   });
 }
 
-export function useRestoreBackup({ backup, isAutomatic }: OpenedBackup): {
-  restoration: UseMutationResult<RestoreResult, Error, RestoreChoice>;
-  progress: number;
-} {
+export function useRestoreBackup({
+  backup,
+  isAutomatic,
+}: OpenedBackup): ProgressMutation<RestoreResult, RestoreChoice> {
   const context = useAppContext();
-  const [progress, setProgress] = useState(0);
-  const restoration = useMutation({
-    ...NO_CACHE,
-    onMutate: () => setProgress(0),
-    async mutationFn(choice: RestoreChoice) {
-      if (choice.mode === 'merge') {
-        return mergeBackup(context, backup, setProgress);
-      }
-      const result = await replaceWithBackup(
-        context,
-        backup,
-        choice,
-        setProgress,
-      );
-      // A picked file is now a full copy of the data. An automatic backup is on
-      // this device only, so it keeps the `lastBackupAt` that it restored.
-      if (!isAutomatic) {
-        context.settingsStore.setState({ lastBackupAt: backup.exportedAt });
-      }
-      return result;
-    },
+  return useProgressMutation(async (choice, setProgress) => {
+    if (choice.mode === 'merge') {
+      return mergeBackup(context, backup, setProgress);
+    }
+    const result = await replaceWithBackup(
+      context,
+      backup,
+      choice,
+      setProgress,
+    );
+    // A picked file is now a full copy of the data. An automatic backup is on
+    // this device only, so it keeps the `lastBackupAt` that it restored.
+    if (!isAutomatic) {
+      context.settingsStore.setState({ lastBackupAt: backup.exportedAt });
+    }
+    return result;
   });
-  return { restoration, progress };
 }
 
-export function useReviveRecords(
+export function useUndeleteRecords(
   backup: Backup,
 ): UseMutationResult<void, Error, ReadonlySet<string>> {
   const context = useAppContext();
   return useMutation({
-    ...NO_CACHE,
+    // `mutationFn` holds the whole backup, which is released with its screen.
+    gcTime: 0,
     mutationFn: ids => reviveDeletedRecords(context, backup, ids),
   });
 }

@@ -1,10 +1,15 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Account } from '@/api/apiTypes';
+import type { ImportResult } from '@/spreadsheet/importGames';
 
 export interface SnackbarMessage {
   text: string;
   action?: { label: string; onPress(): void };
+}
+
+export interface LastImport extends ImportResult {
+  fileName: string;
 }
 
 /** State that lasts until the app is closed. */
@@ -15,6 +20,8 @@ export interface Session {
   isSessionExpired: boolean;
   /** Null selects the default player. */
   selectedPlayerId: string | null;
+  /** The spreadsheet import that can be undone. */
+  lastImport: LastImport | null;
   snackbar: (SnackbarMessage & { id: string }) | null;
 }
 
@@ -25,6 +32,7 @@ export function createSessionStore(): SessionStore {
     account: null,
     isSessionExpired: false,
     selectedPlayerId: null,
+    lastImport: null,
     snackbar: null,
   }));
 }

@@ -48,8 +48,8 @@ export const restore = defineMessages({
       '{{count, number}} record was deleted after this backup, so it stays deleted.',
     stillDeleted_other:
       '{{count, number}} records were deleted after this backup, so they stay deleted.',
-    revive_one: 'Bring it back',
-    revive_other: 'Bring them back',
+    undelete_one: 'Bring it back',
+    undelete_other: 'Bring them back',
   },
   ko: {
     title: '복원',
@@ -91,6 +91,6 @@ export const restore = defineMessages({
       '사진 {{count, number}}장이 파일에 없어서 사진 없이 카드만 복원했어요.',
     stillDeleted_other:
       '백업한 뒤에 삭제한 기록 {{count, number}}개는 삭제된 채로 두었어요.',
-    revive_other: '다시 살리기',
+    undelete_other: '다시 살리기',
   },
 });

@@ -9,13 +9,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { Card } from '@/components/Card';
+import { IconRow } from '@/components/IconRow';
 import { FieldIllustration } from '@/components/illustrations/FieldIllustration';
 import { MenuRow } from '@/components/MenuRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StackScreen } from '@/components/StackScreen';
-import { useAppContext } from '@/hooks/useAppContext';
+import { usePlatform } from '@/hooks/useAppContext';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 
@@ -29,7 +30,7 @@ export function AboutScreen({
   navigation,
 }: ScreenProps<'About'>): ReactElement {
   const { t } = useTranslation();
-  const { appVersion } = useAppContext().platform.device;
+  const { appVersion } = usePlatform().device;
   return (
     <StackScreen title={t('about.title')}>
       <View style={styles.identity}>
@@ -40,21 +41,16 @@ export function AboutScreen({
         </AppText>
       </View>
       <SectionHeader title={t('about.storageTitle')} />
-      <RowGroup>
+      <Card>
         {STORAGE_LOCATIONS.map(({ name, icon }) => (
-          <View key={name} style={styles.location}>
-            <Icon icon={icon} color="primary" />
-            <View style={styles.locationText}>
-              <AppText variant="bodyStrong">
-                {t(`about.storage.${name}.title`)}
-              </AppText>
-              <AppText variant="caption" color="onSurfaceVariant">
-                {t(`about.storage.${name}.body`)}
-              </AppText>
-            </View>
-          </View>
+          <IconRow
+            key={name}
+            icon={icon}
+            title={t(`about.storage.${name}.title`)}
+            body={t(`about.storage.${name}.body`)}
+          />
         ))}
-      </RowGroup>
+      </Card>
       <RowGroup>
         <MenuRow
           icon={ShieldCheck}
@@ -78,10 +74,4 @@ export function AboutScreen({
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: spacing.xs },
-  location: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
-  locationText: { flex: 1, gap: 2 },
 });

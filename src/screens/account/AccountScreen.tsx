@@ -19,19 +19,19 @@ export function AccountScreen({
   const account = useAccount();
   const isFocused = useIsFocused();
   const hasPlayer = usePlayers().length > 0;
-  const [isNewPhone] = useState(!hasPlayer);
+  const [isNewDevice] = useState(!hasPlayer);
 
   // On a new phone, the first download ends the onboarding.
-  const haveRecordsArrived = isNewPhone && hasPlayer && isFocused;
+  const isDownloadComplete = isNewDevice && hasPlayer && isFocused;
   useEffect(() => {
-    if (haveRecordsArrived) {
+    if (isDownloadComplete) {
       showSnackbar({ text: t('account.newPhone.done') });
       navigation.popToTop();
     }
-  }, [haveRecordsArrived, navigation, showSnackbar, t]);
+  }, [isDownloadComplete, navigation, showSnackbar, t]);
 
   return account ? (
-    <SignedInView account={account} isNewPhone={isNewPhone} />
+    <SignedInView account={account} isNewDevice={isNewDevice} />
   ) : (
     <SignInView origin={route.params?.origin ?? 'Account'} />
   );

@@ -1,15 +1,14 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { signInWithApple } from '@/account/accountActions';
 import { ApiError } from '@/api/ApiError';
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { ErrorNotice } from '@/components/ErrorNotice';
 import { useAccountAction } from '@/hooks/useAccount';
 
 import { AppleButton } from './AppleButton';
-import { ErrorNotice } from './ErrorNotice';
+import { RequestErrorNotice } from './RequestErrorNotice';
 
 export function AppleSignInSection({
   onSignedIn,
@@ -28,9 +27,9 @@ export function AppleSignInSection({
     <>
       <AppleButton onPress={() => mutate()} />
       {error === null || error instanceof ApiError ? (
-        <ErrorNotice error={error} />
+        <RequestErrorNotice error={error} />
       ) : (
-        <Notice icon={CircleAlert} text={t('account.errors.apple')} isError />
+        <ErrorNotice text={t('account.errors.apple')} />
       )}
     </>
   );

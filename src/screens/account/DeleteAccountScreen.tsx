@@ -18,7 +18,7 @@ import { useSnackbar } from '@/hooks/useSnackbar';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { DeletionConsequences } from './DeletionConsequences';
-import { ErrorNotice } from './ErrorNotice';
+import { RequestErrorNotice } from './RequestErrorNotice';
 
 export function DeleteAccountScreen({
   navigation,
@@ -26,7 +26,7 @@ export function DeleteAccountScreen({
   const { t } = useTranslation();
   const { i18n, sessionStore } = useAppContext();
   const showSnackbar = useSnackbar();
-  const [erasesDevice, setErasesDevice] = useState(false);
+  const [shouldEraseDevice, setShouldEraseDevice] = useState(false);
   const [confirmationText, setConfirmationText] = useState('');
   const word = t('account.deletion.word');
   const isConfirmed =
@@ -41,7 +41,7 @@ export function DeleteAccountScreen({
   });
   const deletion = useAccountAction(deleteAccount, {
     onSuccess() {
-      if (erasesDevice) {
+      if (shouldEraseDevice) {
         erasure.mutate();
       } else {
         showSnackbar({ text: t('account.deletion.done') });
@@ -79,7 +79,7 @@ export function DeleteAccountScreen({
       title={t('account.deletion.title')}
       footer={
         <>
-          <ErrorNotice error={deletion.error} />
+          <RequestErrorNotice error={deletion.error} />
           <Button
             label={t('account.deletion.title')}
             variant="danger"
@@ -96,14 +96,14 @@ export function DeleteAccountScreen({
       <AppText role="heading" variant="title">
         {t('account.deletion.heading')}
       </AppText>
-      <DeletionConsequences erasesDevice={erasesDevice} />
+      <DeletionConsequences shouldEraseDevice={shouldEraseDevice} />
       <Card>
         <SwitchRow
           label={t('account.deletion.erase')}
           description={t('account.deletion.eraseDescription')}
-          value={erasesDevice}
+          value={shouldEraseDevice}
           disabled={isWorking}
-          onChange={setErasesDevice}
+          onChange={setShouldEraseDevice}
         />
       </Card>
       <InputField

@@ -14,18 +14,18 @@ import { spacing } from '@/theme/tokens';
 import { ManageButton } from '../subscription/ManageButton';
 
 export function DeletionConsequences({
-  erasesDevice,
+  shouldEraseDevice,
 }: {
-  erasesDevice: boolean;
+  shouldEraseDevice: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const status = useAccount()?.subscriptionStatus ?? 'none';
   const rows = [
     { key: 'cloud', icon: CloudOff, isLoss: true },
     {
-      key: erasesDevice ? 'localErased' : 'localKept',
+      key: shouldEraseDevice ? 'localErased' : 'localKept',
       icon: Smartphone,
-      isLoss: erasesDevice,
+      isLoss: shouldEraseDevice,
     },
     { key: 'billing', icon: CreditCard, isLoss: false },
   ] as const;

@@ -17,7 +17,7 @@ import { describeAccountError } from '@/i18n/describeAccountError';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing, typography } from '@/theme/tokens';
 
-import { ErrorNotice } from './ErrorNotice';
+import { RequestErrorNotice } from './RequestErrorNotice';
 import { useFinishSignIn } from './useFinishSignIn';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -52,7 +52,7 @@ function ResendButton({ email, onResent }: ResendButtonProps): ReactElement {
         isLoading={codeRequest.isPending}
         onPress={() => codeRequest.mutate(email)}
       />
-      <ErrorNotice error={codeRequest.error} />
+      <RequestErrorNotice error={codeRequest.error} />
     </View>
   );
 }

@@ -20,7 +20,7 @@ import { spacing } from '@/theme/tokens';
 
 import { AppleSignInSection } from './AppleSignInSection';
 import { CloudHero } from './CloudHero';
-import { ErrorNotice } from './ErrorNotice';
+import { RequestErrorNotice } from './RequestErrorNotice';
 import { LegalLinks } from './LegalLinks';
 import { useFinishSignIn } from './useFinishSignIn';
 
@@ -48,7 +48,7 @@ export function SignInView({ origin }: { origin: SignInOrigin }): ReactElement {
       title={t('account.signIn')}
       footer={
         <>
-          <ErrorNotice error={codeRequest.error} />
+          <RequestErrorNotice error={codeRequest.error} />
           <Button
             label={t('account.sendCode')}
             isLoading={codeRequest.isPending}

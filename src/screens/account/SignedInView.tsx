@@ -10,6 +10,7 @@ import { hasActiveSubscription } from '@/account/accountSession';
 import type { Account } from '@/api/apiTypes';
 import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { IconRow } from '@/components/IconRow';
 import { MenuRow } from '@/components/MenuRow';
 import { RowGroup } from '@/components/RowGroup';
 import { StackScreen } from '@/components/StackScreen';
@@ -17,18 +18,17 @@ import { useAccountAction } from '@/hooks/useAccount';
 import { useSnackbar } from '@/hooks/useSnackbar';
 
 import { SubscriptionRow } from '../subscription/SubscriptionRow';
-import { SyncStatusRow } from '../subscription/SyncStatusRow';
-import { IconRow } from './IconRow';
-import { NewPhoneCard } from './NewPhoneCard';
+import { SyncStatusRow } from '../sync/SyncStatusRow';
+import { InitialDownloadCard } from './InitialDownloadCard';
 
 interface SignedInViewProps {
   account: Account;
-  isNewPhone: boolean;
+  isNewDevice: boolean;
 }
 
 export function SignedInView({
   account,
-  isNewPhone,
+  isNewDevice,
 }: SignedInViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -47,7 +47,7 @@ export function SignedInView({
           body={t(`account.providers.${account.provider}`)}
         />
       </Card>
-      {isNewPhone && <NewPhoneCard account={account} />}
+      {isNewDevice && <InitialDownloadCard account={account} />}
       <RowGroup>
         <SubscriptionRow />
         {hasActiveSubscription(account) && <SyncStatusRow />}

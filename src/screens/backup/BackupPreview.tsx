@@ -8,13 +8,12 @@ import type { Backup } from '@/backup/backupFormat';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
-import { Icon } from '@/components/Icon';
-import { RowGroup } from '@/components/RowGroup';
+import { IconRow } from '@/components/IconRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/tokens';
 
-import { ContentGrid } from './CountGrid';
+import { ContentGrid } from './ContentGrid';
 
 const MODES = [
   { mode: 'merge', icon: Merge },
@@ -50,25 +49,20 @@ export function BackupPreview({ backup }: { backup: Backup }): ReactElement {
         />
       </Card>
       <SectionHeader title={t('restore.question')} />
-      <RowGroup>
+      <Card>
         {MODES.map(({ mode, icon }) => (
-          <View key={mode} style={styles.mode}>
-            <Icon icon={icon} color="primary" />
-            <View style={styles.modeText}>
-              <AppText variant="bodyStrong">{t(`restore.${mode}`)}</AppText>
-              <AppText variant="caption" color="onSurfaceVariant">
-                {t(`restore.${mode}Body`)}
-              </AppText>
-            </View>
-          </View>
+          <IconRow
+            key={mode}
+            icon={icon}
+            title={t(`restore.${mode}`)}
+            body={t(`restore.${mode}Body`)}
+          />
         ))}
-      </RowGroup>
+      </Card>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xl },
-  mode: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
-  modeText: { flex: 1, gap: 2 },
 });

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Info from 'lucide-react-native/icons/info';
 import Share from 'lucide-react-native/icons/share';
@@ -11,6 +10,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Divider } from '@/components/Divider';
+import { ErrorNotice } from '@/components/ErrorNotice';
 import { Notice } from '@/components/Notice';
 import { ProgressMeter } from '@/components/ProgressMeter';
 import { QueryContent } from '@/components/QueryContent';
@@ -23,7 +23,7 @@ import { useSetting } from '@/hooks/useSetting';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { spacing } from '@/theme/tokens';
 
-import { ContentGrid } from './CountGrid';
+import { ContentGrid } from './ContentGrid';
 import { describeWriteError } from './describeErrors';
 import { useLastBackupLabel } from './useLastBackupLabel';
 
@@ -64,14 +64,17 @@ function LastBackupNote({
 function BackupControls(): ReactElement {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  const { sharing, progress, attempt, recordAttempt } = useShareBackup(() =>
+  const { sharing, attempt, recordAttempt } = useShareBackup(() =>
     showSnackbar({ text: t('backup.shared') }),
   );
 
   return (
     <>
       {sharing.isPending && (
-        <ProgressMeter label={t('backup.working')} progress={progress} />
+        <ProgressMeter
+          label={t('backup.working')}
+          progress={sharing.progress}
+        />
       )}
       {attempt?.outcome === 'unknown' && (
         <ConfirmSheet
@@ -88,11 +91,7 @@ function BackupControls(): ReactElement {
         <Notice icon={Info} text={t('backup.dismissed')} />
       )}
       {sharing.error && (
-        <Notice
-          isError
-          icon={CircleAlert}
-          text={describeWriteError(sharing.error, 'backup', t)}
-        />
+        <ErrorNotice text={describeWriteError(sharing.error, 'backup', t)} />
       )}
       <Button
         icon={Share}

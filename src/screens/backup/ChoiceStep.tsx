@@ -1,12 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Columns } from '@/components/Columns';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { Notice } from '@/components/Notice';
+import { ErrorNotice } from '@/components/ErrorNotice';
 import { ProgressStep } from '@/components/ProgressStep';
 import { StackScreen } from '@/components/StackScreen';
 import {
@@ -33,7 +32,7 @@ export function ChoiceStep({
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const preparation = usePrepareReplace();
-  const { restoration, progress } = useRestoreBackup(openedBackup);
+  const restoration = useRestoreBackup(openedBackup);
   const { backup } = openedBackup;
   usePreventRemove(restoration.isPending, () =>
     showSnackbar({ text: t('restore.working') }),
@@ -55,7 +54,7 @@ export function ChoiceStep({
       <ProgressStep
         screenTitle={t('restore.title')}
         title={t('restore.working')}
-        progress={progress}
+        progress={restoration.progress}
       />
     );
   }
@@ -70,11 +69,7 @@ export function ChoiceStep({
       footer={
         <>
           {error && (
-            <Notice
-              isError
-              icon={CircleAlert}
-              text={describeWriteError(error, 'restore', t)}
-            />
+            <ErrorNotice text={describeWriteError(error, 'restore', t)} />
           )}
           <Columns>
             <Button

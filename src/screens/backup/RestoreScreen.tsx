@@ -10,24 +10,26 @@ import { FileStep } from './FileStep';
 /** It needs no player, so that a new phone can restore before onboarding. */
 export function RestoreScreen(): ReactElement {
   const { t } = useTranslation();
-  const { opening, progress } = useOpenBackup();
-  if (opening.data) {
-    return <ChoiceStep openedBackup={opening.data} onCancel={opening.reset} />;
+  const fileRead = useOpenBackup();
+  if (fileRead.data) {
+    return (
+      <ChoiceStep openedBackup={fileRead.data} onCancel={fileRead.reset} />
+    );
   }
-  if (opening.isPending && progress !== null) {
+  if (fileRead.isProcessing) {
     return (
       <ProgressStep
         screenTitle={t('restore.title')}
         title={t('restore.reading')}
-        progress={progress}
+        progress={fileRead.progress}
       />
     );
   }
   return (
     <FileStep
-      error={opening.error}
-      isPicking={opening.isPending}
-      onOpen={opening.mutate}
+      error={fileRead.error}
+      isPicking={fileRead.isPending}
+      onOpen={fileRead.mutate}
     />
   );
 }

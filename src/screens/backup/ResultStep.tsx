@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Info from 'lucide-react-native/icons/info';
@@ -12,13 +11,14 @@ import type { RestoreResult } from '@/backup/restoreBackup';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { CountGrid } from '@/components/CountGrid';
+import { ErrorNotice } from '@/components/ErrorNotice';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { StackScreen } from '@/components/StackScreen';
-import { useReviveRecords } from '@/hooks/useRestore';
+import { useUndeleteRecords } from '@/hooks/useRestore';
 import { spacing } from '@/theme/tokens';
 
-import { CountGrid } from './CountGrid';
 import { describeWriteError } from './describeErrors';
 
 interface ResultStepProps {
@@ -29,11 +29,11 @@ interface ResultStepProps {
 export function ResultStep({ backup, result }: ResultStepProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const revival = useReviveRecords(backup);
+  const undeletion = useUndeleteRecords(backup);
   const { updatedCount, keptCount, removedCount, missingPhotoCount } = result;
-  const revivedCount = revival.isSuccess ? result.deletedIds.size : 0;
-  const deletedCount = result.deletedIds.size - revivedCount;
-  const addedCount = result.addedCount + revivedCount;
+  const undeletedCount = undeletion.isSuccess ? result.deletedIds.size : 0;
+  const deletedCount = result.deletedIds.size - undeletedCount;
+  const addedCount = result.addedCount + undeletedCount;
   const hasChanges = addedCount + updatedCount + removedCount > 0;
 
   return (
@@ -78,18 +78,16 @@ export function ResultStep({ backup, result }: ResultStepProps): ReactElement {
           <AppText>
             {t('restore.stillDeleted', { count: deletedCount })}
           </AppText>
-          {revival.error && (
-            <Notice
-              isError
-              icon={CircleAlert}
-              text={describeWriteError(revival.error, 'restore', t)}
+          {undeletion.error && (
+            <ErrorNotice
+              text={describeWriteError(undeletion.error, 'restore', t)}
             />
           )}
           <Button
             variant="secondary"
-            label={t('restore.revive', { count: deletedCount })}
-            isLoading={revival.isPending}
-            onPress={() => revival.mutate(result.deletedIds)}
+            label={t('restore.undelete', { count: deletedCount })}
+            isLoading={undeletion.isPending}
+            onPress={() => undeletion.mutate(result.deletedIds)}
           />
         </Card>
       )}

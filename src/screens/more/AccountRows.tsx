@@ -1,26 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import MessageSquare from 'lucide-react-native/icons/message-square';
+import CircleUser from 'lucide-react-native/icons/circle-user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuRow } from '@/components/MenuRow';
 import { RowGroup } from '@/components/RowGroup';
+import { useAccount } from '@/hooks/useAccount';
 
-import { AccountMenuRow } from '../account/AccountMenuRow';
 import { SubscriptionRow } from '../subscription/SubscriptionRow';
 
 export function AccountRows(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const account = useAccount();
   return (
     <RowGroup>
-      <AccountMenuRow />
-      <SubscriptionRow />
       <MenuRow
-        icon={MessageSquare}
-        label={t('feedback.title')}
-        onPress={() => navigation.navigate('Feedback')}
+        icon={CircleUser}
+        label={t('account.title')}
+        value={
+          account
+            ? account.email ?? t('account.appleAccount')
+            : t('account.signIn')
+        }
+        onPress={() => navigation.navigate('Account')}
       />
+      <SubscriptionRow />
     </RowGroup>
   );
 }

@@ -6,12 +6,12 @@ import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
 import { SyncLine } from '../sync/SyncLine';
-import { AboutRows } from './AboutRows';
 import { AccountRows } from './AccountRows';
 import { DataRows } from './DataRows';
 import { MoreHeader } from './MoreHeader';
 import { PreferenceRows } from './PreferenceRows';
 import { ProfileRows } from './ProfileRows';
+import { SupportRows } from './SupportRows';
 
 export function MoreScreen(): ReactElement {
   const styles = useStyles();
@@ -25,7 +25,7 @@ export function MoreScreen(): ReactElement {
           <DataRows />
           <PreferenceRows />
           <AccountRows />
-          <AboutRows />
+          <SupportRows />
         </ScreenContent>
       </View>
     </View>

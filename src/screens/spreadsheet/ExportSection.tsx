@@ -1,13 +1,12 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
+import { ErrorNotice } from '@/components/ErrorNotice';
 import { PlayerField } from '@/components/form/PlayerField';
 import { MenuRow } from '@/components/MenuRow';
-import { Notice } from '@/components/Notice';
 import { ProgressMeter } from '@/components/ProgressMeter';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -29,7 +28,7 @@ export function ExportSection(): ReactElement {
   const showSnackbar = useSnackbar();
   const [playerId, setPlayerId] = useState(useSelectedPlayer().id);
   const { data: counts } = useActivityCounts(playerId);
-  const { sharing, progress } = useShareCsv(playerId);
+  const sharing = useShareCsv(playerId);
 
   function startExport(type: ActivityType): void {
     if (counts?.[type] === 0) {
@@ -50,12 +49,13 @@ export function ExportSection(): ReactElement {
       <SectionHeader title={t('spreadsheet.exportTitle')} />
       <PlayerField value={playerId} error={undefined} onChange={setPlayerId} />
       {sharing.isPending && (
-        <ProgressMeter label={t('spreadsheet.exporting')} progress={progress} />
+        <ProgressMeter
+          label={t('spreadsheet.exporting')}
+          progress={sharing.progress}
+        />
       )}
       {sharing.error && (
-        <Notice
-          isError
-          icon={CircleAlert}
+        <ErrorNotice
           text={t(
             sharing.error instanceof DiskFullError
               ? 'backup.diskFull'

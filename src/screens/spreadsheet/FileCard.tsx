@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
@@ -8,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
+import { ErrorNotice } from '@/components/ErrorNotice';
 import { PlayerField } from '@/components/form/PlayerField';
 import { SelectField } from '@/components/form/SelectField';
 import { TeamField } from '@/components/form/TeamField';
@@ -83,10 +83,8 @@ export function FileCard({
         </View>
       </Card>
       {missingFields.map(field => (
-        <Notice
+        <ErrorNotice
           key={field}
-          isError
-          icon={CircleAlert}
           text={t('importReview.missingColumn', {
             name: getFieldLabel(field, language),
           })}

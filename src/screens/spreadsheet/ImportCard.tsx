@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Notice } from '@/components/Notice';
+import { ErrorNotice } from '@/components/ErrorNotice';
 import { spacing } from '@/theme/tokens';
 
 import { describeFileError, LIMITS } from './describeProblems';
@@ -34,9 +33,7 @@ export function ImportCard({
       <AppText color="onSurfaceVariant">{t('spreadsheet.importBody')}</AppText>
       <SheetIllustration />
       {error && (
-        <Notice
-          isError
-          icon={CircleAlert}
+        <ErrorNotice
           text={`${t('backupProblems.title')}. ${describeFileError(error, t)}`}
         />
       )}

@@ -15,7 +15,7 @@ export function LastImportNote(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const lastImport = useLastImport();
-  const undoing = useUndoImport();
+  const undoMutation = useUndoImport();
   const [isConfirming, setIsConfirming] = useState(false);
   const hasAddedLines = Boolean(lastImport?.addedLines.length);
   return (
@@ -41,7 +41,7 @@ export function LastImportNote(): ReactNode {
             isCompact
             variant="secondary"
             label={t('spreadsheet.undo')}
-            isLoading={undoing.isPending}
+            isLoading={undoMutation.isPending}
             onPress={() => setIsConfirming(true)}
           />
           <Button
@@ -63,7 +63,7 @@ export function LastImportNote(): ReactNode {
             confirmLabel={t(
               hasAddedLines ? 'spreadsheet.undo' : 'spreadsheet.undoAction',
             )}
-            onConfirm={() => undoing.mutate(lastImport)}
+            onConfirm={() => undoMutation.mutate(lastImport)}
             onDismiss={() => setIsConfirming(false)}
           />
         )}

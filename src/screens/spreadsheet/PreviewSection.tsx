@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { CountGrid } from '@/components/CountGrid';
 import { Divider } from '@/components/Divider';
 import { GameScore } from '@/components/GameScore';
 import { Notice } from '@/components/Notice';
@@ -14,7 +15,6 @@ import { SwitchRow } from '@/components/SwitchRow';
 import type { GameFields } from '@/domain/game';
 import { useFormatters } from '@/hooks/useFormatters';
 import { describeGameLines } from '@/i18n/describeLines';
-import { CountGrid } from '@/screens/backup/CountGrid';
 import { listImportedRows } from '@/spreadsheet/duplicateGames';
 import type { ImportPreview } from '@/spreadsheet/previewImport';
 import { spacing } from '@/theme/tokens';

@@ -1,10 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { ErrorNotice } from '@/components/ErrorNotice';
 import { Notice } from '@/components/Notice';
 import { ProgressMeter } from '@/components/ProgressMeter';
 import { ProgressStep } from '@/components/ProgressStep';
@@ -62,10 +62,10 @@ export function ReviewStep({
   const showSnackbar = useSnackbar();
   const { spreadsheet, tableIndex } = fileProps;
   const review = useImportReview(spreadsheet.tables[tableIndex]!);
-  const { importing, progress } = useImportGames(spreadsheet.fileName);
+  const gameImport = useImportGames(spreadsheet.fileName);
   const [isEditingColumns, setIsEditingColumns] = useState(false);
   usePreventRemove(true, () => {
-    if (importing.isPending) {
+    if (gameImport.isPending) {
       showSnackbar({ text: t('spreadsheet.importing') });
     } else if (isEditingColumns) {
       setIsEditingColumns(false);
@@ -74,12 +74,12 @@ export function ReviewStep({
     }
   });
 
-  if (importing.isPending) {
+  if (gameImport.isPending) {
     return (
       <ProgressStep
         screenTitle={t('spreadsheet.title')}
         title={t('spreadsheet.importing')}
-        progress={progress}
+        progress={gameImport.progress}
       />
     );
   }
@@ -98,14 +98,12 @@ export function ReviewStep({
       title={t('importReview.title')}
       footer={
         <>
-          {importing.error && (
-            <Notice isError icon={CircleAlert} text={t('common.saveFailed')} />
-          )}
+          {gameImport.error && <ErrorNotice text={t('common.saveFailed')} />}
           <Button
             label={count > 0 ? t('importReview.submit', { count }) : idleLabel}
             disabled={count === 0}
             onPress={() =>
-              preview && importing.mutate(preview, { onSuccess: onClose })
+              preview && gameImport.mutate(preview, { onSuccess: onClose })
             }
           />
         </>

@@ -12,31 +12,31 @@ import { ReviewStep } from './ReviewStep';
 
 export function SpreadsheetScreen(): ReactElement {
   const { t } = useTranslation();
-  const { opening, progress } = useOpenSpreadsheet();
+  const fileRead = useOpenSpreadsheet();
   const [tableIndex, setTableIndex] = useState(0);
 
   function chooseFile(): void {
     setTableIndex(0);
-    opening.mutate();
+    fileRead.mutate();
   }
 
-  if (opening.data) {
+  if (fileRead.data) {
     return (
       <ReviewStep
         key={tableIndex}
-        spreadsheet={opening.data}
+        spreadsheet={fileRead.data}
         tableIndex={tableIndex}
         onSelectTable={setTableIndex}
-        onClose={opening.reset}
+        onClose={fileRead.reset}
       />
     );
   }
-  if (opening.isPending && progress !== null) {
+  if (fileRead.isProcessing) {
     return (
       <ProgressStep
         screenTitle={t('spreadsheet.title')}
         title={t('spreadsheet.reading')}
-        progress={progress}
+        progress={fileRead.progress}
       />
     );
   }
@@ -44,8 +44,8 @@ export function SpreadsheetScreen(): ReactElement {
     <StackScreen title={t('spreadsheet.title')}>
       <LastImportNote />
       <ImportCard
-        error={opening.error}
-        isPicking={opening.isPending}
+        error={fileRead.error}
+        isPicking={fileRead.isPending}
         onChooseFile={chooseFile}
       />
       <ExportSection />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { useSubscriptionAction } from '@/hooks/useSubscription';
 
-import { ErrorNotice } from '../account/ErrorNotice';
+import { RequestErrorNotice } from '../account/RequestErrorNotice';
 
 /** Opens the store's subscription page from inside a card. */
 export function ManageButton(): ReactElement {
@@ -18,7 +18,7 @@ export function ManageButton(): ReactElement {
         isCompact
         onPress={() => mutate('manage')}
       />
-      <ErrorNotice error={error} />
+      <RequestErrorNotice error={error} />
     </>
   );
 }

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { DashedDivider } from '@/components/Divider';
+import { IconRow } from '@/components/IconRow';
 
-import { IconRow } from '../account/IconRow';
 import { PlanPrice } from './PlanPrice';
 
 const BENEFITS = [

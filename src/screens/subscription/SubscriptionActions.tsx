@@ -16,7 +16,7 @@ import {
 } from '@/hooks/useSubscription';
 import { BillingError } from '@/platform/billing';
 
-import { ErrorNotice } from '../account/ErrorNotice';
+import { RequestErrorNotice } from '../account/RequestErrorNotice';
 
 /** A pending or cancelled purchase is news, not an error. */
 function FailureNotice({ error }: { error: Error | null }): ReactNode {
@@ -26,7 +26,7 @@ function FailureNotice({ error }: { error: Error | null }): ReactNode {
     const icon = reason === 'pending' ? Clock : Info;
     return <Notice icon={icon} text={t(`subscription.failures.${reason}`)} />;
   }
-  return <ErrorNotice error={error} />;
+  return <RequestErrorNotice error={error} />;
 }
 
 /** The buttons for the account's status, under the outcome of the last one pressed. */

@@ -14,10 +14,10 @@ import { spacing } from '@/theme/tokens';
 
 import { CloudHero } from '../account/CloudHero';
 import { LegalLinks } from '../account/LegalLinks';
+import { SyncStatusRow } from '../sync/SyncStatusRow';
 import { PlanCard } from './PlanCard';
 import { StatusCard } from './StatusCard';
 import { SubscriptionActions } from './SubscriptionActions';
-import { SyncStatusRow } from './SyncStatusRow';
 
 export function SubscriptionScreen({
   navigation,

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { ErrorNotice } from '@/components/ErrorNotice';
 import { Notice } from '@/components/Notice';
 import { QueryContent } from '@/components/QueryContent';
 import { Sheet } from '@/components/Sheet';
@@ -55,9 +55,7 @@ export function MergeQuestionSheet({
       <QueryContent query={deviceCountsQuery}>
         {counts => <CountComparison device={counts} cloud={cloudCounts} />}
       </QueryContent>
-      {answer.isError && (
-        <Notice icon={CircleAlert} text={t('sync.question.failed')} isError />
-      )}
+      {answer.isError && <ErrorNotice text={t('sync.question.failed')} />}
       {choices.map(choice => (
         <View key={choice} style={styles.choice}>
           <Button

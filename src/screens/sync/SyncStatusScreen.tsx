@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
+import { IconRow } from '@/components/IconRow';
 import { Notice } from '@/components/Notice';
 import { QueryContent } from '@/components/QueryContent';
 import { StackScreen } from '@/components/StackScreen';
@@ -12,11 +13,10 @@ import { useAccount } from '@/hooks/useAccount';
 import { useStoredSyncSummary, useSyncStatus } from '@/hooks/useSync';
 import { getSyncCondition } from '@/sync/syncCondition';
 
-import { IconRow } from '../account/IconRow';
 import { ConditionCard } from './ConditionCard';
 import { RejectionList } from './RejectionList';
 import { SyncAction } from './SyncAction';
-import { SyncFacts } from './SyncFacts';
+import { SyncDetails } from './SyncDetails';
 
 export function SyncStatusScreen(): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ export function SyncStatusScreen(): ReactElement {
               condition={getSyncCondition(account, status, summary)}
               download={download}
             />
-            <SyncFacts
+            <SyncDetails
               lastPulledAt={lastPulledAt}
               pendingCount={summary.pendingCount}
             />

@@ -2,30 +2,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import type { ContentCounts } from '@/hooks/useBackup';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/tokens';
 
-const CONTENT_NAMES = [
-  'game',
-  'practice',
-  'schedule',
-  'player',
-  'team',
-  'photo',
-] as const;
+import { AppText } from './AppText';
+import { Columns } from './Columns';
 
 interface CountGridProps {
   cells: { label: string; count: number }[];
+  columnCount?: number;
 }
 
-/** Labelled counts, three to a row. */
-export function CountGrid({ cells }: CountGridProps): ReactElement {
+export function CountGrid({
+  cells,
+  columnCount = 3,
+}: CountGridProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   return (
-    <View style={styles.grid}>
+    <Columns columnCount={columnCount} gap={spacing.sm}>
       {cells.map(({ label, count }) => (
         <View
           key={label}
@@ -50,27 +45,10 @@ export function CountGrid({ cells }: CountGridProps): ReactElement {
           </AppText>
         </View>
       ))}
-    </View>
-  );
-}
-
-export function ContentGrid({
-  counts,
-}: {
-  counts: ContentCounts;
-}): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <CountGrid
-      cells={CONTENT_NAMES.map(name => ({
-        label: t(`backup.contents.${name}`),
-        count: counts[name],
-      }))}
-    />
+    </Columns>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  cell: { width: '33.33%', alignItems: 'center' },
+  cell: { alignItems: 'center' },
 });

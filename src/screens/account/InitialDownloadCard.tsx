@@ -37,7 +37,11 @@ function useDownloadState(account: Account): DownloadState {
 }
 
 /** Tells someone who signed in before creating a player where their records are. */
-export function NewPhoneCard({ account }: { account: Account }): ReactElement {
+export function InitialDownloadCard({
+  account,
+}: {
+  account: Account;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const state = useDownloadState(account);

@@ -1,18 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuRow } from '@/components/MenuRow';
 import { RowGroup } from '@/components/RowGroup';
-import { useAppContext } from '@/hooks/useAppContext';
+import { usePlatform } from '@/hooks/useAppContext';
 
-export function AboutRows(): ReactElement {
+export function SupportRows(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { appVersion } = useAppContext().platform.device;
+  const { appVersion } = usePlatform().device;
   return (
     <RowGroup>
+      <MenuRow
+        icon={MessageSquare}
+        label={t('feedback.title')}
+        onPress={() => navigation.navigate('Feedback')}
+      />
       <MenuRow
         icon={Info}
         label={t('about.title')}

@@ -9,13 +9,13 @@ import { spacing, type TextVariant } from '@/theme/tokens';
 
 import { useSyncTimeLabel } from './useSyncTimeLabel';
 
-interface FactRowProps {
+interface DetailRowProps {
   label: string;
   value: string;
   variant: TextVariant;
 }
 
-function FactRow({ label, value, variant }: FactRowProps): ReactElement {
+function DetailRow({ label, value, variant }: DetailRowProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View
@@ -37,26 +37,26 @@ function FactRow({ label, value, variant }: FactRowProps): ReactElement {
   );
 }
 
-interface SyncFactsProps {
+interface SyncDetailsProps {
   lastPulledAt: string | null;
   pendingCount: number;
 }
 
-export function SyncFacts({
+export function SyncDetails({
   lastPulledAt,
   pendingCount,
-}: SyncFactsProps): ReactElement {
+}: SyncDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const time = useSyncTimeLabel('time', lastPulledAt);
   return (
     <RowGroup>
-      <FactRow
+      <DetailRow
         label={t('sync.lastSync')}
         value={time ?? t('sync.never')}
         variant="body"
       />
-      <FactRow
+      <DetailRow
         label={t('sync.pendingChanges')}
         value={formatNumber(pendingCount)}
         variant="number"

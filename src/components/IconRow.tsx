@@ -2,10 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 interface IconRowProps {
   icon: LucideIcon;
