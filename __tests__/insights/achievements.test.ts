@@ -58,6 +58,21 @@ describe('a hitting streak', () => {
     });
   });
 
+  test('follows the dates, whatever the seasons and the order of entry', async () => {
+    const game = buildDailyGames([
+      { ...withHits(1), season: 2027 },
+      withHits(1),
+      { ...withHits(0), season: 2025 },
+      withHits(1),
+    ]).reverse();
+
+    expect(await runQuery(findLongestStreak, { game })).toEqual({
+      gameCount: 2,
+      startDate: '2026-04-01',
+      endDate: '2026-04-02',
+    });
+  });
+
   test('has the length that a game-by-game count gives', async () => {
     const anyOutcomes = fc.array(
       fc.constantFrom('hit', 'hit', 'hit', ...Object.keys(OUTCOMES)),
@@ -138,6 +153,21 @@ describe('milestones', () => {
       '2026-04-02 hits 1',
       '2026-04-01 games 1',
     ]);
+  });
+
+  test('of a game type count the hits of the other types', async () => {
+    const game = buildDailyGames([
+      { ...withHits(9, 9), gameType: 'friendly' },
+      withHits(1),
+    ]);
+
+    const milestones = await runQuery(
+      listMilestones,
+      { game },
+      { gameType: 'league' },
+    );
+
+    expect(describeMilestones(milestones)).toEqual(['2026-04-02 hits 10']);
   });
 
   test('of a season count the hits of earlier seasons', async () => {

@@ -59,9 +59,9 @@ describe('recent form', () => {
   ]);
 
   test('sums the last five games', async () => {
-    const { recentCounts } = await runQuery(getRecentForm, { game: sixGames });
+    const { recentSummary } = await runQuery(getRecentForm, { game: sixGames });
 
-    expect(recentCounts.batting).toMatchObject({ h: 6, ab: 20 });
+    expect(recentSummary.batting).toMatchObject({ h: 6, ab: 20 });
   });
 
   test("counts every scored game in the team's record", async () => {

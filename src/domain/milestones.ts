@@ -1,14 +1,13 @@
-export const MILESTONE_KINDS = [
+const MILESTONE_KINDS = [
   'games',
   'hits',
   'homeRuns',
   'wins',
   'strikeouts',
 ] as const;
-export type MilestoneKind = (typeof MILESTONE_KINDS)[number];
-export type MilestoneCounts = Record<MilestoneKind, number>;
+type MilestoneKind = (typeof MILESTONE_KINDS)[number];
 
-export const MILESTONE_THRESHOLDS = [
+const THRESHOLDS = [
   1, 10, 50, 100, 200, 300, 400, 500, 1000, 2000, 3000, 4000, 5000, 10_000,
 ];
 
@@ -17,15 +16,36 @@ export interface Milestone {
   threshold: number;
 }
 
-/** Returns the thresholds that a game crossed, given the career counts around it. */
-export function listCrossedMilestones(
-  countsBefore: MilestoneCounts,
-  countsAfter: MilestoneCounts,
-): Milestone[] {
+interface CareerMilestone extends Milestone {
+  gameIndex: number;
+}
+
+function findMilestonesOfKind(
+  kind: MilestoneKind,
+  increments: readonly number[],
+): CareerMilestone[] {
+  const milestones: CareerMilestone[] = [];
+  let total = 0;
+  let gameCount = 0;
+  for (const threshold of THRESHOLDS) {
+    while (total < threshold && gameCount < increments.length) {
+      total += increments[gameCount++]!;
+    }
+    if (total >= threshold) {
+      milestones.push({ kind, threshold, gameIndex: gameCount - 1 });
+    }
+  }
+  return milestones;
+}
+
+/**
+ * `increments` holds what each game of a career added to each count, oldest
+ * first. Returns the milestones, newest first.
+ */
+export function findMilestones(
+  increments: Record<MilestoneKind, readonly number[]>,
+): CareerMilestone[] {
   return MILESTONE_KINDS.flatMap(kind =>
-    MILESTONE_THRESHOLDS.filter(
-      threshold =>
-        countsBefore[kind] < threshold && threshold <= countsAfter[kind],
-    ).map(threshold => ({ kind, threshold })),
-  );
+    findMilestonesOfKind(kind, increments[kind]),
+  ).sort((left, right) => right.gameIndex - left.gameIndex);
 }

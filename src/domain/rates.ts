@@ -8,10 +8,19 @@ export interface Ratio {
   denominator: number;
 }
 
-type RateCounts = Pick<
-  BattingCounts,
-  'ab' | 'h' | 'doubles' | 'triples' | 'hr' | 'bb' | 'hbp' | 'sf'
->;
+/** The counts from which the four batting rates are derived. */
+export const RATE_COUNT_NAMES = [
+  'ab',
+  'h',
+  'doubles',
+  'triples',
+  'hr',
+  'bb',
+  'hbp',
+  'sf',
+] as const;
+export type RateCountName = (typeof RATE_COUNT_NAMES)[number];
+type RateCounts = Pick<BattingCounts, RateCountName>;
 
 export function getTotalBases(
   line: Pick<BattingCounts, 'h' | 'doubles' | 'triples' | 'hr'>,

@@ -25,6 +25,12 @@ export interface Totals {
   inningsPerGame: number | null;
 }
 
+/** The part of `Totals` that a list row shows for a group of games. */
+export interface Summary extends Pick<Totals, 'gameCount' | 'teamRecord'> {
+  batting: Pick<BattingCounts, 'ab' | 'h' | 'hr'>;
+  pitching: Pick<PitchingTotals, 'gameCount' | 'outs' | 'er'>;
+}
+
 export interface SeasonTotals extends Totals {
   season: number;
 }
@@ -39,7 +45,7 @@ const PITCHING_TOTAL_NAMES = [
   'pitches',
 ] as const;
 
-function sumCounts<Name extends string>(
+export function sumCounts<Name extends string>(
   items: readonly Record<NoInfer<Name>, number>[],
   names: readonly Name[],
 ): Record<Name, number> {

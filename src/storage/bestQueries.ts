@@ -1,17 +1,17 @@
-import { and, desc, gt, sql } from 'drizzle-orm';
+import { and, eq, max } from 'drizzle-orm';
 
 import type { Connection } from './database';
 import { GAME_SORT_KEY } from './gameOrder';
+import { GAME_REFERENCE_SELECTION, type GameReference } from './gameReference';
 import { type GameFilter, getGameCondition } from './gameRepository';
 import { type GameMilestone, listMilestones } from './milestoneQueries';
 import { games } from './schema';
 import { findLongestStreak, type HittingStreak } from './streakQueries';
-import { GAME_REFERENCE_SELECTION, type GameReference } from './trendQueries';
 
 /** The columns of `games` that have a single-game best, in display order. */
 const BEST_KINDS = ['h', 'hr', 'rbi', 'r', 'sb', 'pitchingSo', 'outs'] as const;
 
-export interface GameBest {
+interface GameBest {
   kind: (typeof BEST_KINDS)[number];
   value: number;
   game: GameReference;
@@ -29,17 +29,23 @@ async function listGameBests(
   filter: GameFilter,
 ): Promise<GameBest[]> {
   const condition = await getGameCondition(connection, filter);
+  const [maxima] = await connection
+    .select(
+      Object.fromEntries(BEST_KINDS.map(kind => [kind, max(games[kind])])),
+    )
+    .from(games)
+    .where(condition);
   const bests: GameBest[] = [];
   for (const kind of BEST_KINDS) {
-    const column = games[kind];
-    const [best] = await connection
-      .select({ value: sql<number>`${column}`, game: GAME_REFERENCE_SELECTION })
-      .from(games)
-      .where(and(condition, gt(column, 0)))
-      .orderBy(desc(column), GAME_SORT_KEY)
-      .limit(1);
-    if (best) {
-      bests.push({ kind, ...best });
+    const value = maxima?.[kind];
+    if (value) {
+      const [game] = await connection
+        .select(GAME_REFERENCE_SELECTION)
+        .from(games)
+        .where(and(condition, eq(games[kind], value)))
+        .orderBy(GAME_SORT_KEY)
+        .limit(1);
+      bests.push({ kind, value, game: game! });
     }
   }
   return bests;

@@ -6,7 +6,7 @@ import { getAvg, type Ratio } from '@/domain/rates';
 import type { Connection } from './database';
 import { compareGameOrder } from './gameOrder';
 import { getGameCondition } from './gameRepository';
-import { listMilestonesOfGame } from './milestoneQueries';
+import { listMilestones } from './milestoneQueries';
 import { findOwner } from './playerScope';
 import { findLiveRecord } from './recordReads';
 import { games } from './schema';
@@ -37,12 +37,15 @@ export async function getGameImpact(
         compareGameOrder('<', game),
       ),
     );
+  const milestones = await listMilestones(connection, { playerId });
   return {
     seasonAvgBefore: getAvg(before),
     seasonAvgAfter: getAvg({
       h: before.h + (game.batting?.h ?? 0),
       ab: before.ab + (game.batting?.ab ?? 0),
     }),
-    milestones: await listMilestonesOfGame(connection, playerId, game),
+    milestones: milestones
+      .filter(milestone => milestone.game.id === gameId)
+      .map(({ kind, threshold }) => ({ kind, threshold })),
   };
 }

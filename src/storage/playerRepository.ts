@@ -36,10 +36,10 @@ export class PlayerDeletionError extends Error {
   }
 }
 
-/** Returns the live players, oldest first. Exactly one has `isDefault`. */
+/** Returns the live players, by `createdAt` and then by name. Exactly one has `isDefault`. */
 export async function listPlayers(connection: Connection): Promise<Player[]> {
   const livePlayers = await listLiveRecords(connection, 'player', {
-    orderBy: [asc(players.createdAt), asc(players.id)],
+    orderBy: [asc(players.createdAt), asc(players.name), asc(players.id)],
   });
   const defaultPlayer = findDefaultPlayer(livePlayers);
   return livePlayers.map(player => ({

@@ -1,7 +1,7 @@
 import { count, desc, type SQL, sql } from 'drizzle-orm';
 
 import type { Game } from '@/domain/game';
-import type { Totals } from '@/domain/totals';
+import type { Summary } from '@/domain/totals';
 
 import type { Connection } from './database';
 import {
@@ -12,7 +12,7 @@ import {
 import { listLiveRecords } from './recordReads';
 import { isOneOf } from './recordTables';
 import { games } from './schema';
-import { COUNTS_SELECTION, TEAM_RECORD_SELECTION } from './statsQueries';
+import { sumValues, TEAM_RECORD_SELECTION } from './statsQueries';
 
 export const SPLIT_KINDS = ['homeAway', 'month', 'opponent'] as const;
 export type SplitKind = (typeof SPLIT_KINDS)[number];
@@ -20,9 +20,23 @@ export type SplitKind = (typeof SPLIT_KINDS)[number];
 export const SPLIT_PAGE_SIZE = 30;
 const RECENT_GAME_COUNT = 5;
 
-export type Counts = Omit<Totals, 'inningsPerGame'>;
+/** Aggregates a group of `games` rows into a `Summary`. */
+const SUMMARY_SELECTION = {
+  gameCount: count(),
+  teamRecord: TEAM_RECORD_SELECTION,
+  batting: {
+    ab: sumValues(games.ab),
+    h: sumValues(games.h),
+    hr: sumValues(games.hr),
+  },
+  pitching: {
+    gameCount: count(games.outs),
+    outs: sumValues(games.outs),
+    er: sumValues(games.er),
+  },
+};
 
-export interface Split extends Counts {
+export interface Split extends Summary {
   /** `home` or `away`; `YYYY-MM` in a season and `MM` in a career; or an opponent. */
   key: string;
 }
@@ -55,7 +69,7 @@ function getGrouping(
   }
 }
 
-/** Returns the counts of the first `limit` groups of the games matching `filter`. */
+/** Returns the summaries of the first `limit` groups of the games matching `filter`. */
 export async function getSplitPage(
   connection: Connection,
   filter: GameFilter,
@@ -64,7 +78,7 @@ export async function getSplitPage(
 ): Promise<SplitPage> {
   const { key, order } = getGrouping(kind, filter);
   const splits = await connection
-    .select({ key, ...COUNTS_SELECTION })
+    .select({ key, ...SUMMARY_SELECTION })
     .from(games)
     .where(await getGameCondition(connection, filter))
     .groupBy(key)
@@ -77,10 +91,10 @@ export async function getSplitPage(
   };
 }
 
-export interface RecentForm extends Pick<Totals, 'gameCount' | 'teamRecord'> {
+export interface RecentForm extends Pick<Summary, 'gameCount' | 'teamRecord'> {
   /** Newest first. */
   recentGames: Game[];
-  recentCounts: Counts;
+  recentSummary: Summary;
 }
 
 /** Returns the team's record in all the matching games, and the latest five. */
@@ -96,13 +110,13 @@ export async function getRecentForm(
   });
   const recentIds = recentGames.map(game => game.id);
   // An aggregate without `group by` returns exactly one row.
-  const [recentCounts] = await connection
-    .select(COUNTS_SELECTION)
+  const [recentSummary] = await connection
+    .select(SUMMARY_SELECTION)
     .from(games)
     .where(isOneOf(games.id, recentIds));
   const [record] = await connection
     .select({ gameCount: count(), teamRecord: TEAM_RECORD_SELECTION })
     .from(games)
     .where(condition);
-  return { ...record!, recentGames, recentCounts: recentCounts! };
+  return { ...record!, recentGames, recentSummary: recentSummary! };
 }

@@ -6,17 +6,11 @@ import type { Connection } from './database';
 import { type GameFilter, getGameCondition } from './gameRepository';
 import { games } from './schema';
 import { getStats, listSeasonTotals, type Stats } from './statsQueries';
-import {
-  type BattingTrendPoint,
-  listBattingTrend,
-  listPitchingTrend,
-  type PitchingTrendPoint,
-} from './trendQueries';
+import { getTrends, type Trends } from './trendQueries';
 
-export interface SeasonDetail {
+interface SeasonDetail {
   previousSeason: SeasonTotals | null;
-  battingTrend: BattingTrendPoint[];
-  pitchingTrend: PitchingTrendPoint[];
+  trends: Trends;
 }
 
 export interface StatsOverview extends Stats {
@@ -64,8 +58,7 @@ export async function getStatsOverview(
     ...stats,
     seasonDetail: {
       previousSeason: await findPreviousSeason(connection, filter, season),
-      battingTrend: await listBattingTrend(connection, filter),
-      pitchingTrend: await listPitchingTrend(connection, filter),
+      trends: await getTrends(connection, filter),
     },
   };
 }

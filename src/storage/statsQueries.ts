@@ -42,7 +42,7 @@ export const TEAM_RECORD_SELECTION = {
 };
 
 /** Aggregates a group of `games` rows into the counts of `Totals`. */
-export const COUNTS_SELECTION = {
+const COUNTS_SELECTION = {
   gameCount: count(),
   teamRecord: TEAM_RECORD_SELECTION,
   batting: selectAsObject({

@@ -1,7 +1,7 @@
-import { and, asc, count, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { Connection } from './database';
-import { compareGameOrder, getRunningSum } from './gameOrder';
+import { compareGameOrder, getGameSeries } from './gameOrder';
 import {
   type GameFilter,
   getGameCondition,
@@ -48,26 +48,27 @@ export async function findLongestStreak(
   connection: Connection,
   filter: GameFilter,
 ): Promise<HittingStreak | null> {
-  // The games of one streak have the same number of hitless games before them.
-  const numberedGames = connection
-    .select({
-      date: games.date,
-      h: games.h,
-      hitlessCount: getRunningSum(eq(games.h, 0)).as('hitlessCount'),
-    })
-    .from(games)
-    .where(and(await getGameCondition(connection, filter), AFFECTS_STREAK))
-    .as('numberedGames');
-  const [streak] = await connection
-    .select({
-      gameCount: count(),
-      startDate: sql<string>`min(${numberedGames.date})`,
-      endDate: sql<string>`max(${numberedGames.date})`,
-    })
-    .from(numberedGames)
-    .where(gt(numberedGames.h, 0))
-    .groupBy(sql`${numberedGames.hitlessCount}`)
-    .orderBy(desc(count()), asc(numberedGames.hitlessCount))
-    .limit(1);
-  return streak && streak.gameCount >= MIN_STREAK_LENGTH ? streak : null;
+  const { dates, hits } = await getGameSeries(
+    connection,
+    and(await getGameCondition(connection, filter), AFFECTS_STREAK),
+    { dates: sql<string>`${games.date}`, hits: sql<number>`${games.h}` },
+  );
+  let longestLength = 0;
+  let endIndex = 0;
+  let length = 0;
+  hits.forEach((hitCount, index) => {
+    length = hitCount > 0 ? length + 1 : 0;
+    if (length > longestLength) {
+      longestLength = length;
+      endIndex = index;
+    }
+  });
+  if (longestLength < MIN_STREAK_LENGTH) {
+    return null;
+  }
+  return {
+    gameCount: longestLength,
+    startDate: dates[endIndex - longestLength + 1]!,
+    endDate: dates[endIndex]!,
+  };
 }

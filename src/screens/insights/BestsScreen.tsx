@@ -21,7 +21,7 @@ import { useAchievements } from '@/hooks/useInsights';
 import { joinParts } from '@/i18n/describeLines';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Achievements } from '@/storage/bestQueries';
-import type { GameReference } from '@/storage/trendQueries';
+import type { GameReference } from '@/storage/gameReference';
 import { spacing } from '@/theme/tokens';
 
 import { describeDateRange, describeMilestone } from './describeInsights';

@@ -22,7 +22,7 @@ import { TeamRecordCard } from './TeamRecordCard';
 function RecentFormContent({ form }: { form: RecentForm }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { recentGames, recentCounts, teamRecord, gameCount } = form;
+  const { recentGames, recentSummary, teamRecord, gameCount } = form;
   const newestGame = recentGames[0];
   const oldestGame = recentGames.at(-1);
   if (!newestGame || !oldestGame) {
@@ -43,8 +43,8 @@ function RecentFormContent({ form }: { form: RecentForm }): ReactElement {
         <RowGroup>
           <CountsSummary
             title={t('insights.form.total')}
-            counts={recentCounts}
-            hasEraColumn={hasPitching(recentCounts)}
+            counts={recentSummary}
+            hasEraColumn={hasPitching(recentSummary)}
           />
           {recentGames.map(game => (
             <GameRow key={game.id} game={game} dateCaption="shortMonth" />

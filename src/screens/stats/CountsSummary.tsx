@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { getAvg, getEra } from '@/domain/rates';
 import { formatBattingRate, formatEra } from '@/domain/statFormat';
+import type { Summary } from '@/domain/totals';
 import {
   describeHits,
   describePitching,
   joinParts,
 } from '@/i18n/describeLines';
-import type { Counts } from '@/storage/splitQueries';
 import { spacing } from '@/theme/tokens';
 
-export function hasPitching({ pitching }: Counts): boolean {
+export function hasPitching({ pitching }: Summary): boolean {
   return pitching.gameCount > 0;
 }
 
@@ -33,7 +33,7 @@ function RateColumn(props: { label: string; value: string }): ReactElement {
 interface CountsSummaryProps {
   title: string;
   subtitle?: string;
-  counts: Counts;
+  counts: Summary;
   /** The same for every row of a list, so that the columns align. */
   hasEraColumn: boolean;
 }

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Ratio } from '@/domain/rates';
+import { getAvg, getEra, getOps, type Ratio } from '@/domain/rates';
 import type { SeasonTotals } from '@/domain/totals';
 import { TREND_RATES, type TrendRateName } from '@/domain/trendRates';
 import {
@@ -9,8 +9,8 @@ import {
   joinParts,
 } from '@/i18n/describeLines';
 import type { Formatters } from '@/i18n/formatters';
+import type { GameReference } from '@/storage/gameReference';
 import type { StatsOverview } from '@/storage/statsOverview';
-import type { GameReference } from '@/storage/trendQueries';
 
 /** A game of a season's chart, or a season of a career's chart. */
 export interface TrendPoint {
@@ -71,11 +71,14 @@ export function listTrendPoints(
       .filter(point => point.ratio.denominator > 0)
       .reverse();
   }
-  return rateName === 'era'
-    ? seasonDetail.pitchingTrend.map(game =>
-        toGamePoint(game, game.era, describePitching(game.line, t)),
-      )
-    : seasonDetail.battingTrend.map(game =>
-        toGamePoint(game, game[rateName], describeHits(game.line, t)),
-      );
+  const { batting, pitching } = seasonDetail.trends;
+  if (rateName === 'era') {
+    return pitching.map(({ game, line, runningTotals }) =>
+      toGamePoint(game, getEra(runningTotals), describePitching(line, t)),
+    );
+  }
+  const getRate = rateName === 'avg' ? getAvg : getOps;
+  return batting.map(({ game, line, runningTotals }) =>
+    toGamePoint(game, getRate(runningTotals), describeHits(line, t)),
+  );
 }
