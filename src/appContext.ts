@@ -19,6 +19,7 @@ import { createI18n } from '@/i18n/createI18n';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import { createDatabase, type Database } from '@/storage/database';
 import { migrateDatabase } from '@/storage/migrateDatabase';
+import { enlargePageCache } from '@/storage/pageCache';
 import { removeUnusedPhotos } from '@/storage/photoStorage';
 import { purgeExpiredRecords } from '@/storage/recordPurge';
 import { createSessionStore, type SessionStore } from '@/stores/sessionStore';
@@ -117,6 +118,7 @@ export function createAppContext(platform: PlatformServices): AppContext {
 export async function startApp(context: AppContext): Promise<void> {
   await context.settingsStore.persist.rehydrate();
   await migrateDatabase(context.database);
+  await enlargePageCache(context.database);
   await context.accountSession.restoreSession();
   // The purge needs free disk space, and reading the records must not depend on
   // that. After a failure it runs again at the next start.
