@@ -7,9 +7,11 @@ jest.mock('@op-engineering/op-sqlite', () => ({ open: jest.fn() }));
 
 const openDatabase = open as jest.Mock;
 const executeRaw = jest.fn();
+const executeSync = jest.fn();
 
 beforeEach(() => {
-  openDatabase.mockReset().mockReturnValue({ executeRaw });
+  openDatabase.mockReset().mockReturnValue({ executeRaw, executeSync });
+  executeSync.mockClear();
   executeRaw.mockImplementation(async (_sql, parameters) => ({
     rowsAffected: 0,
     columnNames: ['value'],
@@ -30,6 +32,12 @@ test('runs every statement on one connection', async () => {
   await driver.executeStatement('commit', []);
 
   expect(openDatabase).toHaveBeenCalledTimes(1);
+});
+
+test('keeps temporary data in memory', async () => {
+  await createSqlDriver().executeStatement('vacuum', []);
+
+  expect(executeSync).toHaveBeenCalledWith('pragma temp_store = memory');
 });
 
 test('opens the database again after a failed open', async () => {
