@@ -84,6 +84,7 @@ test('Android runs the web flow with the Services ID', async () => {
     redirectUri: 'https://api.test/apple',
     responseType: 'ALL',
     scope: 'EMAIL',
+    fullScreen: false,
   });
 });
 

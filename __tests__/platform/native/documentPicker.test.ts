@@ -111,6 +111,20 @@ describe('on Android', () => {
     expect(document?.byteCount).toBe(bytes.length);
   });
 
+  test('returns no bytes for an empty file', async () => {
+    jest.mocked(keepLocalCopy).mockResolvedValue([
+      {
+        status: 'error',
+        sourceUri: contentUri,
+        copyError: 'No data was copied to the destination file',
+      },
+    ]);
+
+    const document = await pickDocument(contentUri, 0);
+
+    expect(await document?.readBytes()).toHaveLength(0);
+  });
+
   test('rejects when the local copy fails', async () => {
     jest
       .mocked(keepLocalCopy)

@@ -8,6 +8,7 @@ const directories = new Set<string>();
 export function resetFileSystem() {
   files.clear();
   directories.clear();
+  directories.add(fakeReactNativeFs.CachesDirectoryPath);
   disk.freeSpace = 1e9;
 }
 
@@ -54,6 +55,7 @@ export const fakeReactNativeFs = {
       .filter(entry => getDirectory(entry) === path)
       .map(entry => ({
         name: entry.slice(path.length + 1),
+        path: entry,
         isFile: () => files.has(entry),
       }));
   },

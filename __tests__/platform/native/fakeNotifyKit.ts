@@ -10,6 +10,7 @@ function createSystemState() {
   return {
     authorizationStatus: -1,
     channelName: '',
+    isChannelBlocked: false,
     pending: [] as { notification: Notification; trigger: TimestampTrigger }[],
     initialNotification: null as { notification: Notification } | null,
     backgroundHandler: undefined as EventHandler | undefined,
@@ -30,6 +31,7 @@ export const fakeNotifyKit = {
   default: {
     getNotificationSettings: async () => system,
     requestPermission: async () => system,
+    isChannelBlocked: async () => system.isChannelBlocked,
     getInitialNotification: async () => system.initialNotification,
     async createChannel({ name }: { name: string }) {
       system.channelName = name;

@@ -34,6 +34,13 @@ test.each([
   },
 );
 
+test('reports no permission while the Android channel is turned off', async () => {
+  system.authorizationStatus = AuthorizationStatus.AUTHORIZED;
+  system.isChannelBlocked = true;
+
+  expect(await createNotificationService().hasPermission()).toBe(false);
+});
+
 test('reports a refused permission request', async () => {
   system.authorizationStatus = AuthorizationStatus.DENIED;
 

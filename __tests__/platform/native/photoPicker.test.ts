@@ -84,6 +84,17 @@ test("deletes the picker's temporary file", async () => {
   expect(files.size).toBe(0);
 });
 
+test("deletes Android's copy of the original and no other cached file", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  addFile('/app data/Caches/rn_image_picker_lib_temp_1.jpg', jpegBytes);
+  addFile('/app data/Caches/other.jpg', jpegBytes);
+  jest.mocked(launchImageLibrary).mockResolvedValue(createResponse(jpegBytes));
+
+  await photoPicker.pickPhoto('library', 800);
+
+  expect([...files.keys()]).toEqual(['/app data/Caches/other.jpg']);
+});
+
 test.each([
   ['blocked', 'denied'],
   ['unavailable', 'unavailable'],

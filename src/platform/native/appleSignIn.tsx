@@ -62,6 +62,8 @@ async function requestAndroidCredential(
     redirectUri: config.appleRedirectUri,
     responseType: appleAuthAndroid.ResponseType.ALL,
     scope: appleAuthAndroid.Scope.EMAIL,
+    // Full screen, the page would extend under the status bar on Android 15 and newer.
+    fullScreen: false,
   });
   try {
     const response = await appleAuthAndroid.signIn();

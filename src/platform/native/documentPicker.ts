@@ -13,6 +13,10 @@ import { convertUriToPath, deleteIfPresent, readBytes } from './fileSystem';
 import { getErrorCode } from './getErrorCode';
 
 type DocumentKind = Parameters<DocumentPicker['pickDocument']>[0];
+type DocumentContent = Omit<PickedDocument, 'name'>;
+
+/** The library reports an empty file as a failed copy, with no error code. */
+const ANDROID_EMPTY_FILE_ERROR = 'No data was copied';
 
 const IOS_TYPES: Record<DocumentKind, string[]> = {
   archive: [types.zip],
@@ -41,31 +45,34 @@ function createCopyReader(path: string): () => Promise<Uint8Array> {
   return () => (bytes ??= readBytes(path).finally(() => deleteIfPresent(path)));
 }
 
-async function copyToCache(uri: string): Promise<string> {
+/** Measures a document by copying it to the cache directory. */
+async function copyDocument(uri: string): Promise<DocumentContent> {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'document' }],
     destination: 'cachesDirectory',
   });
-  if (copy.status === 'error') {
-    throw new Error(`Cannot copy ${uri}: ${copy.copyError}`);
+  if (copy.status === 'success') {
+    const path = convertUriToPath(copy.localUri);
+    const { size } = await RNFS.stat(path);
+    return { byteCount: size, readBytes: createCopyReader(path) };
   }
-  return convertUriToPath(copy.localUri);
+  if (copy.copyError.startsWith(ANDROID_EMPTY_FILE_ERROR)) {
+    return { byteCount: 0, readBytes: async () => new Uint8Array() };
+  }
+  throw new Error(`Cannot copy ${uri}: ${copy.copyError}`);
 }
 
-async function createPickedDocument(
-  response: DocumentPickerResponse,
-): Promise<PickedDocument> {
-  const name = response.name ?? '';
+async function getDocumentContent({
+  uri,
+  size,
+}: DocumentPickerResponse): Promise<DocumentContent> {
   // A cloud provider reports no size, or zero, for a file that it has not downloaded.
-  if (!response.size) {
-    const copyPath = await copyToCache(response.uri);
-    const { size } = await RNFS.stat(copyPath);
-    return { name, byteCount: size, readBytes: createCopyReader(copyPath) };
+  if (!size) {
+    return copyDocument(uri);
   }
-  const path = convertUriToPath(response.uri);
+  const path = convertUriToPath(uri);
   return {
-    name,
-    byteCount: response.size,
+    byteCount: size,
     // iOS returns a temporary copy; Android returns the user's own file.
     readBytes:
       Platform.OS === 'ios' ? createCopyReader(path) : () => readBytes(path),
@@ -79,7 +86,8 @@ export const documentPicker: DocumentPicker = {
         mode: 'import',
         type: (Platform.OS === 'ios' ? IOS_TYPES : ANDROID_TYPES)[kind],
       });
-      return await createPickedDocument(response);
+      const content = await getDocumentContent(response);
+      return { name: response.name ?? '', ...content };
     } catch (error) {
       if (getErrorCode(error) === errorCodes.OPERATION_CANCELED) {
         return null;

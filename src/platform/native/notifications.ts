@@ -17,8 +17,14 @@ const CHANNEL_ID = 'reminders';
 /** iOS drops pending notifications beyond this count. */
 const MAX_PENDING_COUNT = 64;
 
-function isGranted({ authorizationStatus }: NotificationSettings): boolean {
-  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+/** On Android the user can turn off the channel and leave the app's permission on. */
+async function isGranted({
+  authorizationStatus,
+}: NotificationSettings): Promise<boolean> {
+  return (
+    authorizationStatus >= AuthorizationStatus.AUTHORIZED &&
+    !(await notifee.isChannelBlocked(CHANNEL_ID))
+  );
 }
 
 async function scheduleNotification({

@@ -1,5 +1,6 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { Platform } from 'react-native';
+import RNFS from 'react-native-fs';
 import {
   launchCamera,
   launchImageLibrary,
@@ -15,6 +16,7 @@ import { convertUriToPath, deleteIfPresent } from './fileSystem';
 const JPEG_QUALITY = 0.8;
 const JPEG_FIRST_BYTE = 0xff;
 const PNG_FIRST_BYTE = 0x89;
+const ANDROID_TEMPORARY_FILE_PREFIX = 'rn_image_picker_lib_temp_';
 
 /** Reads the format from the bytes, because Android reports the type of the original. */
 function decodePhoto({ base64 = '', type }: Asset): PhotoPickResult {
@@ -28,6 +30,21 @@ function decodePhoto({ base64 = '', type }: Asset): PhotoPickResult {
       throw new Error(
         `The picked photo (${type}, ${bytes.length} bytes) is neither JPEG nor PNG.`,
       );
+  }
+}
+
+/**
+ * On Android the picker also leaves a full-size copy of the original, with its
+ * GPS tags, in the cache directory, and does not report its path.
+ */
+async function deleteTemporaryFiles(photoUri: string): Promise<void> {
+  await deleteIfPresent(convertUriToPath(photoUri));
+  if (Platform.OS === 'android') {
+    for (const { name, path } of await RNFS.readDir(RNFS.CachesDirectoryPath)) {
+      if (name.startsWith(ANDROID_TEMPORARY_FILE_PREFIX)) {
+        await deleteIfPresent(path);
+      }
+    }
   }
 }
 
@@ -70,8 +87,7 @@ export const photoPicker: PhotoPicker = {
     if (!asset?.uri) {
       throw new Error(`The photo picker failed: ${errorMessage ?? errorCode}.`);
     }
-    // `uri` is the picker's temporary copy.
-    await deleteIfPresent(convertUriToPath(asset.uri));
+    await deleteTemporaryFiles(asset.uri);
     return decodePhoto(asset);
   },
 };
