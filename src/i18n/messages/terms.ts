@@ -12,7 +12,7 @@ export const terms = defineMessages({
       },
       freeUse: {
         title: 'What is free',
-        body: 'Records, schedules, stats, and backing up to a file work without an account or a subscription.',
+        body: 'Everything except sync works without an account or a subscription, including backups and spreadsheets.',
       },
       subscription: {
         title: 'The sync subscription',
@@ -20,7 +20,7 @@ export const terms = defineMessages({
       },
       sync: {
         title: 'How sync works',
-        body: 'If the same record is changed on two phones, the later change is kept. Deleting a record deletes it on your other phones too. Each account has a limit on the records and photos it can store, and sync may be unavailable at times.',
+        body: 'If the same record is changed on two phones, the later change is kept. Deleting a record, or replacing all records from a backup, changes your other phones too. Each account has a limit on the records and photos it can store, and sync may be unavailable at times.',
       },
       fairUse: {
         title: 'Fair use',
@@ -47,7 +47,7 @@ export const terms = defineMessages({
       },
       freeUse: {
         title: '무료 기능',
-        body: '기록, 일정, 통계, 파일 백업은 계정이나 구독 없이 쓸 수 있어요.',
+        body: '백업과 스프레드시트를 포함해 동기화를 뺀 모든 기능은 계정이나 구독 없이 쓸 수 있어요.',
       },
       subscription: {
         title: '동기화 구독',
@@ -55,7 +55,7 @@ export const terms = defineMessages({
       },
       sync: {
         title: '동기화 방식',
-        body: '같은 기록을 두 기기에서 고치면 나중에 고친 내용이 남아요. 기록을 삭제하면 다른 기기에서도 삭제돼요. 계정마다 보관할 수 있는 기록과 사진에 한도가 있고, 동기화가 일시적으로 안 될 수 있어요.',
+        body: '같은 기록을 두 기기에서 고치면 나중에 고친 내용이 남아요. 기록을 삭제하거나 백업으로 모두 교체하면 다른 기기에도 반영돼요. 계정마다 보관할 수 있는 기록과 사진에 한도가 있고, 동기화가 일시적으로 안 될 수 있어요.',
       },
       fairUse: {
         title: '지켜 주세요',
