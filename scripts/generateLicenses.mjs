@@ -1,11 +1,10 @@
-// Collects the licenses of the fonts and of the production npm dependencies,
-// direct and transitive, into the module that the About screen loads.
+// Collects the licenses of the works in licenses/index.json and of the production
+// npm dependencies, direct and transitive, into the module that the About screen loads.
 // With --check, writes nothing and fails if that module is out of date.
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 const modulePath = 'src/screens/about/licenses.generated.ts';
-const fontLicenseDirectory = 'src/assets/fontLicenses';
 
 function readJson(filePath) {
   return JSON.parse(readFileSync(filePath, 'utf8'));
@@ -21,14 +20,12 @@ function readLicenseText(filePath) {
     .join('\n\n');
 }
 
-function listFonts() {
-  return readdirSync(fontLicenseDirectory)
-    .sort()
-    .map(fileName => ({
-      name: path.parse(fileName).name.replace(/\B[A-Z]/g, ' $&'),
-      license: 'OFL-1.1',
-      text: readLicenseText(path.join(fontLicenseDirectory, fileName)),
-    }));
+/** The fonts, artwork and native libraries, which npm does not install. */
+function listOtherWorks() {
+  return readJson('licenses/index.json').flatMap(
+    ({ names, license, textPath }) =>
+      names.map(name => ({ name, license, text: readLicenseText(textPath) })),
+  );
 }
 
 function readPackage(directory) {
@@ -74,7 +71,7 @@ function listPackages() {
     .sort((left, right) => left.name.localeCompare(right.name, 'en'));
 }
 
-const entries = [...listFonts(), ...listPackages()];
+const entries = [...listOtherWorks(), ...listPackages()];
 const texts = [...new Set(entries.map(entry => entry.text).filter(Boolean))];
 // Versions of one package that have the same license text share one row.
 const packageRows = new Set(
