@@ -18,7 +18,10 @@ const AXE_TAGS = [
 ];
 
 async function waitUntilSettled(page: Page) {
-  await page.evaluate(() => document.fonts.ready);
+  // `fonts.ready` would miss a font that no text has requested yet.
+  await page.evaluate(() =>
+    Promise.all([...document.fonts].map(font => font.load())),
+  );
   // Longer than the sheet and snackbar animations.
   await page.waitForTimeout(350);
 }
