@@ -8,7 +8,6 @@ import { useStore } from 'zustand';
 
 import type { AppContext } from '@/appContext';
 import { SheetHost } from '@/components/SheetHost';
-import { SnackbarHost } from '@/components/SnackbarHost';
 import { AppReactContext } from '@/hooks/useAppContext';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { CrashScreen } from '@/screens/startup/CrashScreen';
@@ -36,7 +35,6 @@ export function AppShell({ context }: { context: AppContext }): ReactElement {
                 {/* Sheets render in this host, inside the gate's providers. */}
                 <SheetHost>
                   <RootNavigator />
-                  <SnackbarHost />
                 </SheetHost>
               </StartupGate>
             </ErrorBoundary>

@@ -11,6 +11,8 @@ import { spacing } from '@/theme/tokens';
 interface ColumnsProps {
   columnCount?: number;
   gap?: number;
+  /** Widens the cells of an incomplete last row to fill it. */
+  fillsLastRow?: boolean;
   children: ReactNode;
 }
 
@@ -18,6 +20,7 @@ interface ColumnsProps {
 export function Columns({
   columnCount = 2,
   gap = spacing.md,
+  fillsLastRow = false,
   children,
 }: ColumnsProps): ReactElement {
   const width: DimensionValue = `${Math.floor(10_000 / columnCount) / 100}%`;
@@ -26,7 +29,13 @@ export function Columns({
       {Children.toArray(children)
         .filter(isValidElement)
         .map(child => (
-          <View key={child.key} style={{ width, paddingHorizontal: gap / 2 }}>
+          <View
+            key={child.key}
+            style={[
+              { width, paddingHorizontal: gap / 2 },
+              fillsLastRow && styles.growing,
+            ]}
+          >
             {child}
           </View>
         ))}
@@ -36,4 +45,5 @@ export function Columns({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  growing: { flexGrow: 1 },
 });

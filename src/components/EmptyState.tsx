@@ -13,6 +13,8 @@ import { FieldIllustration } from './illustrations/FieldIllustration';
 interface EmptyStateProps {
   /** Replaces the field illustration. */
   icon?: LucideIcon;
+  /** Tints `icon` as a failure. */
+  isError?: boolean;
   title: string;
   body: string;
   /** The buttons that say what to do next. */
@@ -21,6 +23,7 @@ interface EmptyStateProps {
 
 export function EmptyState({
   icon,
+  isError = false,
   title,
   body,
   children,
@@ -30,8 +33,12 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       {icon ? (
-        <View style={styles.iconCircle}>
-          <Icon icon={icon} color="onPrimaryContainer" size={32} />
+        <View style={[styles.iconCircle, isError && styles.errorCircle]}>
+          <Icon
+            icon={icon}
+            color={isError ? 'error' : 'onPrimaryContainer'}
+            size={32}
+          />
         </View>
       ) : (
         <FieldIllustration width={isShortScreen ? 120 : 220} />
@@ -64,6 +71,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderRadius: radius.pill,
       backgroundColor: colors.primaryContainer,
     },
+    errorCircle: { backgroundColor: colors.errorContainer },
     text: { gap: spacing.sm, maxWidth: 264 },
     actions: { alignSelf: 'stretch', gap: spacing.sm },
   }),

@@ -2,12 +2,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useIsSnackbarVisible } from '@/hooks/useSnackbar';
 import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
 import { IconButton } from './IconButton';
-import { SNACKBAR_CLEARANCE } from './SnackbarHost';
 
 const BUTTON_SIZE = 56;
 
@@ -21,14 +19,13 @@ interface FloatingAddButtonProps {
 
 export function FloatingAddButton(props: FloatingAddButtonProps): ReactElement {
   const styles = useStyles();
-  const isSnackbarVisible = useIsSnackbarVisible();
   return (
     <IconButton
       {...props}
       icon={Plus}
       color="onPrimary"
       size={26}
-      style={[styles.button, isSnackbarVisible && styles.aboveSnackbar]}
+      style={styles.button}
     />
   );
 }
@@ -45,6 +42,5 @@ const useStyles = createThemedStyles(({ colors }) =>
       backgroundColor: colors.primary,
       boxShadow: '0 4px 10px rgba(0, 0, 0, 0.25)',
     },
-    aboveSnackbar: { bottom: SNACKBAR_CLEARANCE },
   }),
 );

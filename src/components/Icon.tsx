@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/theme/palettes';
 import { useAppTheme } from '@/theme/useAppTheme';
@@ -17,5 +18,11 @@ export function Icon({
   size = 22,
 }: IconProps): ReactElement {
   const { colors } = useAppTheme();
-  return <Glyph aria-hidden color={colors[color]} size={size} />;
+  return (
+    <Glyph aria-hidden color={colors[color]} size={size} style={styles.icon} />
+  );
 }
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
+});

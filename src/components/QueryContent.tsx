@@ -44,6 +44,7 @@ export function QueryContent<Data>({
   if (query.isError) {
     return (
       <EmptyState
+        isError
         icon={CircleAlert}
         title={t('common.loadFailedTitle')}
         body={t('common.loadFailedBody')}

@@ -20,6 +20,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ScreenBackground } from './ScreenBackground';
 import { ScreenContent } from './ScreenContent';
+import { SnackbarSlot } from './SnackbarSlot';
 
 interface StackScreenProps {
   title: string;
@@ -87,6 +88,7 @@ export function StackScreen({
         ) : (
           children
         )}
+        <SnackbarSlot bottomInset={footer ? 0 : bottomInset} />
         {footer && (
           <View
             style={[

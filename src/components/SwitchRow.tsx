@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, spacing, type TextVariant } from '@/theme/tokens';
+import { useAppTheme } from '@/theme/useAppTheme';
 
 import { AppText } from './AppText';
 
@@ -23,6 +24,7 @@ export function SwitchRow({
   disabled,
   onChange,
 }: SwitchRowProps): ReactElement {
+  const { colors } = useAppTheme();
   return (
     <View style={styles.row}>
       <View style={styles.text}>
@@ -36,6 +38,8 @@ export function SwitchRow({
       <Switch
         // The native switch ignores `aria-label`.
         accessibilityLabel={label}
+        color={colors.switchThumb}
+        trackColor={{ false: colors.switchTrack, true: colors.primary }}
         value={value}
         disabled={disabled}
         onValueChange={onChange}

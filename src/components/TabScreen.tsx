@@ -5,11 +5,14 @@ import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { ScreenBackground } from './ScreenBackground';
+import { SnackbarSlot } from './SnackbarSlot';
 
 interface TabScreenProps {
   title: string;
   overline?: string;
   actions?: ReactNode;
+  /** Stays above the tab bar. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -18,6 +21,7 @@ export function TabScreen({
   title,
   overline,
   actions,
+  footer,
   children,
 }: TabScreenProps): ReactElement {
   return (
@@ -35,7 +39,9 @@ export function TabScreen({
         </View>
         {actions}
       </View>
-      {children}
+      <View style={styles.body}>{children}</View>
+      <SnackbarSlot />
+      {footer && <View style={styles.footer}>{footer}</View>}
     </ScreenBackground>
   );
 }
@@ -51,4 +57,6 @@ const styles = StyleSheet.create({
   },
   title: { flexGrow: 1, flexShrink: 0 },
   titleWithOverline: { flex: 1 },
+  body: { flex: 1 },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.sm },
 });

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { SnackbarSlot } from '@/components/SnackbarSlot';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 import { RecordsScreen } from '@/screens/records/RecordsScreen';
@@ -20,6 +21,20 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
+/** The layout of a tab that is not framed by `TabScreen`, which has a slot. */
+function renderWithSnackbar({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement {
+  return (
+    <>
+      {children}
+      <SnackbarSlot />
+    </>
+  );
+}
+
 export function MainTabs(): ReactElement {
   useReminderPresses();
   return (
@@ -31,7 +46,11 @@ export function MainTabs(): ReactElement {
       <Tabs.Screen name="Records" component={RecordsScreen} />
       <Tabs.Screen name="Schedule" component={ScheduleScreen} />
       <Tabs.Screen name="Stats" component={StatsScreen} />
-      <Tabs.Screen name="More" component={MoreScreen} />
+      <Tabs.Screen
+        name="More"
+        component={MoreScreen}
+        layout={renderWithSnackbar}
+      />
     </Tabs.Navigator>
   );
 }

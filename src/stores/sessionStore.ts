@@ -22,7 +22,8 @@ export interface Session {
   selectedPlayerId: string | null;
   /** The spreadsheet import that can be undone. */
   lastImport: LastImport | null;
-  snackbar: (SnackbarMessage & { id: string }) | null;
+  /** `routeKey` is null until a screen has shown the message. */
+  snackbar: (SnackbarMessage & { id: string; routeKey: string | null }) | null;
 }
 
 export type SessionStore = StoreApi<Session>;

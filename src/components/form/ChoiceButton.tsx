@@ -38,7 +38,6 @@ export function ChoiceButton({
         align="center"
         numberOfLines={isSingleWord ? 1 : undefined}
         adjustsFontSizeToFit={isSingleWord}
-        style={styles.label}
       >
         {option.label}
       </AppText>
@@ -52,7 +51,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       flexGrow: 1,
       minHeight: 48,
       justifyContent: 'center',
-      paddingHorizontal: 1,
+      paddingHorizontal: spacing.xs + 1,
       paddingVertical: spacing.xs,
       borderRadius: radius.button,
       borderWidth: 1,
@@ -60,11 +59,11 @@ const useStyles = createThemedStyles(({ colors }) =>
       backgroundColor: colors.inputBackground,
     },
     selected: {
-      paddingHorizontal: 0,
+      paddingHorizontal: spacing.xs,
+      paddingVertical: spacing.xs - 1,
       borderWidth: 2,
       borderColor: colors.primary,
       backgroundColor: colors.primaryContainer,
     },
-    label: { letterSpacing: -0.3 },
   }),
 );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
@@ -10,8 +10,8 @@ import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
 interface ChoiceGridProps<Value> extends FieldFrameProps {
   options: readonly Option<Value>[];
-  /** Defaults to one row. */
-  columnCount?: number;
+  /** Defaults to one row of equal buttons. `auto` sizes each by its label. */
+  columnCount?: number | 'auto';
 }
 
 function ChoiceGrid<Value>({
@@ -26,23 +26,28 @@ function ChoiceGrid<Value>({
   selectedValues: readonly (Value | null | undefined)[];
   onPress(value: Value): void;
 }): ReactElement {
+  const buttons = options.map(option => (
+    <ChoiceButton
+      key={String(option.value)}
+      role={role}
+      option={option}
+      isSelected={selectedValues.includes(option.value)}
+      onPress={() => onPress(option.value)}
+    />
+  ));
   return (
     <FieldFrame {...frameProps}>
       <View
         role={role === 'radio' ? 'radiogroup' : 'group'}
         aria-label={frameProps.label}
       >
-        <Columns columnCount={columnCount} gap={spacing.sm}>
-          {options.map(option => (
-            <ChoiceButton
-              key={String(option.value)}
-              role={role}
-              option={option}
-              isSelected={selectedValues.includes(option.value)}
-              onPress={() => onPress(option.value)}
-            />
-          ))}
-        </Columns>
+        {columnCount === 'auto' ? (
+          <View style={styles.autoRow}>{buttons}</View>
+        ) : (
+          <Columns columnCount={columnCount} gap={spacing.sm} fillsLastRow>
+            {buttons}
+          </Columns>
+        )}
       </View>
     </FieldFrame>
   );
@@ -94,3 +99,7 @@ export function MultipleChoiceField<Value>({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  autoRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -55,6 +55,7 @@ export function DetailsSection({
           <ChoiceField
             {...field}
             label={t('game.gameType')}
+            columnCount="auto"
             options={createOptions(GAME_TYPES, value =>
               t(`game.gameTypes.${value}`),
             )}

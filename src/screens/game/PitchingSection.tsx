@@ -16,6 +16,7 @@ import {
   toPitchingEntry,
 } from '@/domain/pitchingLine';
 import { useEditorSnapshot } from '@/hooks/useEditor';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 import type { GameSectionProps } from './gameForm';
 import { LineHints } from './LineHints';
@@ -34,6 +35,7 @@ const COUNT_NAMES = [
 
 function PitchingFields({ editor }: GameSectionProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <>
       <Columns>
@@ -74,6 +76,7 @@ function PitchingFields({ editor }: GameSectionProps): ReactElement {
           <ChoiceField
             {...field}
             label={t('game.decision')}
+            columnCount={isNarrowScreen ? 3 : PITCHING_DECISIONS.length}
             options={createOptions(PITCHING_DECISIONS, value =>
               t(`game.decisions.${value}`),
             )}

@@ -22,6 +22,7 @@ import {
 } from '@/domain/plateAppearances';
 import { usePlatform } from '@/hooks/useAppContext';
 import { useEditorSnapshot } from '@/hooks/useEditor';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
@@ -46,6 +47,7 @@ export function PlateAppearancePad({ editor }: GameSectionProps): ReactElement {
   const { t } = useTranslation();
   const { device } = usePlatform();
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const resultCount = useEditorSnapshot(
     editor,
     () => editor.form.getValues('batting.plateAppearanceResults').length,
@@ -78,7 +80,7 @@ export function PlateAppearancePad({ editor }: GameSectionProps): ReactElement {
           {t('game.battingPrompt')}
         </AppText>
       </View>
-      <Columns columnCount={4} gap={6}>
+      <Columns columnCount={isNarrowScreen ? 3 : 4} gap={6}>
         {PLATE_APPEARANCE_RESULTS.map(result => (
           <Touchable
             key={result}
@@ -91,7 +93,6 @@ export function PlateAppearancePad({ editor }: GameSectionProps): ReactElement {
               color={isHit(result) ? 'onPrimaryContainer' : 'onSurface'}
               align="center"
               maxFontSizeMultiplier={1.15}
-              style={styles.keyLabel}
             >
               {t(`game.plateResults.${result}.name`)}
             </AppText>
@@ -111,6 +112,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       flexGrow: 1,
       minHeight: 48,
       justifyContent: 'center',
+      padding: spacing.xs,
       borderRadius: radius.input,
       borderWidth: 1,
       borderColor: colors.outline,
@@ -120,6 +122,5 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderColor: colors.primaryContainer,
       backgroundColor: colors.primaryContainer,
     },
-    keyLabel: { lineHeight: 16, letterSpacing: -0.3 },
   }),
 );

@@ -2,19 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { PlayerAvatarButton } from '@/components/player/PlayerSwitcher';
 import { QueryContent } from '@/components/QueryContent';
 import { ScreenContent } from '@/components/ScreenContent';
-import { SNACKBAR_CLEARANCE } from '@/components/SnackbarHost';
 import { TabScreen } from '@/components/TabScreen';
 import { useToday } from '@/hooks/useClock';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSelectedPlayer } from '@/hooks/usePlayers';
 import { useHomeAgenda } from '@/hooks/useSchedules';
-import { useIsSnackbarVisible } from '@/hooks/useSnackbar';
 import { useHomeSummary } from '@/hooks/useStats';
 import { BackupReminder } from '@/screens/backup/BackupReminder';
 import { LastPracticeSection } from '@/screens/practice/LastPracticeSection';
@@ -22,7 +19,6 @@ import { RecordPrompt } from '@/screens/schedule/RecordPrompt';
 import { UpNextSection } from '@/screens/schedule/UpNextSection';
 import { ImportLink } from '@/screens/spreadsheet/ImportLink';
 import { isAgendaEmpty } from '@/storage/homeAgenda';
-import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 
 import { HomeEmptyState } from './HomeEmptyState';
 import { LastGameCard } from './LastGameCard';
@@ -34,7 +30,6 @@ export function HomeScreen(): ReactElement {
   const { formatDate } = useFormatters();
   const today = useToday();
   const player = useSelectedPlayer();
-  const isSnackbarVisible = useIsSnackbarVisible();
   const summaryQuery = useHomeSummary(player.id);
   const agendaQuery = useHomeAgenda(player.id);
   const homeQuery = {
@@ -53,6 +48,15 @@ export function HomeScreen(): ReactElement {
       overline={formatDate(today, 'longDay')}
       title={t('home.title', { name: player.name })}
       actions={<PlayerAvatarButton />}
+      footer={
+        hasContent && (
+          <Button
+            icon={Plus}
+            label={t('home.addGame')}
+            onPress={() => navigation.navigate('GameEditor')}
+          />
+        )
+      }
     >
       <ScreenContent>
         <QueryContent query={homeQuery}>
@@ -83,19 +87,6 @@ export function HomeScreen(): ReactElement {
           }
         </QueryContent>
       </ScreenContent>
-      {hasContent && (
-        <Button
-          icon={Plus}
-          label={t('home.addGame')}
-          onPress={() => navigation.navigate('GameEditor')}
-          style={[styles.addButton, isSnackbarVisible && styles.aboveSnackbar]}
-        />
-      )}
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  addButton: { marginHorizontal: SCREEN_MARGIN, marginVertical: spacing.sm },
-  aboveSnackbar: { marginBottom: SNACKBAR_CLEARANCE },
-});

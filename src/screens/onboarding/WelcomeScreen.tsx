@@ -12,12 +12,11 @@ import { FieldIllustration } from '@/components/illustrations/FieldIllustration'
 import { createOptions } from '@/components/option';
 import { ScreenBackground } from '@/components/ScreenBackground';
 import { ScreenContent } from '@/components/ScreenContent';
-import { SNACKBAR_CLEARANCE } from '@/components/SnackbarHost';
+import { SnackbarSlot } from '@/components/SnackbarSlot';
 import { ThemeChoice } from '@/components/ThemeChoice';
 import { LANGUAGES } from '@/domain/settings';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useSetting } from '@/hooks/useSetting';
-import { useIsSnackbarVisible } from '@/hooks/useSnackbar';
 import { RestoreLink } from '@/screens/backup/RestoreLink';
 import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 
@@ -26,7 +25,6 @@ export function WelcomeScreen(): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isShortScreen = useIsShortScreen();
-  const isSnackbarVisible = useIsSnackbarVisible();
   const [language, setLanguage] = useSetting('language');
   return (
     <ScreenBackground>
@@ -58,6 +56,7 @@ export function WelcomeScreen(): ReactElement {
           style={styles.signIn}
         />
       </ScreenContent>
+      <SnackbarSlot />
       <View
         style={[
           styles.footer,
@@ -67,7 +66,6 @@ export function WelcomeScreen(): ReactElement {
         <Button
           label={t('onboarding.next')}
           onPress={() => navigation.navigate('FirstPlayer')}
-          style={isSnackbarVisible && styles.aboveSnackbar}
         />
         <RestoreLink label={t('restore.fromWelcome')} />
       </View>
@@ -81,6 +79,4 @@ const styles = StyleSheet.create({
   title: { marginTop: spacing.sm, fontSize: 30, lineHeight: 38 },
   signIn: { position: 'absolute', top: 0, right: SCREEN_MARGIN },
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm },
-  // The restore link below the button is shorter than a tab bar.
-  aboveSnackbar: { marginBottom: SNACKBAR_CLEARANCE + spacing.xl },
 });
