@@ -79,6 +79,32 @@ describe('database outage', () => {
   });
 });
 
+describe('a connection that is dropped silently', async () => {
+  const silentProxy = await startDatabaseProxy(databaseUrl);
+  const { http } = await startServer({
+    DATABASE_URL: silentProxy.url,
+    DATABASE_TIMEOUT_MS: '2000',
+  });
+
+  async function dropIdleConnection() {
+    await http.get('/health').expect(200);
+    silentProxy.suspendConnections();
+  }
+
+  test('gives 503 after the timeout', async () => {
+    await dropIdleConnection();
+
+    expect(await http.get('/health')).toMatchObject(databaseUnavailable);
+  });
+
+  test('is replaced for the next request', async () => {
+    await dropIdleConnection();
+    await http.get('/health');
+
+    expect((await http.get('/health')).status).toBe(200);
+  });
+});
+
 describe('logs', () => {
   test('a sign-in logs no address, code or token', async () => {
     const email = createEmailAddress();

@@ -5,6 +5,8 @@ const positiveIntegerSchema = z.coerce.number().int().positive();
 export const serverConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: positiveIntegerSchema.default(10),
+  /** The default is below the app's request timeout of 10 s. */
+  DATABASE_TIMEOUT_MS: positiveIntegerSchema.default(8000),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   TRUSTED_PROXY_COUNT: z.string().regex(/^\d$/).transform(Number),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),

@@ -10,13 +10,11 @@ import pg from 'pg';
 
 import { describeError } from '../common/describe-error.js';
 import { SERVER_CONFIG, type ServerConfig } from '../config/server-config.js';
-import { isConnectionError } from './connection-error.js';
 
 /** The pool or an open transaction. */
 export type QueryExecutor = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
-const QUERY_TIMEOUT_MS = 30_000;
 
 @Injectable()
 export class DatabaseService implements OnApplicationShutdown {
@@ -29,9 +27,10 @@ export class DatabaseService implements OnApplicationShutdown {
       connectionString: config.DATABASE_URL,
       max: config.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      query_timeout: QUERY_TIMEOUT_MS,
+      // Measured by the client, so it also detects a connection that was dropped silently.
+      query_timeout: config.DATABASE_TIMEOUT_MS,
       // Releases the row locks of an instance that disappears mid-transaction.
-      idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+      idle_in_transaction_session_timeout: config.DATABASE_TIMEOUT_MS,
     });
     // An `error` event without a listener ends the process. The pool listens
     // only to idle clients, so each client needs a listener of its own.
@@ -45,17 +44,22 @@ export class DatabaseService implements OnApplicationShutdown {
     this.executor = drizzle(this.pool);
   }
 
-  /** Checks the client out here, because Drizzle leaks it when BEGIN fails. */
+  /**
+   * A failure closes the connection, which rolls back. Drizzle's `transaction`
+   * sends ROLLBACK, which on a dropped connection waits for a second timeout.
+   */
   async runTransaction<Result>(
     callback: (transaction: QueryExecutor) => Promise<Result>,
   ): Promise<Result> {
     const client = await this.pool.connect();
     try {
-      const result = await drizzle(client).transaction(callback);
+      await client.query('begin');
+      const result = await callback(drizzle(client));
+      await client.query('commit');
       client.release();
       return result;
     } catch (error) {
-      client.release(isConnectionError(error));
+      client.release(true);
       throw error;
     }
   }

@@ -26,6 +26,10 @@ export async function startDatabaseProxy(databaseUrl: string) {
       isOnline = false;
       sockets.forEach(socket => socket.destroy());
     },
+    /** Stops forwarding on the open connections without closing them. */
+    suspendConnections() {
+      sockets.forEach(socket => socket.unpipe());
+    },
     endOutage() {
       isOnline = true;
     },
