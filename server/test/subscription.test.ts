@@ -4,6 +4,8 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import { FakeStoreVerifier } from '../dev/fake-store-verifier.js';
 import { createGame } from '../dev/sample-records.js';
+import { EXTERNAL_REQUEST_TIMEOUT_MS } from '../src/config/external-services.js';
+import { SubscriptionRepository } from '../src/subscription/subscription.repository.js';
 import { createErrorResponse } from './support/api-error.js';
 import { PNG } from './support/images.js';
 import { FUTURE_TIME, PAST_TIME } from './support/test-client.js';
@@ -220,6 +222,28 @@ describe('refresh', () => {
     expect(await client.getAccount()).toMatchObject({
       subscriptionStatus: 'active',
     });
+  });
+
+  test('concurrent requests share one read of the store', async () => {
+    const client = await subscribeForHours(1);
+    const findByUser = vi.spyOn(
+      server.app.get(SubscriptionRepository),
+      'findByUser',
+    );
+    const getSubscription = vi
+      .spyOn(store, 'getSubscription')
+      .mockImplementation(async id => {
+        await vi.waitUntil(
+          () => findByUser.mock.settledResults[1]?.type === 'fulfilled',
+          { timeout: EXTERNAL_REQUEST_TIMEOUT_MS },
+        );
+        return { id, ownerUserId: id, status: 'expired', expiresAt: null };
+      });
+    advanceHours(2);
+
+    await Promise.all([client.getAccount(), client.pullPage()]);
+
+    expect(getSubscription).toHaveBeenCalledOnce();
   });
 
   test('a store that fails is asked again after 5 minutes', async () => {

@@ -36,6 +36,11 @@ function applyTimeout(
 @Injectable()
 export class SubscriptionService {
   private readonly logger = new Logger(SubscriptionService.name);
+  /** The app sends several requests at launch, which share one read of the store. */
+  private readonly runningRefreshes = new Map<
+    string,
+    Promise<SubscriptionState>
+  >();
 
   constructor(
     private readonly repository: SubscriptionRepository,
@@ -95,6 +100,19 @@ export class SubscriptionService {
     if (subscription.refreshAt > new Date()) {
       return subscription;
     }
+    const key = `${subscription.store}:${subscription.id}`;
+    const refresh =
+      this.runningRefreshes.get(key) ??
+      this.refreshSubscription(subscription).finally(() =>
+        this.runningRefreshes.delete(key),
+      );
+    this.runningRefreshes.set(key, refresh);
+    return refresh;
+  }
+
+  private async refreshSubscription(
+    subscription: Subscription,
+  ): Promise<SubscriptionState> {
     const state = await this.readStoreState(subscription);
     await this.repository.updateSubscription(subscription, state);
     return state;
