@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { buildGame } from '../../dev/fakes/recordFactories';
 import { AppDriver } from '../support/AppDriver';
 import {
@@ -31,6 +33,23 @@ async function signInBoth(app, otherApp, records) {
   await expectSynced(otherApp);
 }
 
+async function openPlayerCard(app) {
+  await app.openTab('More');
+  await app.pressRow('Player cards');
+  await app.pressRow('Jiho');
+}
+
+/** Resolves once the server has answered the push that the save triggers. */
+async function saveAndWaitForPush(app) {
+  const push = app.page.waitForResponse(
+    response =>
+      response.url().endsWith('/sync/push') &&
+      response.request().method() === 'POST',
+  );
+  await app.pressButton('Save');
+  await push;
+}
+
 async function reopenAtRecords(app) {
   await app.page.reload();
   await app.openTab('Records');
@@ -44,13 +63,7 @@ test('a game added on one phone appears when the other opens the app', async ({
   await app.openTab('Home');
   await app.pressButton('Add game');
   await app.fillField('Opponent', 'River Cats');
-  const push = app.page.waitForResponse(
-    response =>
-      response.url().endsWith('/sync/push') &&
-      response.request().method() === 'POST',
-  );
-  await app.pressButton('Save');
-  await push;
+  await saveAndWaitForPush(app);
 
   await reopenAtRecords(otherApp);
 
@@ -80,4 +93,31 @@ test('an offline edit is pending until the reconnect, then reaches the other pho
   await expect(app.getControl('group', 'Pending changes: 0')).toBeVisible();
   await reopenAtRecords(otherApp);
   await expect(otherApp.getText('vs Night Owls')).toBeVisible();
+});
+
+test("a card's photo reaches the other phone", async ({ app, otherApp }) => {
+  const width = 77;
+  const buffer = await sharp({
+    create: { width, height: 100, channels: 3, background: 'green' },
+  })
+    .jpeg()
+    .toBuffer();
+  await signInBoth(app, otherApp);
+  await openPlayerCard(app);
+  await app.pressButton('Edit');
+  await app.pressButton('Add photo');
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressButton(app.t('playerCard.photo.library'));
+  await (
+    await fileChooser
+  ).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(app.getControl('button', 'Change photo')).toBeVisible();
+  await saveAndWaitForPush(app);
+
+  await otherApp.page.reload();
+  await openPlayerCard(otherApp);
+
+  await expect(
+    otherApp.getControl('img', 'Player photo').locator('img').last(),
+  ).toHaveJSProperty('naturalWidth', width);
 });
