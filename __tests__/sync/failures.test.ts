@@ -6,6 +6,7 @@ import {
   createServer,
   createSyncedPair,
   EMAIL,
+  syncInOrder,
   TestDevice,
 } from './TestDevice';
 
@@ -241,18 +242,34 @@ describe('failures', () => {
 
     expect(await device.getPendingCount()).toBe(0);
   });
+});
 
-  test('a full account still receives records', async () => {
-    const { first, second } = await createSyncedPair();
-    await second.saveGame(buildGame({ opponent: 'Stored' }));
-    await second.syncNow();
-    await first.saveGame(game);
-    first.connection.failRequests('storage_limit_exceeded', { route: PUSH });
+describe('an account at its record limit', () => {
+  /** The first device has a new game that does not fit. */
+  async function createFullAccount() {
+    const devices = await createSyncedPair({ game: [game] });
+    devices.cloud.recordLimit = devices.cloud.listRecords().length;
+    await devices.first.saveGame(buildGame({ opponent: 'New' }));
+    return devices;
+  }
 
-    await first.syncNow();
+  test('still receives edits', async () => {
+    const { first, second } = await createFullAccount();
+    await second.saveGame({ ...game, opponent: 'Edited' });
 
+    await syncInOrder(second, first);
+
+    expect(await first.listOpponents()).toEqual(['Edited', 'New']);
+  });
+
+  test('sends a delete and keeps only the new record pending', async () => {
+    const { first, second } = await createFullAccount();
+    await first.deleteRecord('game', game.id);
+
+    await syncInOrder(first, second);
+
+    expect(await second.listOpponents()).toEqual([]);
     expect(first.status.failure).toBe('cloudFull');
-    expect(await first.listOpponents()).toEqual(['Original', 'Stored']);
     expect(await first.getPendingCount()).toBe(1);
   });
 });

@@ -66,7 +66,7 @@ describe('a pulled record that fails validation', () => {
     return devices;
   }
 
-  test('is kept aside and does not block the others', async () => {
+  test('is stored separately and does not block the others', async () => {
     const { second } = await pullUnreadableGame();
 
     expect(await second.listOpponents()).toEqual(['Valid']);
@@ -86,7 +86,7 @@ describe('a pulled record that fails validation', () => {
     ]);
   });
 
-  test('gives way to a later, valid version', async () => {
+  test('is replaced by a later, valid version', async () => {
     const { first, second } = await pullUnreadableGame();
     await first.saveGame(
       buildGame({ id: unreadableGame.id, opponent: 'Fixed' }),
@@ -96,6 +96,15 @@ describe('a pulled record that fails validation', () => {
 
     expect(await second.listOpponents()).toEqual(['Fixed', 'Valid']);
     expect(await second.readDatabase(listUnreadableRecords)).toEqual([]);
+  });
+
+  test('is removed from the device that pushes a later version', async () => {
+    const { first } = await pullUnreadableGame();
+    await first.saveGame(buildGame({ id: unreadableGame.id }));
+
+    await first.syncNow();
+
+    expect(await first.readDatabase(listUnreadableRecords)).toEqual([]);
   });
 
   test('is applied once an update of the app accepts it', async () => {

@@ -86,6 +86,26 @@ describe('cursor and pages', () => {
     expect(await second.listOpponents()).toEqual([]);
   });
 
+  test('a device does not download the records that it has pushed', async () => {
+    const { cloud, first } = await createSyncedPair();
+    await first.saveRecords({ game: buildGames(201) });
+
+    await first.syncNow();
+
+    const [pull] = first.listRequests('GET /sync/pull');
+    expect(cloud.pullRecords(pull.parameters.since).records).toEqual([]);
+  });
+
+  test("a push does not skip another device's earlier write", async () => {
+    const { first, second } = await createSyncedPair();
+    await first.saveGame(game);
+    await second.saveGame(buildGame({ opponent: 'Second' }));
+
+    await syncInOrder(first, second);
+
+    expect(await second.listOpponents()).toEqual(['Original', 'Second']);
+  });
+
   test('a record that the server lacks is not deleted', async () => {
     const { cloud, first } = await createSyncedPair();
     const restoreCloud = cloud.createRestorePoint();

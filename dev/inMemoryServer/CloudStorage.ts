@@ -16,9 +16,9 @@ const IMAGE_SIGNATURES = [
   [0x89, 0x50, 0x4e, 0x47],
 ];
 
-const envelopeSchema = recordMetadataSchema.extend({
-  type: z.enum(RECORD_TYPES),
-});
+const envelopeSchema = z.compile(
+  recordMetadataSchema.extend({ type: z.enum(RECORD_TYPES) }),
+);
 
 function getKey({ type, id }: SyncRecord): string {
   return `${type}:${id}`;
@@ -51,6 +51,8 @@ function parseRecord(value: unknown): SyncRecord | Schemas['RejectionReason'] {
 /** The records and photos of one account. */
 export class CloudStorage {
   readonly photos = new Map<string, Uint8Array>();
+  /** The number of records and tombstones that the account can hold. */
+  recordLimit = Infinity;
   private epoch = createUuid();
   /** Every stored write, oldest first. A cursor's revision is an index into it. */
   private writes: SyncRecord[] = [];
@@ -64,17 +66,22 @@ export class CloudStorage {
     if (values.length > MAX_BATCH_SIZE) {
       throw new RouteError('batch_too_large');
     }
-    const response: Schemas['PushResponse'] = { accepted: [], rejected: [] };
-    values.map(parseRecord).forEach((result, index) => {
-      if (typeof result === 'string') {
-        response.rejected.push({ index, reason: result });
-      } else {
-        const { type, id, updatedAt } = result;
-        response.accepted.push({ type, id, updatedAt });
-        this.storeIfNewer(result);
-      }
-    });
-    return response;
+    const results = values.map(parseRecord);
+    const records = results.filter(result => typeof result !== 'string');
+    const previousCursor = this.formatCursor(this.writes.length);
+    this.storeBatch(records);
+    return {
+      accepted: records.map(({ type, id, updatedAt }) => ({
+        type,
+        id,
+        updatedAt,
+      })),
+      rejected: results.flatMap((reason, index) =>
+        typeof reason === 'string' ? [{ index, reason }] : [],
+      ),
+      previousCursor,
+      cursor: this.formatCursor(this.writes.length),
+    };
   }
 
   pullRecords(since?: string, limit = MAX_BATCH_SIZE): Schemas['PullResponse'] {
@@ -89,7 +96,7 @@ export class CloudStorage {
       : revision;
     return {
       records: page,
-      cursor: `${this.epoch}.${lastRevision}`,
+      cursor: this.formatCursor(lastRevision),
       remainingCount: records.length - page.length,
     };
   }
@@ -134,6 +141,22 @@ export class CloudStorage {
     };
   }
 
+  /** A batch that passes `recordLimit` fails, but its edits and deletes are stored. */
+  private storeBatch(records: SyncRecord[]): void {
+    const edits = records.filter(record =>
+      this.recordsByKey.has(getKey(record)),
+    );
+    const newCount = records.length - edits.length;
+    const isOverLimit =
+      newCount > 0 && this.recordsByKey.size + newCount > this.recordLimit;
+    (isOverLimit ? edits : records).forEach(record =>
+      this.storeIfNewer(record),
+    );
+    if (isOverLimit) {
+      throw new RouteError('storage_limit_exceeded');
+    }
+  }
+
   private storeIfNewer(record: SyncRecord): void {
     const stored = this.recordsByKey.get(getKey(record));
     if (
@@ -143,6 +166,10 @@ export class CloudStorage {
       this.writes.push(record);
       this.recordsByKey.set(getKey(record), record);
     }
+  }
+
+  private formatCursor(revision: number): string {
+    return `${this.epoch}.${revision}`;
   }
 
   private parseCursor(cursor: string): number {

@@ -125,6 +125,16 @@ for (const [name, backend] of Object.entries(BACKENDS)) {
       );
     });
 
+    test('a push returns the cursors of the pulls before and after it', async () => {
+      const { api } = await createCloud([buildTeamRecord()]);
+      const previousCursor = (await api.pullRecords({})).cursor;
+
+      const response = await api.pushRecords({ records: [buildTeamRecord()] });
+
+      const { cursor } = await api.pullRecords({});
+      expect(response).toMatchObject({ previousCursor, cursor });
+    });
+
     test("another account's cursor is refused", async () => {
       const { cursor } = await (await createCloud()).api.pullRecords({});
       const { api } = await createCloud();

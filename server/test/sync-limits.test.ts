@@ -68,7 +68,7 @@ test('a body over 8 MiB is refused', async () => {
   );
 });
 
-test("a batch that exceeds the account's record limit stores nothing", async () => {
+test("a batch that exceeds the account's record limit stores no new record", async () => {
   const client = await limitedServer.signInSubscriber();
   const game = createGame();
   await client.pushRecords([game]);
@@ -90,4 +90,24 @@ test('an account at its record limit can still edit', async () => {
   await client.pushRecords(edits);
 
   expect(await client.pullRecords()).toEqual(edits);
+});
+
+test('a batch that exceeds the record limit still stores its edits and deletes', async () => {
+  const client = await limitedServer.signInSubscriber();
+  const [game, practice] = [createGame(), createPractice()];
+  await client.pushRecords([game, practice]);
+  const since = await client.getCursor();
+
+  await client
+    .pushRecords([
+      createGame(),
+      { ...game, updatedAt: FUTURE_TIME, memo: 'edited' },
+      { ...practice, updatedAt: FUTURE_TIME, deletedAt: FUTURE_TIME },
+    ])
+    .expect(413);
+
+  expect(await client.pullRecords(since)).toMatchObject([
+    { id: game.id, memo: 'edited' },
+    { id: practice.id, deletedAt: FUTURE_TIME },
+  ]);
 });

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import { RECORD_TYPES, type RecordType } from '@/domain/records';
 
@@ -14,8 +14,15 @@ export interface RecordKey {
   id: string;
 }
 
-export interface RecordVersion extends RecordKey {
-  updatedAt: string;
+/** Returns a string that identifies a record among those of every type. */
+export function formatRecordKey({
+  type,
+  id,
+}: {
+  type: string;
+  id: string;
+}): string {
+  return `${type}:${id}`;
 }
 
 /** A literal, because SQLite matches a partial index against the query's text. */
@@ -77,29 +84,37 @@ export async function listSyncRecords(
   return records as SyncRecord[];
 }
 
+/** Matches the rows that have the id and the `updatedAt` of one of `records`. */
+function hasVersionOf(records: readonly SyncRecord[]): SQL {
+  const json = JSON.stringify(
+    records.map(({ id, updatedAt }) => [id, updatedAt]),
+  );
+  return sql`(id, updatedAt) in (select value ->> 0, value ->> 1 from jsonb_each(${json}))`;
+}
+
 /**
  * Clears the pending flag of each record that is still at the accepted version,
  * and purges the deleted ones among them.
  */
-export async function acknowledgeVersions(
+export async function acknowledgeRecords(
   transaction: Transaction,
-  acceptedVersions: readonly RecordVersion[],
+  acceptedRecords: readonly SyncRecord[],
 ): Promise<void> {
   const { connection } = transaction;
-  for (const [type, versions] of groupByType(acceptedVersions)) {
-    const table = RECORD_TABLES[type];
-    const ids = versions.map(version => version.id);
-    const hasAcceptedVersion = isOneOf(
-      sql`id || updatedAt`,
-      versions.map(({ id, updatedAt }) => id + updatedAt),
-    );
-    const isAccepted = sql`${isOneOf(sql`id`, ids)} and ${hasAcceptedVersion}`;
-    await connection.update(table).set({ pending: false }).where(isAccepted);
+  for (const [type, records] of groupByType(acceptedRecords)) {
     await connection
-      .update(tombstones)
+      .update(RECORD_TABLES[type])
       .set({ pending: false })
-      .where(and(eq(tombstones.type, type), isAccepted));
-    await purgeDeletedRecords(transaction, type, isAccepted);
+      .where(hasVersionOf(records));
+    const deletions = records.filter(({ deletedAt }) => deletedAt !== null);
+    if (deletions.length > 0) {
+      const isAccepted = hasVersionOf(deletions);
+      await connection
+        .update(tombstones)
+        .set({ pending: false })
+        .where(and(eq(tombstones.type, type), isAccepted));
+      await purgeDeletedRecords(transaction, type, isAccepted);
+    }
   }
 }
 

@@ -15,8 +15,8 @@ import { tombstones } from './schema';
 
 /**
  * Stores `records` with the timestamps they have, replacing any stored record or
- * tombstone with the same id. The batch is bound as one JSON parameter, which
- * `jsonb_each` (SQLite 3.51) parses once for all columns.
+ * tombstone with the same id. The batch is bound as one JSON array of rows,
+ * which `jsonb_each` (SQLite 3.51) parses once for all columns.
  */
 export async function putRecords<Type extends RecordType>(
   { connection }: Transaction,
@@ -27,13 +27,16 @@ export async function putRecords<Type extends RecordType>(
   if (records.length === 0) {
     return;
   }
-  const names = Object.keys(getRecordColumns(type));
+  const names = Object.keys(
+    getRecordColumns(type),
+  ) as (keyof RecordsByType[Type] & string)[];
   const columns = sql.raw(names.map(name => `"${name}"`).join());
-  const values = sql.raw(names.map(name => `value ->> '${name}'`).join());
+  const values = sql.raw(names.map((_, index) => `value ->> ${index}`).join());
+  const rows = records.map(record => names.map(name => record[name]));
   await connection.run(sql`
     insert or replace into ${RECORD_TABLES[type]} (pending, ${columns})
     select ${Number(pending)}, ${values}
-    from jsonb_each(${JSON.stringify(records)})`);
+    from jsonb_each(${JSON.stringify(rows)})`);
 
   const ids = records.map(record => record.id);
   await connection

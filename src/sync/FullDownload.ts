@@ -1,3 +1,4 @@
+import { formatRecordKey } from '@/storage/pendingRecords';
 import type { PulledRecords, UnreadableRecord } from '@/storage/pulledRecords';
 import type { SyncRecord } from '@/storage/syncRecord';
 
@@ -16,10 +17,6 @@ interface DownloadListener {
   onRestart(): void;
 }
 
-function getKey({ type, id }: UnreadableRecord): string {
-  return `${type}:${id}`;
-}
-
 /**
  * All of an account's records, held in memory so that they can commit in one
  * transaction. After a failed page, the next `fetchSnapshot` resumes from it.
@@ -34,7 +31,7 @@ export class FullDownload {
     listener: DownloadListener,
   ): Promise<CloudSnapshot> {
     try {
-      await pullPages(scope, this.cursor || undefined, page => {
+      await pullPages(scope, this.cursor || null, page => {
         this.addRecords(page.records);
         this.cursor = page.cursor;
         const receivedCount = this.validByKey.size + this.unreadableByKey.size;
@@ -70,12 +67,12 @@ export class FullDownload {
   private addRecords(values: SyncRecord[]): void {
     const { valid, unreadable } = parsePulledRecords(values);
     for (const record of valid) {
-      this.validByKey.set(getKey(record), record);
-      this.unreadableByKey.delete(getKey(record));
+      this.validByKey.set(formatRecordKey(record), record);
+      this.unreadableByKey.delete(formatRecordKey(record));
     }
     for (const record of unreadable) {
-      this.unreadableByKey.set(getKey(record), record);
-      this.validByKey.delete(getKey(record));
+      this.unreadableByKey.set(formatRecordKey(record), record);
+      this.validByKey.delete(formatRecordKey(record));
     }
   }
 }

@@ -33,21 +33,20 @@ export class SyncSession {
   /** Returns false if the merge question must be answered first. */
   async runSync(): Promise<boolean> {
     const { database, userId } = this.scope;
-    const cursor =
-      (await database.read(connection => findCursor(connection, userId))) ??
-      (await this.runFirstSync());
-    if (cursor === null) {
+    const cursor = await database.read(connection =>
+      findCursor(connection, userId),
+    );
+    if (cursor === null && !(await this.runFirstSync())) {
       return false;
     }
     try {
-      await this.exchangeChanges(cursor);
+      await this.exchangeChanges();
     } catch (error) {
       if (!isCursorInvalid(error)) {
         throw error;
       }
-      const snapshot = await this.fetchSnapshot();
-      await this.storeSnapshot(snapshot, 'merge');
-      await this.exchangeChanges(snapshot.cursor);
+      await this.storeSnapshot(await this.fetchSnapshot(), 'merge');
+      await this.exchangeChanges();
     }
     return true;
   }
@@ -63,8 +62,8 @@ export class SyncSession {
     }
   }
 
-  /** Returns the first cursor, or null after asking the merge question. */
-  private async runFirstSync(): Promise<string | null> {
+  /** Returns false after asking the merge question. */
+  private async runFirstSync(): Promise<boolean> {
     const { userId } = this.scope;
     this.updateStatus({ lastPulledAt: null });
     const snapshot = await this.fetchSnapshot();
@@ -79,10 +78,10 @@ export class SyncSession {
     });
     this.updateStatus({ download: null, question });
     if (question !== null) {
-      return null;
+      return false;
     }
     this.download.clearRecords();
-    return snapshot.cursor;
+    return true;
   }
 
   private fetchSnapshot(): Promise<CloudSnapshot> {
@@ -114,12 +113,12 @@ export class SyncSession {
   }
 
   /** Pushes first, so that the pull brings the winner of each conflict. */
-  private async exchangeChanges(cursor: string): Promise<void> {
+  private async exchangeChanges(): Promise<void> {
     const { scope } = this;
     await recoverUnreadableRecords(scope);
     const { rejections, errors } = await pushChanges(scope);
     this.updateStatus({ rejections });
-    await pullChanges(scope, cursor);
+    await pullChanges(scope);
     await removeUnusedPhotos(scope.database, scope.files);
     const missingPhotoCount = await downloadMissingPhotos(scope);
     this.updateStatus({ missingPhotoCount });

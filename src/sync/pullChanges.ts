@@ -4,7 +4,7 @@ import {
   applyPulledRecords,
   listUnreadableRecords,
 } from '@/storage/pulledRecords';
-import { saveSyncState } from '@/storage/syncStateRepository';
+import { findCursor, saveSyncState } from '@/storage/syncStateRepository';
 
 import { parsePulledRecords } from './parsePulledRecords';
 import { type SyncScope, writeInScope } from './syncScope';
@@ -12,7 +12,7 @@ import { type SyncScope, writeInScope } from './syncScope';
 /** The most that the server allows. */
 export const PULL_PAGE_SIZE = 500;
 
-export type PullPage = ApiSchemas['PullResponse'];
+type PullPage = ApiSchemas['PullResponse'];
 
 /** The server's database has been restored since the cursor was issued. */
 export function isCursorInvalid(error: unknown): boolean {
@@ -22,20 +22,23 @@ export function isCursorInvalid(error: unknown): boolean {
 /** Passes each page after `cursor` to `handlePage`, before requesting the next. */
 export async function pullPages(
   { api, signal }: SyncScope,
-  cursor: string | undefined,
+  cursor: string | null,
   handlePage: (page: PullPage) => Promise<void> | void,
 ): Promise<void> {
   let page: PullPage | undefined;
   do {
-    const since: string | undefined = page?.cursor ?? cursor;
+    const since: string | undefined = page?.cursor ?? cursor ?? undefined;
     page = await api.pullRecords({ since, limit: PULL_PAGE_SIZE }, signal);
     await handlePage(page);
   } while (page.remainingCount > 0);
 }
 
 /** Each page commits together with its cursor, so an interrupted pull resumes. */
-export function pullChanges(scope: SyncScope, since: string): Promise<void> {
-  return pullPages(scope, since, async ({ records, cursor }) => {
+export async function pullChanges(scope: SyncScope): Promise<void> {
+  const since = await scope.database.read(connection =>
+    findCursor(connection, scope.userId),
+  );
+  await pullPages(scope, since, async ({ records, cursor }) => {
     if (records.length === 0) {
       return;
     }

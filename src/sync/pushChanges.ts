@@ -1,17 +1,22 @@
 import { ApiError } from '@/api/ApiError';
+import type { ApiSchemas } from '@/api/apiTypes';
+import type { Transaction } from '@/storage/database';
 import {
-  acknowledgeVersions,
+  acknowledgeRecords,
+  formatRecordKey,
   listPendingKeys,
   listSyncRecords,
 } from '@/storage/pendingRecords';
+import { countUnreadableRecords } from '@/storage/pulledRecords';
 import type { SyncRecord } from '@/storage/syncRecord';
+import { findCursor, saveSyncState } from '@/storage/syncStateRepository';
 
 import { uploadPhoto } from './photoTransfer';
 import { type SyncScope, throwIfAborted, writeInScope } from './syncScope';
 import type { Rejection } from './syncStatus';
 
 /** Below the server's limit of 500, so that a batch fits the timeout on a slow uplink. */
-export const PUSH_BATCH_SIZE = 200;
+const PUSH_BATCH_SIZE = 200;
 
 export interface PushResult {
   rejections: Rejection[];
@@ -44,27 +49,49 @@ async function uploadPhotos(
   return readyRecords;
 }
 
+/**
+ * Moves the cursor past a push that no unpulled write precedes, so that the pull
+ * does not bring the same records back. An unreadable record prevents this,
+ * because only the pull removes one that the push has replaced.
+ */
+async function skipPushedRecords(
+  transaction: Transaction,
+  ownerUserId: string,
+  { previousCursor, cursor }: ApiSchemas['PushResponse'],
+): Promise<void> {
+  const { connection } = transaction;
+  if (
+    (await findCursor(connection, ownerUserId)) === previousCursor &&
+    (await countUnreadableRecords(connection)) === 0
+  ) {
+    await saveSyncState(transaction, { ownerUserId, cursor });
+  }
+}
+
 async function pushBatch(
   scope: SyncScope,
   records: SyncRecord[],
   result: PushResult,
 ): Promise<void> {
   try {
-    const { accepted, rejected } = await scope.api.pushRecords(
-      { records },
-      scope.signal,
-    );
-    for (const { index, reason } of rejected) {
+    const response = await scope.api.pushRecords({ records }, scope.signal);
+    for (const { index, reason } of response.rejected) {
       const record = records[index];
       if (record) {
         result.rejections.push({ record, reason });
       }
     }
-    await writeInScope(scope, transaction =>
-      acknowledgeVersions(transaction, accepted),
-    );
+    const acceptedKeys = new Set(response.accepted.map(formatRecordKey));
+    await writeInScope(scope, async transaction => {
+      await acknowledgeRecords(
+        transaction,
+        records.filter(record => acceptedKeys.has(formatRecordKey(record))),
+      );
+      await skipPushedRecords(transaction, scope.userId, response);
+    });
   } catch (error) {
     if (error instanceof ApiError && error.code === 'storage_limit_exceeded') {
+      // The server has stored the batch's edits and deletes, and the pull clears their flags.
       result.errors.push(error);
     } else {
       throw error;

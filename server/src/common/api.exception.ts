@@ -27,7 +27,9 @@ export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
 export const apiErrorSchema = z
   .object({
-    code: z.enum(Object.keys(STATUS_BY_ERROR_CODE)).meta({ id: 'ErrorCode' }),
+    code: z
+      .enum(Object.keys(STATUS_BY_ERROR_CODE))
+      .meta({ id: 'ErrorCode', 'x-http-statuses': STATUS_BY_ERROR_CODE }),
     message: z.string().describe('For developers. The app shows its own text.'),
     retryAfterSeconds: z.int().optional().describe('Set with `rate_limited`.'),
   })

@@ -11,7 +11,7 @@ import {
 
 /** An error is returned, because a thrown one loses its class between threads. */
 export type PreparedPush =
-  | { batch: EncodedBatch; responseJson: string }
+  | { batch: EncodedBatch; acceptedJson: string; rejectedJson: string }
   | { errorCode: ErrorCode; message: string };
 
 function parseJson(bytes: Uint8Array): unknown {
@@ -37,13 +37,16 @@ export default function preparePush(body: Uint8Array): PreparedPush {
     };
   }
   const { validRecords, rejected } = validateBatch(values);
-  const accepted = validRecords.map(({ type, id, updatedAt }) => ({
-    type,
-    id,
-    updatedAt,
-  }));
+  const accepted: PushResponse['accepted'] = validRecords.map(
+    ({ type, id, updatedAt }) => ({
+      type,
+      id,
+      updatedAt,
+    }),
+  );
   return {
     batch: encodeBatch(selectNewestVersions(validRecords)),
-    responseJson: JSON.stringify({ accepted, rejected } satisfies PushResponse),
+    acceptedJson: JSON.stringify(accepted),
+    rejectedJson: JSON.stringify(rejected),
   };
 }

@@ -21,30 +21,36 @@ export function encodeBatch(records: SyncRecord[]): EncodedBatch {
   };
 }
 
-export type UpsertResult = { recordCount: number };
+export type UpsertResult = { revision: number; recordCount: number };
+
+/** `storedRecords` leaves out the records whose id the account does not have. */
+export type UpsertScope = 'allRecords' | 'storedRecords';
 
 /**
- * Stores each record that is strictly newer, numbered from `user.revision`, and
+ * Stores each record that is strictly newer, numbered from `revision`, and
  * advances the user's counters. The caller holds the lock on the user's row, so
  * revisions commit in order. Returns no row if nothing was stored.
  */
 export function buildUpsertQuery(
-  user: Pick<User, 'id' | 'revision'>,
+  { id: userId, revision }: Pick<User, 'id' | 'revision'>,
   { types, ids, updateTimes, bodies }: EncodedBatch,
+  scope: UpsertScope,
 ): SQL {
+  const isStored = sql`exists (
+    select from records
+    where user_id = ${userId} and type = batch.type and id = batch.id)`;
   // `xmax` is 0 in a row that the upsert inserted, and not in one it updated.
   return sql`
     with stored as (
       insert into records (user_id, type, id, updated_at_ms, body, revision)
-      select ${user.id}, type, id, updated_at_ms, body, ${
-    user.revision
-  } + ordinal
+      select ${userId}, type, id, updated_at_ms, body, ${revision} + ordinal
       from rows from (
         unnest(${sql.param(types)}::record_type[]),
         unnest(${sql.param(ids)}::uuid[]),
         unnest(${sql.param(updateTimes)}::bigint[]),
         json_array_elements(${bodies}::json)
       ) with ordinality as batch (type, id, updated_at_ms, body, ordinal)
+      where ${scope === 'storedRecords' ? isStored : sql`true`}
       on conflict (user_id, type, id) do update
       set updated_at_ms = excluded.updated_at_ms,
         body = excluded.body,
@@ -55,8 +61,8 @@ export function buildUpsertQuery(
     update users
     set revision = (select max(revision) from stored),
       record_count = record_count + (select count(*) from stored where is_inserted)
-    where id = ${user.id} and exists (select from stored)
-    returning record_count as "recordCount"`;
+    where id = ${userId} and exists (select from stored)
+    returning revision::float8, record_count as "recordCount"`;
 }
 
 export type PageResult = {

@@ -36,6 +36,14 @@ export const pushResponseSchema = z
   .object({
     accepted: z.array(acceptedRecordSchema),
     rejected: z.array(rejectedRecordSchema),
+    previousCursor: z
+      .string()
+      .describe("The cursor of the account's last write before this push."),
+    cursor: z
+      .string()
+      .describe(
+        'The cursor after this push. A client that has pulled up to `previousCursor` can continue from here, and so skips its own records.',
+      ),
   })
   .meta({ id: 'PushResponse' });
 export type PushResponse = z.infer<typeof pushResponseSchema>;

@@ -21,10 +21,13 @@ import {
   type EncodedBatch,
   type PageResult,
   type UpsertResult,
+  type UpsertScope,
 } from './record.queries.js';
-import type { PullQuery } from './sync.dto.js';
+import type { PullQuery, PushResponse } from './sync.dto.js';
 
 const WORKER_COUNT = 2;
+
+type PushCursors = Pick<PushResponse, 'previousCursor' | 'cursor'>;
 
 @Injectable()
 export class SyncService implements OnModuleInit, OnApplicationShutdown {
@@ -45,8 +48,11 @@ export class SyncService implements OnModuleInit, OnApplicationShutdown {
     if ('errorCode' in push) {
       throw new ApiException(push.errorCode, push.message);
     }
-    await this.storeBatch(userId, push.batch);
-    return push.responseJson;
+    const { previousCursor, cursor } = await this.storeBatch(
+      userId,
+      push.batch,
+    );
+    return `{"accepted":${push.acceptedJson},"rejected":${push.rejectedJson},"previousCursor":"${previousCursor}","cursor":"${cursor}"}`;
   }
 
   /** Returns a serialized `PullResponse`. The stored JSON is not parsed on the way. */
@@ -78,22 +84,46 @@ export class SyncService implements OnModuleInit, OnApplicationShutdown {
     await this.workerPool.destroy();
   }
 
-  /** An account at its limit can still edit and delete the records that it has. */
-  private async storeBatch(userId: string, batch: EncodedBatch): Promise<void> {
+  /** A batch that passes the record limit fails, but its edits and deletes are stored. */
+  private async storeBatch(
+    userId: string,
+    batch: EncodedBatch,
+  ): Promise<PushCursors> {
+    try {
+      return await this.upsertRecords(userId, batch, 'allRecords');
+    } catch (error) {
+      if (
+        error instanceof ApiException &&
+        error.code === 'storage_limit_exceeded'
+      ) {
+        await this.upsertRecords(userId, batch, 'storedRecords');
+      }
+      throw error;
+    }
+  }
+
+  private upsertRecords(
+    userId: string,
+    batch: EncodedBatch,
+    scope: UpsertScope,
+  ): Promise<PushCursors> {
     const limit = this.config.MAX_RECORDS_PER_ACCOUNT;
-    await this.database.runTransaction(async transaction => {
+    return this.database.runTransaction(async transaction => {
       const user = await lockUser(transaction, userId);
-      const {
-        rows: [result],
-      } = await transaction.execute<UpsertResult>(
-        buildUpsertQuery(user, batch),
+      const { rows } = await transaction.execute<UpsertResult>(
+        buildUpsertQuery(user, batch, scope),
       );
-      if (result && result.recordCount > Math.max(limit, user.recordCount)) {
+      const { revision, recordCount } = rows[0] ?? user;
+      if (recordCount > Math.max(limit, user.recordCount)) {
         throw new ApiException(
           'storage_limit_exceeded',
-          `The account would hold ${result.recordCount} records; the limit is ${limit}.`,
+          `The account would hold ${recordCount} records; the limit is ${limit}.`,
         );
       }
+      return {
+        previousCursor: formatCursor(user, user.revision),
+        cursor: formatCursor(user, revision),
+      };
     });
   }
 }
