@@ -7,4 +7,11 @@ module.exports = {
   ],
   // Metro and Vite implement `import()`; Jest's CommonJS runtime does not.
   env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+  overrides: [
+    {
+      // Metro rejects the `import(url)` with which zip.js would load a custom codec.
+      test: fileName => Boolean(fileName?.includes('@zip.js')),
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
+  ],
 };

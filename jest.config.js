@@ -10,6 +10,7 @@ const esmPackages = [
   'p-limit',
   'react-error-boundary',
   'react-native',
+  'saxen',
   'standard-navigation',
   'uuid',
   'yocto-queue',

@@ -1,5 +1,6 @@
 import JSZip from 'jszip';
 
+import { MAX_FILE_BYTES } from '@/backup/backupFormat';
 import { createBackup, shareBackup } from '@/backup/createBackup';
 
 import {
@@ -31,6 +32,20 @@ test('the archive holds the manifest, the data and the photos', async () => {
   const { names } = await openArchive(context);
 
   expect(names).toEqual(['manifest.json', 'data.json', PHOTO_URI]);
+});
+
+test('content above the file size limit is compressed to fit', async () => {
+  const context = await createTestContext({
+    player: [buildPlayer({ photoUri: PHOTO_URI })],
+  });
+  await context.platform.files.writeFile(
+    PHOTO_URI,
+    new Uint8Array(MAX_FILE_BYTES),
+  );
+
+  const { bytes } = await createBackup(context);
+
+  expect(bytes.length).toBeLessThan(MAX_FILE_BYTES);
 });
 
 test('the manifest counts every array', async () => {

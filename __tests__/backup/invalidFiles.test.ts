@@ -138,6 +138,12 @@ describe('limits', () => {
     expect(await getMessage(bytes)).toMatch('damaged');
   });
 
+  test('an entry that is shorter than declared is refused', async () => {
+    const bytes = patchHeader(zipMinimalFile(), EXPANDED_SIZE_OFFSET, 100_000);
+
+    expect(await getMessage(bytes)).toMatch('damaged');
+  });
+
   test('too many entries are refused', async () => {
     const entries = { ...Array(MAX_ENTRY_COUNT + 1).fill('') };
 

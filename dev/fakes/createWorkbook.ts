@@ -33,9 +33,13 @@ function createSheetXml(rows: CellValue[][]): string {
   return `<worksheet><sheetData>${rowXml.join('')}</sheetData></worksheet>`;
 }
 
-/** Returns a minimal XLSX file. Each sheet is a list of rows, or its XML. */
+/**
+ * Returns a minimal XLSX file. Each sheet is a list of rows, or its XML.
+ * `partsByPath` adds or replaces other entries.
+ */
 export function createWorkbook(
   sheetsByName: Record<string, CellValue[][] | string | Uint8Array>,
+  partsByPath: Record<string, string> = {},
 ): Promise<Uint8Array> {
   const namespace =
     'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
@@ -50,7 +54,7 @@ export function createWorkbook(
     sheetList += `<sheet name="${name}" r:id="id${index}"/>`;
     relationships += `<Relationship Id="id${index}" Type="${namespace}/worksheet" Target="worksheets/sheet${index}.xml"/>`;
   });
-  return zip
+  zip
     .file(
       'xl/workbook.xml',
       `<workbook><sheets>${sheetList}</sheets></workbook>`,
@@ -62,6 +66,7 @@ export function createWorkbook(
     .file(
       'xl/styles.xml',
       '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
-    )
-    .generateAsync({ type: 'uint8array', compression: 'DEFLATE' });
+    );
+  Object.entries(partsByPath).forEach(([path, xml]) => zip.file(path, xml));
+  return zip.generateAsync({ type: 'uint8array', compression: 'DEFLATE' });
 }

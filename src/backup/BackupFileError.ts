@@ -1,20 +1,18 @@
 import type { z } from 'zod';
 
+import type { ZipProblem } from '@/zip/ZipError';
+
 import type { CollectionName } from './backupFormat';
 
 export type BackupFileProblem =
   | {
       reason:
-        | 'notZip'
-        | 'truncated'
-        | 'encrypted'
-        | 'corrupted'
+        | ZipProblem
         | 'notBackup'
         | 'multipleBackups'
         | 'newerFormat'
         | 'fileTooLarge'
         | 'contentTooLarge'
-        | 'tooManyEntries'
         | 'tooManyRecords';
     }
   | { reason: 'invalidJson' | 'missingPart' | 'invalidPart'; part: string }

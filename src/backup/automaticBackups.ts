@@ -38,11 +38,7 @@ export async function writeAutomaticBackup(
   if (sumRecordCounts(await context.database.read(countRecordsByType)) === 0) {
     return null;
   }
-  const { exportedAt, bytes } = await createBackup(
-    context,
-    reportProgress,
-    'STORE',
-  );
+  const { exportedAt, bytes } = await createBackup(context, reportProgress);
 
   // Pruning comes first, so a backup that is being restored outlives a failure.
   const listedBackups = await listAutomaticBackups(files);

@@ -1,6 +1,7 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 
 import type { AppContext } from '@/appContext';
+import { sumLengths } from '@/bytes';
 import { toCalendarDate } from '@/domain/calendarDate';
 import {
   createProgressReporter,
@@ -11,10 +12,12 @@ import {
 import type { ShareOutcome } from '@/platform/sharingServices';
 import { listPhotoUris } from '@/storage/backupQueries';
 import type { Connection } from '@/storage/database';
+import { writeZip } from '@/zip/writeZip';
 
 import { assertWithinLimit } from './BackupFileError';
 import {
   BACKUP_FORMAT,
+  BYTES_PER_MEGABYTE,
   DATA_ENTRY,
   MANIFEST_ENTRY,
   MAX_ENTRY_COUNT,
@@ -22,7 +25,12 @@ import {
   MAX_FILE_BYTES,
 } from './backupFormat';
 import { serializeData } from './serializeData';
-import { writeZip, type ZipCompression } from './zipWriter';
+
+/**
+ * Compression takes several times as long as the rest of a backup, so it is used only
+ * to stay within the file size limit. The margin is for the zip headers.
+ */
+const MAX_UNCOMPRESSED_BYTES = MAX_FILE_BYTES - BYTES_PER_MEGABYTE;
 
 export type BackupContext = Pick<
   AppContext,
@@ -65,23 +73,21 @@ async function readSnapshot(
 export async function createBackup(
   context: BackupContext,
   reportProgress: ProgressReporter = createProgressReporter(),
-  compression: ZipCompression = 'DEFLATE',
 ): Promise<BackupFile> {
   // One database task, so that no write or photo cleanup runs between its reads.
   const { exportedAt, entries } = await context.database.read(connection =>
-    readSnapshot(context, connection, scaleProgress(reportProgress, 0, 0.4)),
+    readSnapshot(context, connection, scaleProgress(reportProgress, 0, 0.8)),
   );
-  const expandedByteCount = [...entries.values()].reduce(
-    (sum, bytes) => sum + bytes.length,
-    0,
-  );
+  const expandedByteCount = sumLengths([...entries.values()]);
   assertWithinLimit(entries.size, MAX_ENTRY_COUNT, 'tooManyEntries');
   assertWithinLimit(expandedByteCount, MAX_EXPANDED_BYTES, 'contentTooLarge');
   const bytes = await writeZip(
     entries,
-    new Date(exportedAt),
-    scaleProgress(reportProgress, 0.4, 1),
-    compression,
+    {
+      date: new Date(exportedAt),
+      isCompressed: expandedByteCount > MAX_UNCOMPRESSED_BYTES,
+    },
+    scaleProgress(reportProgress, 0.8, 1),
   );
   assertWithinLimit(bytes.length, MAX_FILE_BYTES, 'fileTooLarge');
   return { exportedAt, bytes };

@@ -1,6 +1,6 @@
-import { TextDecoder as Utf8Decoder } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
 
+import { decodeUtf8 } from '@/decodeUtf8';
 import { timestampSchema } from '@/domain/fields';
 import type { PickedDocument } from '@/platform/pickerServices';
 import {
@@ -9,6 +9,13 @@ import {
   type ProgressReporter,
   scaleProgress,
 } from '@/progress';
+import {
+  openZip,
+  readEntry,
+  sumExpandedBytes,
+  type ZipEntry,
+} from '@/zip/readZip';
+import { ZipError } from '@/zip/ZipError';
 
 import { assertWithinLimit, BackupFileError } from './BackupFileError';
 import {
@@ -16,14 +23,12 @@ import {
   BACKUP_FORMAT,
   DATA_ENTRY,
   MANIFEST_ENTRY,
+  MAX_ENTRY_COUNT,
+  MAX_EXPANDED_BYTES,
   MAX_FILE_BYTES,
 } from './backupFormat';
 import { parseData } from './parseData';
 import { readPhotos } from './readPhotos';
-import type { ZipEntry } from './zipDirectory';
-import { openZip, readEntry } from './zipReader';
-
-const DECODE_BLOCK_BYTES = 64 * 1024;
 
 const jsonObjectSchema = z.record(z.string(), z.unknown());
 
@@ -52,21 +57,6 @@ function getBackupEntries(
   );
 }
 
-/** Drops a leading BOM, and throws on invalid UTF-8. */
-async function decodeText(
-  bytes: Uint8Array,
-  reportProgress: ProgressReporter,
-): Promise<string> {
-  const decoder = new Utf8Decoder('utf-8', { fatal: true });
-  const parts = [];
-  for (let start = 0; start < bytes.length; start += DECODE_BLOCK_BYTES) {
-    const block = bytes.subarray(start, start + DECODE_BLOCK_BYTES);
-    parts.push(decoder.decode(block, { stream: true }));
-    await reportProgress(start / bytes.length);
-  }
-  return [...parts, decoder.decode()].join('');
-}
-
 async function readJsonEntry(
   entries: Map<string, ZipEntry>,
   name: string,
@@ -78,8 +68,13 @@ async function readJsonEntry(
   }
   const bytes = await readEntry(entry, scaleProgress(reportProgress, 0, 0.8));
   try {
-    const text = await decodeText(bytes, scaleProgress(reportProgress, 0.8, 1));
-    return jsonObjectSchema.parse(JSON.parse(text));
+    const blocks: string[] = [];
+    await decodeUtf8(
+      bytes,
+      text => blocks.push(text),
+      scaleProgress(reportProgress, 0.8, 1),
+    );
+    return jsonObjectSchema.parse(JSON.parse(blocks.join('')));
   } catch {
     throw new BackupFileError({ reason: 'invalidJson', part: name });
   }
@@ -103,24 +98,26 @@ function parseManifest({
   return timestamp;
 }
 
-/** Reads and validates a whole file, and changes nothing. Throws `BackupFileError`. */
-export async function readBackup(
-  file: Pick<PickedDocument, 'byteCount' | 'readBytes'>,
-  onProgress?: ProgressListener,
+async function readArchive(
+  bytes: Uint8Array,
+  reportProgress: ProgressReporter,
 ): Promise<Backup> {
-  assertWithinLimit(file.byteCount, MAX_FILE_BYTES, 'fileTooLarge');
-  const bytes = await file.readBytes();
-  const reportProgress = createProgressReporter(onProgress);
   const createStep = (start: number, end: number): ProgressReporter =>
     scaleProgress(reportProgress, start, end);
 
-  const entries = getBackupEntries(openZip(bytes));
+  const allEntries = await openZip(bytes, MAX_ENTRY_COUNT);
+  assertWithinLimit(
+    sumExpandedBytes(allEntries.values()),
+    MAX_EXPANDED_BYTES,
+    'contentTooLarge',
+  );
+  const entries = getBackupEntries(allEntries);
   const exportedAt = parseManifest(
     await readJsonEntry(entries, MANIFEST_ENTRY, createStep(0, 0.05)),
   );
   const data = await parseData(
-    await readJsonEntry(entries, DATA_ENTRY, createStep(0.05, 0.5)),
-    createStep(0.5, 0.95),
+    await readJsonEntry(entries, DATA_ENTRY, createStep(0.05, 0.3)),
+    createStep(0.3, 0.95),
   );
   const { players, photos } = await readPhotos(
     entries,
@@ -129,4 +126,20 @@ export async function readBackup(
   );
   const records = { ...data.records, player: players };
   return { ...data, records, exportedAt, photos };
+}
+
+/** Reads and validates a whole file, and changes nothing. Throws `BackupFileError`. */
+export async function readBackup(
+  file: Pick<PickedDocument, 'byteCount' | 'readBytes'>,
+  onProgress?: ProgressListener,
+): Promise<Backup> {
+  assertWithinLimit(file.byteCount, MAX_FILE_BYTES, 'fileTooLarge');
+  const bytes = await file.readBytes();
+  try {
+    return await readArchive(bytes, createProgressReporter(onProgress));
+  } catch (error) {
+    throw error instanceof ZipError
+      ? new BackupFileError({ reason: error.problem })
+      : error;
+  }
 }

@@ -3,9 +3,7 @@ import { v5 as createNameUuid } from 'uuid';
 import { photoUriSchema, type Player } from '@/domain/player';
 import type { ProgressReporter } from '@/progress';
 import { PHOTO_DIRECTORY } from '@/storage/photoStorage';
-
-import type { ZipEntry } from './zipDirectory';
-import { readEntry } from './zipReader';
+import { readEntry, type ZipEntry } from '@/zip/readZip';
 
 /**
  * Returns the storage path of a photo. No text from the file reaches it unless
@@ -48,7 +46,7 @@ export async function readPhotos(
     const entryName = `${PHOTO_DIRECTORY}/${fileName}`;
     const entry = entries.get(entryName.normalize());
     const photoUri = getStoragePath(player.id, entryName, entry);
-    if (entry?.byteCount) {
+    if (entry?.uncompressedSize) {
       const bytes =
         bytesByEntry.get(entry) ??
         (await readEntry(entry, () => reportProgress(index / players.length)));

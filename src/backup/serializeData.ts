@@ -1,6 +1,7 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { asc, gt } from 'drizzle-orm';
 
+import { concatenateChunks } from '@/bytes';
 import { type Game, getGameResult } from '@/domain/game';
 import { RECORD_TYPES, type RecordType } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
@@ -19,7 +20,6 @@ import {
   type CollectionName,
   MAX_RECORD_COUNT,
 } from './backupFormat';
-import { concatenateChunks } from './concatenateChunks';
 
 const PAGE_SIZE = 100;
 

@@ -40,9 +40,12 @@ function findValue<Value>(
   return patterns.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 }
 
-/** Composes Hangul that macOS saved as separate jamo, and replaces no-break spaces. */
+/** Composes Hangul that macOS saved as separate jamo, and unifies spaces and line ends. */
 export function normalizeText(text: string): string {
-  return text.normalize('NFC').replace(/\u00a0/g, ' ');
+  return text
+    .normalize('NFC')
+    .replace(/\u00a0/g, ' ')
+    .replace(/\r\n?/g, '\n');
 }
 
 /** A dash or "N/A" in place of a number. */

@@ -2,7 +2,7 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { TFunction } from 'i18next';
 import Papa from 'papaparse';
 
-import { concatenateChunks } from '@/backup/concatenateChunks';
+import { concatenateChunks } from '@/bytes';
 import type { RecordsByType } from '@/domain/records';
 import type { Language } from '@/domain/settings';
 import {

@@ -37,7 +37,7 @@ function detectDelimiter(text: string): string | undefined {
 }
 
 export function readCsv(bytes: Uint8Array): string[][] {
-  const text = normalizeText(decodeText(bytes)).replace(/\r\n?/g, '\n');
+  const text = normalizeText(decodeText(bytes));
   if (text.includes('\0')) {
     throw new SpreadsheetFileError('unsupported');
   }

@@ -1,6 +1,7 @@
-import { hasZipSignature } from '@/backup/zipReader';
+import { hasSignature } from '@/bytes';
 import type { PickedDocument } from '@/platform/pickerServices';
-import type { ProgressReporter } from '@/progress';
+import { type ProgressReporter, scaleProgress } from '@/progress';
+import { hasZipSignature } from '@/zip/readZip';
 
 import { MAX_SPREADSHEET_BYTES } from './limits';
 import { SpreadsheetFileError } from './SpreadsheetFileError';
@@ -20,11 +21,11 @@ async function readSheets(
   bytes: Uint8Array,
   reportProgress: ProgressReporter,
 ): Promise<Sheet[]> {
-  if (COMPOUND_FILE_SIGNATURE.every((byte, index) => bytes[index] === byte)) {
+  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) {
     throw new SpreadsheetFileError('legacyOrEncrypted');
   }
   if (hasZipSignature(bytes)) {
-    const { readXlsx } = await import('./readXlsx');
+    const { readXlsx } = await import('./xlsx/readXlsx');
     return readXlsx(bytes, reportProgress);
   }
   const { readCsv } = await import('./readCsv');
@@ -39,7 +40,10 @@ export async function readSpreadsheet(
   if (file.byteCount > MAX_SPREADSHEET_BYTES) {
     throw new SpreadsheetFileError('fileTooLarge');
   }
-  const sheets = await readSheets(await file.readBytes(), reportProgress);
+  const sheets = await readSheets(
+    await file.readBytes(),
+    scaleProgress(reportProgress, 0, 0.9),
+  );
   await reportProgress(0.9);
   const tables = sheets.flatMap(sheet => findTable(sheet) ?? []);
   if (tables.length === 0) {

@@ -1,0 +1,145 @@
+import { createProgressReporter } from '@/progress';
+import { readXlsx } from '@/spreadsheet/xlsx/readXlsx';
+
+import { createWorkbook } from '../../dev/fakes/createWorkbook';
+import { convertFile, readTables } from './spreadsheetSupport';
+
+const HEADER = ['Date', 'Opp', 'IP'];
+
+/** Returns the rows of a sheet whose `<sheetData>` holds `rowsXml`. */
+async function readRows(rowsXml, partsByPath = {}) {
+  const file = await createWorkbook(
+    { Games: `<worksheet><sheetData>${rowsXml}</sheetData></worksheet>` },
+    partsByPath,
+  );
+  const [sheet] = await readXlsx(file, createProgressReporter());
+  return sheet.rows;
+}
+
+async function readCell(cellXml, partsByPath = {}) {
+  const rows = await readRows(`<row>${cellXml}</row>`, partsByPath);
+  return rows[0]?.[0] ?? '';
+}
+
+describe('a cell', () => {
+  test.each([
+    ['a binary fraction', '<c><v>6.0999999999999996</v></c>', '6.1'],
+    ['a formula', '<c><f>B1+C1</f><v>5</v></c>', '5'],
+    ['a text formula', '<c t="str"><f>"W"</f><v>W</v></c>', 'W'],
+    ['an error', '<c t="e"><f>1/0</f><v>#DIV/0!</v></c>', ''],
+    ['a boolean', '<c t="b"><v>1</v></c>', 'TRUE'],
+    ['a serial date', '<c s="1"><v>46117.75</v></c>', '2026-04-05'],
+    ['an ISO date', '<c t="d"><v>2026-04-05T18:00:00</v></c>', '2026-04-05'],
+    ['a date format and no value', '<c s="1"><v></v></c>', ''],
+    ['a namespace prefix', '<x:c><x:v>4</x:v></x:c>', '4'],
+  ])('with %s is read', async (_, cellXml, expectedText) => {
+    expect(await readCell(cellXml)).toBe(expectedText);
+  });
+
+  test.each([
+    ['several runs', '<r><t>River </t></r><r><t>Cats</t></r>', 'River Cats'],
+    ['a phonetic guide', '<t>巨人</t><rPh><t>キョジン</t></rPh>', '巨人'],
+    ['character references', '<t>A&amp;M &#129417;</t>', 'A&M 🦉'],
+    ['CDATA', '<t><![CDATA[A&amp;M]]></t>', 'A&amp;M'],
+    ['an escaped line end', '<t>Rain_x000D_\nWind</t>', 'Rain\nWind'],
+  ])(
+    'with %s in a shared string is read',
+    async (_, stringXml, expectedText) => {
+      const text = await readCell('<c t="s"><v>1</v></c>', {
+        'xl/sharedStrings.xml': `<sst><si><t>Date</t></si><si>${stringXml}</si></sst>`,
+      });
+
+      expect(text).toBe(expectedText);
+    },
+  );
+
+  test('that names a missing shared string makes the file unreadable', async () => {
+    await expect(readCell('<c t="s"><v>0</v></c>')).rejects.toMatchObject({
+      problem: 'corrupted',
+    });
+  });
+
+  test.each([
+    ['a built-in Korean date format', 31, '2026-04-05'],
+    ['a custom date format', 176, '2026-04-05'],
+    ['a custom number format', 177, '46117'],
+  ])('with %s is read as it shows', async (_, formatId, expectedText) => {
+    const text = await readCell('<c s="1"><v>46117</v></c>', {
+      'xl/styles.xml': `<styleSheet>
+        <numFmts>
+          <numFmt numFmtId="176" formatCode="m&quot;월&quot; d&quot;일&quot;"/>
+          <numFmt numFmtId="177" formatCode="0&quot; days&quot;"/>
+        </numFmts>
+        <cellStyleXfs><xf numFmtId="0"/></cellStyleXfs>
+        <cellXfs><xf numFmtId="0"/><xf numFmtId="${formatId}"/></cellXfs>
+      </styleSheet>`,
+    });
+
+    expect(text).toBe(expectedText);
+  });
+
+  test('with a date in the 1904 system is read', async () => {
+    const text = await readCell('<c s="1"><v>44655</v></c>', {
+      'xl/workbook.xml':
+        '<workbook><workbookPr date1904="1"/><sheets><sheet name="Games" r:id="id0"/></sheets></workbook>',
+    });
+
+    expect(text).toBe('2026-04-05');
+  });
+});
+
+test('skipped rows and columns are empty', async () => {
+  const rows = await readRows(
+    '<row r="1"><c r="A1"><v>1</v></c></row><row r="3"><c r="C3"><v>2</v></c></row>',
+  );
+
+  expect(rows).toEqual([['1', '', ''], [], ['', '', '2']]);
+});
+
+test('an empty formatted cell past the limits is ignored', async () => {
+  const rows = await readRows(
+    '<row><c><v>1</v></c></row><row r="1048576"><c r="XFD1048576" s="1"/></row>',
+  );
+
+  expect(rows).toEqual([['1']]);
+});
+
+test.each([
+  [7, 4],
+  [25, 3],
+])(
+  'the score %d:%d that Excel stored as a time is read',
+  async (teamScore, oppScore) => {
+    const time = new Date(Date.UTC(1899, 11, 30, teamScore, oppScore));
+    const file = await createWorkbook({
+      Games: [
+        ['Date', 'Opp', 'Score'],
+        ['2026-04-05', 'Owls', time],
+      ],
+    });
+
+    const { games } = await convertFile(file);
+
+    expect(games).toMatchObject([{ teamScore, oppScore }]);
+  },
+);
+
+test('only the sheets that hold a table are offered', async () => {
+  const rows = [HEADER, ['2026-04-05', 'Owls', 6]];
+
+  const tables = await readTables(
+    await createWorkbook({ Cover: [['My games']], Spring: rows, Fall: rows }),
+  );
+
+  expect(tables.map(table => table.name)).toEqual(['Spring', 'Fall']);
+});
+
+test('a sheet that spans many blocks is read whole', async () => {
+  const rows = Array(4000).fill(['2026-04-05', '아울스 & 캣츠', '6']);
+
+  const [table] = await readTables(
+    await createWorkbook({ Games: [HEADER, ...rows] }),
+  );
+
+  expect(table.rows.map(row => row.cells)).toEqual(rows);
+});

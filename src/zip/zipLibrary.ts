@@ -1,0 +1,19 @@
+// zip.js needs web streams and TextDecoder as globals, and Hermes has neither.
+import 'web-streams-polyfill/polyfill';
+
+import { TextDecoder as TextDecoderPolyfill } from '@exodus/bytes/encoding-lite.js';
+// The package's React Native build, named so that tests and the preview run it too.
+import * as zip from '@zip.js/zip.js/index-native.cjs';
+
+if (!('TextDecoder' in globalThis)) {
+  Object.assign(globalThis, { TextDecoder: TextDecoderPolyfill });
+}
+
+zip.configure({
+  useWebWorkers: false,
+  useCompressionStream: false,
+  // zip.js awaits `onprogress` once per chunk, so this bounds the work between frames.
+  chunkSize: 16 * 1024,
+});
+
+export { zip };
