@@ -76,6 +76,40 @@ test('a corrected column changes the preview', async () => {
   expect(await screen.findByText('2-for-4')).toBeVisible();
 });
 
+test('missing columns are named, with a button that opens the columns', async () => {
+  await chooseFile(['When,Who,AB,H', 'first,Owls,4,2']);
+  await screen.findByText('No columns were found for Date, Opponent.');
+
+  await pressButton('Match columns');
+
+  expect(await screen.findByRole('button', { name: /^When/ })).toBeVisible();
+});
+
+describe('a pitching sheet', () => {
+  const records = {
+    game: [buildGame({ date: '2026-04-05', opponent: 'Owls' })],
+  };
+  const lines = ['Date,Opp,IP,ER', '2026-04-05,Owls,6,2'];
+
+  test('reports a line for a stored game as an update', async () => {
+    await chooseFile(lines, records);
+
+    await pressButton('Update 1 game');
+
+    expect(await screen.findByText('1 game updated')).toBeVisible();
+  });
+
+  test('counts new and updated games apart', async () => {
+    await chooseFile([...lines, '2026-04-12,Cats,5,1'], records);
+
+    await pressButton('Add 1 and update 1');
+
+    expect(
+      await screen.findByText('1 game added 1 game updated'),
+    ).toBeVisible();
+  });
+});
+
 test('an import can be undone', async () => {
   const context = await chooseFile([HEADER, '2026-04-05,Owls,4,2']);
   await pressButton('Add 1 game');

@@ -58,7 +58,11 @@ export function useImportGames(
       preview,
       createProgressReporter(setProgress),
     );
-    sessionStore.setState({ lastImport: { fileName, ...result } });
+    // A sync since the preview can leave nothing to add.
+    const hasChanges = result.gameIds.length + result.addedLines.length > 0;
+    sessionStore.setState({
+      lastImport: hasChanges ? { fileName, ...result } : null,
+    });
     selectPlayer(preview.playerId);
   });
 }

@@ -29,8 +29,9 @@ export const importReview = defineMessages({
     columnsNote: 'Tap a column to change what it means.',
     unnamedColumn: 'Column {{number}}',
     notImported: 'Not imported',
-    missingColumn:
-      'No "{{name}}" column was found. Open Columns and choose it.',
+    missingColumns_one: 'No column was found for {{names}}.',
+    missingColumns_other: 'No columns were found for {{names}}.',
+    chooseColumns: 'Match columns',
     missingHits:
       'No hits column was found, so every game has 0 hits. You can choose one in Columns.',
     missingRuns:
@@ -38,19 +39,20 @@ export const importReview = defineMessages({
     missingEarnedRuns:
       'No earned runs column was found, so every run counts as earned.',
     missingScores: 'A win or a loss is kept only when the row has its score.',
-    answerFirst: 'Answer the questions above to see your games.',
+    answerFirst: 'Answer the questions to see your games.',
     checking: 'Checking your rows',
     newGames: 'To add',
+    updatedGames: 'To update',
     storedGames: 'Already here',
-    refused: "Can't be added",
+    refused: "Can't add",
     lineAdditions_one:
       '{{count, number}} row adds its batting or pitching to a game you already have.',
     lineAdditions_other:
       '{{count, number}} rows add their batting or pitching to games you already have.',
-    similar_one: 'Also add {{count, number}} look-alike game',
-    similar_other: 'Also add {{count, number}} look-alike games',
+    similar_one: 'Add {{count, number}} look-alike as a new game',
+    similar_other: 'Add {{count, number}} look-alikes as new games',
     similarNote:
-      'Same day and opponent as a game you have, but other numbers. Turn on for a doubleheader.',
+      'Same day and opponent as a game you have. Turn on for a doubleheader.',
     refusedTitle: "Rows that can't be added",
     refusedNote:
       "Fix them in your file and import it again. Games you already have won't be added twice.",
@@ -58,9 +60,13 @@ export const importReview = defineMessages({
     showMore: 'Show more ({{total, number}} left)',
     firstGames: 'First games',
     totals: 'Totals',
-    submit_one: 'Add {{count, number}} game',
-    submit_other: 'Add {{count, number}} games',
-    submitPending: 'Add games',
+    add_one: 'Add {{count, number}} game',
+    add_other: 'Add {{count, number}} games',
+    addPending: 'Add games',
+    update_one: 'Update {{count, number}} game',
+    update_other: 'Update {{count, number}} games',
+    addAndUpdate:
+      'Add {{addedCount, number}} and update {{updatedCount, number}}',
     nothingNew: 'No new games to add',
   },
   ko: {
@@ -91,32 +97,37 @@ export const importReview = defineMessages({
     columnsNote: '열을 누르면 어떤 기록인지 바꿀 수 있어요.',
     unnamedColumn: '{{number}}번째 열',
     notImported: '가져오지 않음',
-    missingColumn: '"{{name}}" 열을 찾지 못했어요. 열 맞추기에서 골라 주세요.',
+    missingColumns_other: '{{names}} 열을 찾지 못했어요.',
+    chooseColumns: '열 직접 고르기',
     missingHits:
       '안타 열을 찾지 못해 모두 무안타로 들어가요. 열 맞추기에서 고를 수 있어요.',
     missingRuns:
       '이닝은 있는데 실점 열이 없어 평균자책점이 0.00이 돼요. 내가 던진 이닝이 아니라면 열 맞추기에서 빼 주세요.',
     missingEarnedRuns: '자책점 열을 찾지 못해 실점을 모두 자책점으로 봐요.',
     missingScores: '승패는 점수가 함께 적힌 행에만 남아요.',
-    answerFirst: '위 질문에 답하면 경기를 미리 보여 드려요.',
+    answerFirst: '질문에 모두 답하면 경기를 미리 보여 드려요.',
     checking: '기록을 확인하고 있어요',
     newGames: '추가할 경기',
+    updatedGames: '기록을 더할 경기',
     storedGames: '이미 있음',
     refused: '추가 불가',
     lineAdditions_other:
       '{{count, number}}경기는 이미 있는 경기에 타격이나 투구 기록만 더해요.',
-    similar_other: '비슷한 {{count, number}}경기도 추가',
+    similar_other: '비슷한 {{count, number}}경기를 따로 추가',
     similarNote:
-      '날짜와 상대는 같고 숫자만 다른 경기가 이미 있어요. 더블헤더라면 켜 주세요.',
+      '날짜와 상대가 같은 경기가 이미 있어요. 더블헤더라면 켜 주세요.',
     refusedTitle: '추가할 수 없는 행',
     refusedNote:
       '파일을 고쳐서 다시 가져와 주세요. 이미 있는 경기는 또 추가되지 않아요.',
     row: '{{number}}행',
     showMore: '더 보기 ({{total, number}}개 남음)',
-    firstGames: '처음 몇 경기',
+    firstGames: '경기 미리 보기',
     totals: '합계',
-    submit_other: '{{count, number}}경기 추가',
-    submitPending: '경기 추가',
+    add_other: '{{count, number}}경기 추가',
+    addPending: '경기 추가',
+    update_other: '{{count, number}}경기에 기록 더하기',
+    addAndUpdate:
+      '{{addedCount, number}}경기 추가, {{updatedCount, number}}경기 수정',
     nothingNew: '새로 추가할 경기가 없어요',
   },
 });

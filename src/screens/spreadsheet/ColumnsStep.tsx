@@ -14,6 +14,8 @@ import { useSetting } from '@/hooks/useSetting';
 import { joinParts } from '@/i18n/describeLines';
 import { type Field, FIELDS, getFieldLabel } from '@/spreadsheet/fields';
 
+import { MissingColumnsNotice } from './MissingColumnsNotice';
+
 const SAMPLE_ROW_COUNT = 3;
 
 interface ColumnsStepProps {
@@ -29,7 +31,7 @@ export function ColumnsStep({
   const { t } = useTranslation();
   const [language] = useSetting('language');
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
-  const { fields, gameRows } = review.analysis;
+  const { fields, gameRows, missingFields } = review.analysis;
   const sampleRows = gameRows.slice(0, SAMPLE_ROW_COUNT);
 
   function getColumnName(index: number): string {
@@ -48,7 +50,12 @@ export function ColumnsStep({
   return (
     <StackScreen
       title={t('importReview.columns')}
-      footer={<Button label={t('common.done')} onPress={onDone} />}
+      footer={
+        <>
+          <MissingColumnsNotice fields={missingFields} />
+          <Button label={t('common.done')} onPress={onDone} />
+        </>
+      }
     >
       <AppText color="onSurfaceVariant">
         {t('importReview.columnsNote')}

@@ -7,15 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
-import { ErrorNotice } from '@/components/ErrorNotice';
 import { PlayerField } from '@/components/form/PlayerField';
 import { SelectField } from '@/components/form/SelectField';
 import { TeamField } from '@/components/form/TeamField';
 import { MenuRow } from '@/components/MenuRow';
 import { Notice } from '@/components/Notice';
 import type { ImportReview } from '@/hooks/useImportReview';
-import { useSetting } from '@/hooks/useSetting';
-import { getFieldLabel } from '@/spreadsheet/fields';
 import type { Spreadsheet } from '@/spreadsheet/readSpreadsheet';
 import { spacing } from '@/theme/tokens';
 
@@ -36,9 +33,8 @@ export function FileCard({
   onEditColumns,
 }: FileCardProps): ReactElement {
   const { t } = useTranslation();
-  const [language] = useSetting('language');
   const { answers, updateAnswers } = review;
-  const { fields, missingFields, assumptions } = review.analysis;
+  const { fields, assumptions } = review.analysis;
   return (
     <>
       <Card isTaped style={styles.card}>
@@ -82,14 +78,6 @@ export function FileCard({
           />
         </View>
       </Card>
-      {missingFields.map(field => (
-        <ErrorNotice
-          key={field}
-          text={t('importReview.missingColumn', {
-            name: getFieldLabel(field, language),
-          })}
-        />
-      ))}
       {assumptions.map(name => (
         <Notice key={name} icon={Info} text={t(`importReview.${name}`)} />
       ))}

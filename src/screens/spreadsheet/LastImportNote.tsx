@@ -17,58 +17,62 @@ export function LastImportNote(): ReactNode {
   const lastImport = useLastImport();
   const undoMutation = useUndoImport();
   const [isConfirming, setIsConfirming] = useState(false);
-  const hasAddedLines = Boolean(lastImport?.addedLines.length);
+  if (!lastImport) {
+    return null;
+  }
+  const addedCount = lastImport.gameIds.length;
+  const updatedCount = lastImport.addedLines.length;
+  const changeLines = [
+    addedCount > 0 && t('spreadsheet.added', { count: addedCount }),
+    updatedCount > 0 && t('spreadsheet.updated', { count: updatedCount }),
+  ].filter(Boolean);
+  const undoSentences = [
+    addedCount > 0 && t('spreadsheet.undoGamesBody'),
+    updatedCount > 0 && t('spreadsheet.undoLinesBody'),
+  ].filter(Boolean);
   return (
-    lastImport && (
-      <StickyNote color="pitchingTileBackground" style={styles.note}>
-        <View>
-          <AppText
-            role="heading"
-            aria-live="polite"
-            variant="subtitle"
-            color="statValue"
-          >
-            {t('spreadsheet.imported', {
-              count: lastImport.gameIds.length + lastImport.addedLines.length,
-            })}
-          </AppText>
-          <AppText variant="caption" color="statTileLabel" numberOfLines={2}>
-            {lastImport.fileName}
-          </AppText>
-        </View>
-        <Columns gap={spacing.sm}>
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('spreadsheet.undo')}
-            isLoading={undoMutation.isPending}
-            onPress={() => setIsConfirming(true)}
-          />
-          <Button
-            isCompact
-            label={t('spreadsheet.seeStats')}
-            onPress={() =>
-              navigation.navigate('Main', { screen: 'Stats' }, { pop: true })
-            }
-          />
-        </Columns>
-        {isConfirming && (
-          <ConfirmSheet
-            title={t('spreadsheet.undoTitle')}
-            body={t(
-              hasAddedLines
-                ? 'spreadsheet.undoLinesBody'
-                : 'spreadsheet.undoBody',
-            )}
-            confirmLabel={t(
-              hasAddedLines ? 'spreadsheet.undo' : 'spreadsheet.undoAction',
-            )}
-            onConfirm={() => undoMutation.mutate(lastImport)}
-            onDismiss={() => setIsConfirming(false)}
-          />
-        )}
-      </StickyNote>
-    )
+    <StickyNote color="pitchingTileBackground" style={styles.note}>
+      <View>
+        <AppText
+          role="heading"
+          aria-live="polite"
+          variant="subtitle"
+          color="statValue"
+        >
+          {changeLines.join('\n')}
+        </AppText>
+        <AppText variant="caption" color="statTileLabel" numberOfLines={2}>
+          {lastImport.fileName}
+        </AppText>
+      </View>
+      <Columns gap={spacing.sm}>
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('spreadsheet.undo')}
+          isLoading={undoMutation.isPending}
+          onPress={() => setIsConfirming(true)}
+        />
+        <Button
+          isCompact
+          label={t('spreadsheet.seeStats')}
+          onPress={() =>
+            navigation.navigate('Main', { screen: 'Stats' }, { pop: true })
+          }
+        />
+      </Columns>
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('spreadsheet.undoTitle')}
+          body={undoSentences.join(' ')}
+          confirmLabel={t(
+            updatedCount > 0 ? 'spreadsheet.undo' : 'spreadsheet.undoAction',
+          )}
+          onConfirm={() => undoMutation.mutate(lastImport)}
+          onDismiss={() => setIsConfirming(false)}
+        />
+      )}
+    </StickyNote>
   );
 }
 

@@ -58,21 +58,26 @@ export function PreviewSection({
   onIncludeSimilar,
 }: PreviewSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { games, lineAdditions, refusedRows, similarCount, totals } = preview;
+  const { games, newGames, lineAdditions, refusedRows, similarCount, totals } =
+    preview;
   const importedRows = listImportedRows(preview);
+  const updateCell = {
+    label: t('importReview.updatedGames'),
+    count: lineAdditions.length,
+  };
+  const cells = [
+    { label: t('importReview.newGames'), count: newGames.length },
+    ...(updateCell.count > 0 ? [updateCell] : []),
+    {
+      label: t('importReview.storedGames'),
+      count: games.length - importedRows.length,
+    },
+    { label: t('importReview.refused'), count: refusedRows.length },
+  ];
   return (
     <>
       <Card>
-        <CountGrid
-          cells={[
-            { label: t('importReview.newGames'), count: importedRows.length },
-            {
-              label: t('importReview.storedGames'),
-              count: games.length - importedRows.length,
-            },
-            { label: t('importReview.refused'), count: refusedRows.length },
-          ]}
-        />
+        <CountGrid cells={cells} columnCount={cells.length > 3 ? 2 : 3} />
         {lineAdditions.length > 0 && (
           <Notice
             icon={Info}

@@ -1,11 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
-import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { ErrorNotice } from '@/components/ErrorNotice';
-import { Notice } from '@/components/Notice';
 import { ProgressMeter } from '@/components/ProgressMeter';
 import { ProgressStep } from '@/components/ProgressStep';
 import { QueryContent } from '@/components/QueryContent';
@@ -13,13 +9,13 @@ import { StackScreen } from '@/components/StackScreen';
 import { type ImportReview, useImportReview } from '@/hooks/useImportReview';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { useImportGames } from '@/hooks/useSpreadsheet';
-import { listImportedRows } from '@/spreadsheet/duplicateGames';
 import type { Spreadsheet } from '@/spreadsheet/readSpreadsheet';
 
 import { ColumnsStep } from './ColumnsStep';
 import { FileCard } from './FileCard';
 import { PreviewSection } from './PreviewSection';
 import { QuestionCards } from './QuestionCards';
+import { ReviewFooter } from './ReviewFooter';
 
 interface ReviewStepProps {
   spreadsheet: Spreadsheet;
@@ -30,10 +26,7 @@ interface ReviewStepProps {
 
 function PreviewContent({ review }: { review: ImportReview }): ReactElement {
   const { t } = useTranslation();
-  const { isComplete, previewQuery, progress } = review;
-  if (!isComplete) {
-    return <Notice icon={Info} text={t('importReview.answerFirst')} />;
-  }
+  const { previewQuery, progress } = review;
   if (previewQuery.isPending) {
     return (
       <ProgressMeter label={t('importReview.checking')} progress={progress} />
@@ -88,25 +81,18 @@ export function ReviewStep({
       <ColumnsStep review={review} onDone={() => setIsEditingColumns(false)} />
     );
   }
-  const preview = review.previewQuery.data;
-  const count = preview ? listImportedRows(preview).length : 0;
-  const idleLabel = t(
-    preview ? 'importReview.nothingNew' : 'importReview.submitPending',
-  );
   return (
     <StackScreen
       title={t('importReview.title')}
       footer={
-        <>
-          {gameImport.error && <ErrorNotice text={t('common.saveFailed')} />}
-          <Button
-            label={count > 0 ? t('importReview.submit', { count }) : idleLabel}
-            disabled={count === 0}
-            onPress={() =>
-              preview && gameImport.mutate(preview, { onSuccess: onClose })
-            }
-          />
-        </>
+        <ReviewFooter
+          review={review}
+          hasImportFailed={gameImport.isError}
+          onEditColumns={() => setIsEditingColumns(true)}
+          onImport={preview =>
+            gameImport.mutate(preview, { onSuccess: onClose })
+          }
+        />
       }
     >
       <FileCard
@@ -115,11 +101,9 @@ export function ReviewStep({
         onEditColumns={() => setIsEditingColumns(true)}
       />
       {review.analysis.missingFields.length === 0 && (
-        <>
-          <QuestionCards review={review} />
-          <PreviewContent review={review} />
-        </>
+        <QuestionCards review={review} />
       )}
+      {review.isComplete && <PreviewContent review={review} />}
     </StackScreen>
   );
 }
