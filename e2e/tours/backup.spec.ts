@@ -98,7 +98,7 @@ test('replace all', async ({ app, captureState }) => {
   await captureState('restore-confirm');
   await app.pressButton(t('restore.confirmAction'));
   await expect(app.getText(t('restore.doneTitle'))).toBeVisible();
-  await captureState('restore-replaced');
+  await captureState('restore-replaced', { isFullHeight: true });
 
   await app.pressButton(t('common.done'));
   await app.pressRow(t('restore.title'));
@@ -121,7 +121,7 @@ test('merge after a delete', async ({ app, captureState }) => {
   await chooseBackupFile(app, file);
   await app.pressButton(t('restore.merge'));
   await expect(app.getText(t('restore.unchangedTitle'))).toBeVisible();
-  await captureState('restore-merged');
+  await captureState('restore-merged', { isFullHeight: true });
 });
 
 test('progress on a long career', async ({ app, page, captureState }) => {

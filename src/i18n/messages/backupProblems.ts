@@ -47,7 +47,7 @@ export const backupProblems = defineMessages({
     corrupted: '파일이 손상됐어요. 다른 사본이나 이전 백업을 골라 주세요.',
     notBackup: 'zip 파일이지만 더그아웃 노트 백업은 아니에요.',
     multipleBackups: '백업이 여러 개 들어 있어요. 하나만 압축해 주세요.',
-    newerFormat: '더 새로운 버전에서 만든 파일이에요. 앱을 업데이트해 주세요.',
+    newerFormat: '더 최신 버전에서 만든 파일이에요. 앱을 업데이트해 주세요.',
     fileTooLarge: '파일이 {{fileMegabytes}}MB보다 커요.',
     contentTooLarge: '압축을 풀면 {{expandedMegabytes}}MB보다 커요.',
     tooManyEntries: '안에 든 파일이 {{entries, number}}개를 넘어요.',
@@ -55,11 +55,12 @@ export const backupProblems = defineMessages({
     invalidJson: '안에 든 {{part}} 파일이 올바른 UTF-8 JSON이 아니에요.',
     missingPart: '백업에 {{part}} 항목이 빠져 있어요.',
     invalidPart: '백업의 {{part}} 항목이 올바르지 않아요.',
-    duplicateRecord: '{{position}}번 {{collection}} 항목이 중복돼요.',
-    orphanLine: '{{position}}번 {{collection}}의 경기가 파일에 없어요.',
-    invalidRecord: '{{position}}번 {{collection}} 항목이 올바르지 않아요.',
+    duplicateRecord:
+      '{{position}}번째 {{collection}} 항목이 두 번 들어 있어요.',
+    orphanLine: '{{position}}번째 {{collection}}의 경기가 파일에 없어요.',
+    invalidRecord: '{{position}}번째 {{collection}} 항목이 올바르지 않아요.',
     invalidField:
-      '{{position}}번 {{collection}}의 "{{field}}" 값이 올바르지 않아요.',
+      '{{position}}번째 {{collection}}의 "{{field}}" 값이 올바르지 않아요.',
     collections: {
       players: '선수 카드',
       teams: '팀',

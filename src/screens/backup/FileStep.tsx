@@ -54,7 +54,7 @@ export function FileStep({
             title={t('backupProblems.title')}
             body={describeReadError(error, t)}
           >
-            <AppText variant="captionStrong" color="primary" align="center">
+            <AppText variant="bodyStrong" align="center">
               {t('backupProblems.unchanged')}
             </AppText>
           </EmptyState>

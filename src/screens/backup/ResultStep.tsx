@@ -11,14 +11,17 @@ import type { RestoreResult } from '@/backup/restoreBackup';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { CountGrid } from '@/components/CountGrid';
+import { Divider } from '@/components/Divider';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { StackScreen } from '@/components/StackScreen';
+import { useBackupSummary } from '@/hooks/useBackup';
 import { useUndeleteRecords } from '@/hooks/useRestore';
+import { joinParts } from '@/i18n/describeLines';
 import { spacing } from '@/theme/tokens';
 
+import { ContentGrid } from './ContentGrid';
 import { describeWriteError } from './describeErrors';
 
 interface ResultStepProps {
@@ -34,6 +37,12 @@ export function ResultStep({ backup, result }: ResultStepProps): ReactElement {
   const undeletedCount = undeletion.isSuccess ? result.deletedIds.size : 0;
   const deletedCount = result.deletedIds.size - undeletedCount;
   const addedCount = result.addedCount + undeletedCount;
+  const { data: summary } = useBackupSummary();
+  const changeText = joinParts([
+    addedCount > 0 && t('restore.added', { total: addedCount }),
+    updatedCount > 0 && t('restore.updated', { total: updatedCount }),
+    keptCount > 0 && t('restore.kept', { total: keptCount }),
+  ]);
   const hasChanges = addedCount + updatedCount + removedCount > 0;
 
   return (
@@ -51,28 +60,10 @@ export function ResultStep({ backup, result }: ResultStepProps): ReactElement {
         >
           {t(hasChanges ? 'restore.doneTitle' : 'restore.unchangedTitle')}
         </AppText>
+        <AppText color="onSurfaceVariant" align="center">
+          {changeText}
+        </AppText>
       </View>
-      <Card isTaped style={styles.counts}>
-        <CountGrid
-          cells={[
-            { label: t('restore.added'), count: addedCount },
-            { label: t('restore.updated'), count: updatedCount },
-            { label: t('restore.kept'), count: keptCount },
-          ]}
-        />
-      </Card>
-      {removedCount > 0 && (
-        <Notice
-          icon={Info}
-          text={t('restore.removed', { count: removedCount })}
-        />
-      )}
-      {missingPhotoCount > 0 && (
-        <Notice
-          icon={ImageOff}
-          text={t('restore.missingPhotos', { count: missingPhotoCount })}
-        />
-      )}
       {deletedCount > 0 && (
         <Card>
           <AppText>
@@ -91,16 +82,32 @@ export function ResultStep({ backup, result }: ResultStepProps): ReactElement {
           />
         </Card>
       )}
+      {summary && (
+        <Card isTaped style={styles.counts}>
+          <AppText role="heading" variant="heading" align="center">
+            {t('restore.onDevice')}
+          </AppText>
+          <Divider />
+          <ContentGrid counts={summary.counts} />
+        </Card>
+      )}
+      {removedCount > 0 && (
+        <Notice
+          icon={Info}
+          text={t('restore.removed', { count: removedCount })}
+        />
+      )}
+      {missingPhotoCount > 0 && (
+        <Notice
+          icon={ImageOff}
+          text={t('restore.missingPhotos', { count: missingPhotoCount })}
+        />
+      )}
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingTop: spacing.xxxl,
-    paddingBottom: spacing.md,
-  },
-  counts: { paddingVertical: spacing.xl },
+  heading: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.xs },
+  counts: { paddingTop: spacing.xl },
 });
