@@ -99,7 +99,7 @@ async function receiveError(context, code) {
   await waitUntilIdle();
 }
 
-test('a 401 ends the session and says why', async () => {
+test('a 401 ends the session and marks it as expired', async () => {
   const context = await createSignedInContext('active');
 
   await receiveError(context, 'unauthenticated');

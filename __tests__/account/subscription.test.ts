@@ -49,7 +49,7 @@ test.each(['pending', 'cancelled', 'refused', 'unreachable'])(
   },
 );
 
-test('nobody is charged while the server is unreachable', async () => {
+test('no purchase starts while the server is unreachable', async () => {
   const context = await createSignedInContext();
   context.platform.connection.isOffline = true;
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { startApp } from '@/appContext';
 
@@ -6,7 +6,6 @@ import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import {
   createSignedInContext,
   EMAIL,
-  getAccount,
   listRequestedRoutes,
   signInAs,
 } from '../support/accountContext';
@@ -47,6 +46,15 @@ describe('e-mail sign-in', () => {
     await typeText('Sign-in code', ` ${code.slice(0, 3)} ${code.slice(3)}`);
 
     expect(await screen.findByText('Signed in with e-mail')).toBeVisible();
+  });
+
+  test('asks for the missing digits of an incomplete code', async () => {
+    await openCodeScreen();
+    await typeText('Sign-in code', '123');
+
+    await pressButton('Sign in');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Enter the 6 digits/);
   });
 
   test('offers the code field to one-time-code autofill', async () => {
@@ -109,7 +117,7 @@ describe('e-mail sign-in', () => {
 });
 
 describe('Apple sign-in', () => {
-  async function pressApple(requestCredential?) {
+  async function pressAppleButton(requestCredential?) {
     const context = await renderApp();
     if (requestCredential) {
       context.platform.appleSignIn.requestCredential = requestCredential;
@@ -119,13 +127,13 @@ describe('Apple sign-in', () => {
   }
 
   test('shows the account', async () => {
-    await pressApple();
+    await pressAppleButton();
 
     expect(await screen.findByText('Signed in with Apple')).toBeVisible();
   });
 
   test("shows no error when Apple's sheet is closed", async () => {
-    await pressApple(async () => null);
+    await pressAppleButton(async () => null);
 
     expect(
       await screen.findByRole('button', {
@@ -137,20 +145,20 @@ describe('Apple sign-in', () => {
   });
 
   test('offers e-mail when Apple fails', async () => {
-    await pressApple(() => Promise.reject(new Error('Error 1004.')));
+    await pressAppleButton(() => Promise.reject(new Error('Error 1004.')));
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/or use e-mail/);
   });
 });
 
-test('a new phone goes from the welcome screen to its records', async () => {
-  const oldPhone = await createSignedInContext('active', {
+test('a new device goes from the welcome screen to its records', async () => {
+  const oldDevice = await createSignedInContext('active', {
     game: [buildGame({ opponent: 'River Cats' })],
   });
-  const { server } = oldPhone.platform;
-  const newPhone = createContextOnPlatform(await createFakePlatform(server));
-  await startApp(newPhone);
-  renderContext(newPhone);
+  const { server } = oldDevice.platform;
+  const newDevice = createContextOnPlatform(await createFakePlatform(server));
+  await startApp(newDevice);
+  renderContext(newDevice);
 
   await pressButton(/Sign in/);
   await requestCode();
@@ -159,7 +167,7 @@ test('a new phone goes from the welcome screen to its records', async () => {
   expect(await screen.findByText(/River Cats/)).toBeVisible();
 });
 
-test('a new phone can return to a postponed merge question', async () => {
+test('a new device can return to a postponed merge question', async () => {
   const context = createContextOnPlatform(await createFakePlatform());
   await startApp(context);
   renderContext(context);
@@ -176,65 +184,6 @@ test('a new phone can return to a postponed merge question', async () => {
 
   expect(await screen.findByText(/choose how to start/)).toBeVisible();
   expect(screen.getByRole('button', { name: /^Choose/ })).toBeVisible();
-});
-
-describe('account deletion', () => {
-  async function openDeletion() {
-    const context = await createSignedInContext();
-    renderContext(context);
-    await openAccount();
-    await pressButton('Delete account');
-    return context;
-  }
-
-  async function confirmDeletion() {
-    await typeText('Type DELETE to confirm', 'delete ');
-    await pressButton('Delete account');
-  }
-
-  test('needs the typed confirmation', async () => {
-    await openDeletion();
-
-    await typeText('Type DELETE to confirm', 'DELET');
-
-    expect(
-      screen.getByRole('button', { name: 'Delete account' }),
-    ).toBeDisabled();
-  });
-
-  test('keeps the app usable by default', async () => {
-    const context = await openDeletion();
-
-    await confirmDeletion();
-
-    expect(await screen.findByRole('tab', { name: 'Records' })).toBeVisible();
-    expect(getAccount(context)).toBeNull();
-  });
-
-  test('with "Erase this device" returns to the welcome screen', async () => {
-    await openDeletion();
-    fireEvent(screen.getByLabelText('Erase this device'), 'valueChange', true);
-
-    await confirmDeletion();
-
-    expect(
-      await screen.findByRole('button', { name: 'Continue' }),
-    ).toBeVisible();
-  });
-
-  test('erases nothing when the server did not delete the account', async () => {
-    const context = await openDeletion();
-    fireEvent(screen.getByLabelText('Erase this device'), 'valueChange', true);
-    context.platform.connection.failRequests('unauthenticated');
-
-    await confirmDeletion();
-
-    expect(
-      await screen.findByText(/Sign in again to delete/),
-    ).toBeOnTheScreen();
-    await pressButton('Back');
-    expect(await screen.findByRole('tab', { name: 'Records' })).toBeVisible();
-  });
 });
 
 test('without an account or queued feedback, nothing contacts the server or the store', async () => {

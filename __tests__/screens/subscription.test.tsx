@@ -31,6 +31,25 @@ test("shows the store's price and period", async () => {
   expect(screen.getByText('every 6 months')).toBeVisible();
 });
 
+test('states the price, period and renewal beside Subscribe', async () => {
+  await openSubscription();
+
+  expect(
+    await screen.findByText('$1.99 per month, auto-renews until you cancel'),
+  ).toBeVisible();
+});
+
+test.each([
+  ['Terms', 'Terms of use'],
+  ['Privacy', 'Privacy policy'],
+])('the link "%s" opens its page', async (label, title) => {
+  await openSubscription();
+
+  await pressButton(label);
+
+  expect(await screen.findByRole('heading', { name: title })).toBeVisible();
+});
+
 test('does not offer a purchase without a price', async () => {
   await openSubscription('none', { purchaseOutcome: 'unreachable' });
 
@@ -63,7 +82,7 @@ test('a purchase turns sync on', async () => {
 
   await pressSubscribe();
 
-  expect(await screen.findByText('Cloud Sync is on.')).toBeOnTheScreen();
+  expect(await screen.findByText('Cloud Sync is on')).toBeOnTheScreen();
 });
 
 test.each([
@@ -95,7 +114,7 @@ test('says when there is nothing to restore', async () => {
 
   await pressButton('Restore purchases');
 
-  expect(await screen.findByText(/no active subscription/)).toBeOnTheScreen();
+  expect(await screen.findByText(/No active subscription/)).toBeOnTheScreen();
 });
 
 test('returns to the plan after signing in from it', async () => {

@@ -150,7 +150,7 @@ test('an empty cloud is not offered as "Use cloud only"', async () => {
   expect(screen.queryByRole('button', { name: 'Use cloud only' })).toBeNull();
 });
 
-test('a new phone shows the progress of its download, then Home', async () => {
+test('a new device shows the progress of its download, then Home', async () => {
   const games = Array.from({ length: 599 }, () => buildGame());
   const { server } = await createSyncedPair({ game: games });
   const device = await TestDevice.create(server);

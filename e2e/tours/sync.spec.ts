@@ -26,12 +26,12 @@ function buildSyncRecords(type, count, buildRecord) {
   }));
 }
 
-function answerWithError(page, url, status, code) {
+function stubErrorResponse(page, url, status, code) {
   return page.route(url, route => route.fulfill({ status, json: { code } }));
 }
 
-/** Answers the pulls with `records`, and leaves the request for any next page open. */
-function answerPulls(page, records, remainingCount = 0) {
+/** Responds to the pulls with `records`, and leaves the request for any next page open. */
+function stubPullResponses(page, records, remainingCount = 0) {
   return page.route(PULL_URL, async route => {
     const isFirstPage = !route.request().url().includes('since=tour');
     if (isFirstPage || remainingCount === 0) {
@@ -79,16 +79,16 @@ test('sync status', async ({ app, page, captureState }) => {
   await expectCondition(app, 'timeout');
   await captureState('sync-timeout');
 
-  await answerWithError(page, PUSH_URL, 413, 'storage_limit_exceeded');
+  await stubErrorResponse(page, PUSH_URL, 413, 'storage_limit_exceeded');
   await expectCondition(app, 'cloudFull');
   await captureState('sync-cloud-full');
 
-  await answerWithError(page, PUSH_URL, 503, 'database_unavailable');
+  await stubErrorResponse(page, PUSH_URL, 503, 'database_unavailable');
   await app.pressButton(app.t('sync.syncNow'));
   await expectCondition(app, 'server');
   await captureState('sync-server-error');
 
-  await answerWithError(page, PUSH_URL, 403, 'subscription_inactive');
+  await stubErrorResponse(page, PUSH_URL, 403, 'subscription_inactive');
   await expectCondition(app, 'notSubscribed');
   await captureState('sync-paused');
 });
@@ -97,7 +97,7 @@ test('sync after a 401', async ({ app, page, captureState }) => {
   await launchSynced(app);
   await app.seedRecords({ game: [buildGame()] });
   await captureState('sync-pending');
-  await answerWithError(page, PULL_URL, 401, 'unauthenticated');
+  await stubErrorResponse(page, PULL_URL, 401, 'unauthenticated');
   await expectCondition(app, 'signedOut');
   await captureState('sync-signed-out');
   await app.goBack();
@@ -115,7 +115,7 @@ test('sync with a failing database', async ({ app, page, captureState }) => {
 test('records that do not sync', async ({ app, page, captureState }) => {
   await launchSynced(app);
   const batting = buildBattingLine({ h: 1 });
-  await answerPulls(
+  await stubPullResponses(
     page,
     buildSyncRecords('game', 2, () => buildGame({ batting })),
   );
@@ -141,7 +141,7 @@ test('records that do not sync', async ({ app, page, captureState }) => {
 test('the merge question', async ({ app, page, captureState }) => {
   const { t } = app;
   await app.launchWithSampleData();
-  await answerPulls(page, [
+  await stubPullResponses(page, [
     ...buildSyncRecords('player', 1, buildPlayer),
     ...buildSyncRecords('game', 1204, buildGame),
     ...buildSyncRecords('schedule', 3, buildSchedule),
@@ -172,7 +172,7 @@ test("another account's records", async ({ app, captureState }) => {
 
 test('the first download', async ({ app, page, captureState }) => {
   await app.launchApp();
-  await answerPulls(page, buildSyncRecords('game', 500, buildGame), 740);
+  await stubPullResponses(page, buildSyncRecords('game', 500, buildGame), 740);
   await signInSubscriber(app, createUniqueEmail());
   await expectCondition(app, 'downloading');
   await captureState('sync-download');

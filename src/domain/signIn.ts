@@ -9,8 +9,16 @@ export const emailSchema = z
   .max(254)
   .check(z.email({ pattern: z.regexes.html5Email }));
 
-/** Returns the code in typed or pasted `text`, such as "123 456", or null if it is incomplete. */
-export function parseSignInCode(text: string): string | null {
+/**
+ * Returns the digits of the code after its input changed from `previousCode` to
+ * `text`. Digits entered after a complete code start a new one.
+ */
+export function applyCodeInput(previousCode: string, text: string): string {
   const digits = text.replace(/\D/g, '');
-  return digits.length === SIGN_IN_CODE_LENGTH ? digits : null;
+  const startsNewCode =
+    previousCode.length === SIGN_IN_CODE_LENGTH &&
+    digits.length > SIGN_IN_CODE_LENGTH &&
+    digits.startsWith(previousCode);
+  const code = startsNewCode ? digits.slice(SIGN_IN_CODE_LENGTH) : digits;
+  return code.slice(0, SIGN_IN_CODE_LENGTH);
 }

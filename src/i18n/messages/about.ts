@@ -4,7 +4,7 @@ export const about = defineMessages({
   en: {
     title: 'About',
     version: 'Version {{version}}',
-    storageTitle: 'What is stored where',
+    storageTitle: 'Where your records live',
     storage: {
       device: {
         title: 'On this phone',
@@ -19,6 +19,7 @@ export const about = defineMessages({
         body: 'Your account if you sign in, a copy of your records and photos if you subscribe, and any feedback you send.',
       },
     },
+    license: 'License',
     licenses: 'Open-source licenses',
     licensesNote: 'Dugout Notes is built with these fonts and libraries.',
     licenseWithoutText:
@@ -27,7 +28,7 @@ export const about = defineMessages({
   ko: {
     title: '앱 정보',
     version: '버전 {{version}}',
-    storageTitle: '내 데이터는 어디에 있나요',
+    storageTitle: '내 기록이 저장되는 곳',
     storage: {
       device: {
         title: '이 휴대폰',
@@ -42,6 +43,7 @@ export const about = defineMessages({
         body: '로그인하면 계정 정보가, 구독하면 기록과 사진의 사본이 저장돼요. 보내 주신 의견도 여기에 보관해요.',
       },
     },
+    license: '라이선스',
     licenses: '오픈소스 라이선스',
     licensesNote: '더그아웃 노트는 아래 글꼴과 라이브러리로 만들었어요.',
     licenseWithoutText:

@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const feedback = defineMessages({
   en: {
     title: 'Feedback',
-    heading: 'How can we do better?',
+    heading: 'Help us improve',
     category: "What's it about?",
     categories: { bug: 'Bug', idea: 'Idea', other: 'Other' },
     message: 'Message',
@@ -23,7 +23,7 @@ export const feedback = defineMessages({
   },
   ko: {
     title: '의견 보내기',
-    heading: '어떤 점이 아쉬웠나요?',
+    heading: '의견을 들려주세요',
     category: '종류',
     categories: { bug: '오류', idea: '제안', other: '기타' },
     message: '내용',

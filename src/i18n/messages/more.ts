@@ -13,8 +13,10 @@ export const more = defineMessages({
       stadium: 'Stadium',
     },
     languageNote: 'Dates and numbers follow the language you choose.',
-    themeNote:
-      'Classic is a paper diary. Stadium is a night game under the lights.',
+    themeNotes: {
+      classic: 'A paper diary, with tape and handwritten notes.',
+      stadium: 'A night game, with the scoreboard lit up.',
+    },
   },
   ko: {
     language: '언어',
@@ -28,6 +30,9 @@ export const more = defineMessages({
       stadium: '스타디움',
     },
     languageNote: '날짜와 숫자도 선택한 언어에 맞춰 표시돼요.',
-    themeNote: '클래식은 종이 다이어리, 스타디움은 조명 아래 야간 경기예요.',
+    themeNotes: {
+      classic: '테이프와 손글씨로 꾸민 종이 다이어리예요.',
+      stadium: '전광판이 빛나는 야간 경기장이에요.',
+    },
   },
 });

@@ -42,9 +42,10 @@ export const subscription = defineMessages({
     },
     priceAfterSignIn: 'Sign in to see the price.',
     priceFailed: "The store couldn't be reached for the price.",
+    renewalSummary: '{{price}} {{period}}, auto-renews until you cancel',
     renewalTerms: {
       apple:
-        'Billed to your Apple Account. Renews automatically unless you cancel at least 24 hours before the period ends.',
+        'Billed to your Apple Account. Renews automatically unless you cancel in the App Store at least 24 hours before the period ends.',
       google:
         'Billed to your Google Play account. Renews automatically until you cancel in Google Play.',
     },
@@ -54,10 +55,10 @@ export const subscription = defineMessages({
     manage: 'Manage subscription',
     restore: 'Restore purchases',
     activate: 'Turn on sync now',
-    terms: 'Terms of use',
-    privacy: 'Privacy policy',
-    activated: 'Cloud Sync is on.',
-    nothingToRestore: 'The store has no active subscription to restore.',
+    terms: 'Terms',
+    privacy: 'Privacy',
+    activated: 'Cloud Sync is on',
+    nothingToRestore: 'No active subscription to restore',
     notActivated:
       "The store didn't report an active subscription. Please try again.",
     unsentReceipt:
@@ -77,7 +78,7 @@ export const subscription = defineMessages({
   ko: {
     title: '구독',
     planName: '클라우드 동기화',
-    tagline: '내 야구 인생을 어느 기기에서나.',
+    tagline: '통산 기록을 어느 기기에서나 이어 가요.',
     statuses: {
       none: '구독 안 함',
       active: '구독 중',
@@ -87,28 +88,29 @@ export const subscription = defineMessages({
     descriptions: {
       active: '기록이 자동으로 동기화돼요. 이번 이용 기간은 {{date}}까지예요.',
       grace:
-        '최근 결제가 되지 않았어요. {{date}}까지는 동기화되니 스토어에서 결제 수단을 확인해 주세요.',
+        '최근 결제에 실패했어요. {{date}}까지는 동기화되니 스토어에서 결제 수단을 확인해 주세요.',
       expired:
         '동기화가 멈췄지만 지워진 기록은 없어요. 다시 구독하거나, 결제가 안 됐다면 결제 수단을 바꿔 주세요.',
     },
     benefits: {
       devicesTitle: '어느 기기에서나 같은 기록',
-      devicesBody: '경기, 훈련, 일정이 모든 기기에 똑같이 담겨요.',
+      devicesBody: '경기, 훈련, 일정이 함께 따라와요.',
       recoveryTitle: '기기를 바꿔도 그대로',
-      recoveryBody: '로그인만 하면 기록과 사진이 돌아와요.',
+      recoveryBody: '로그인만 하면 사진까지 돌아와요.',
       offlineTitle: '구장에서 신호가 약해도',
-      offlineBody: '적어 둔 기록은 다시 연결될 때 동기화돼요.',
+      offlineBody: '다시 연결되면 알아서 동기화돼요.',
     },
     freeNote: '기록, 통계, 파일 백업은 언제나 무료예요.',
-    singlePeriods: { day: '매일', week: '매주', month: '매월', year: '매년' },
+    singlePeriods: { day: '/ 일', week: '/ 주', month: '/ 월', year: '/ 년' },
     periods: {
-      day: '{{length}}일마다',
-      week: '{{length}}주마다',
-      month: '{{length}}개월마다',
-      year: '{{length}}년마다',
+      day: '/ {{length}}일',
+      week: '/ {{length}}주',
+      month: '/ {{length}}개월',
+      year: '/ {{length}}년',
     },
     priceAfterSignIn: '로그인하면 가격을 볼 수 있어요.',
     priceFailed: '스토어에서 가격을 불러오지 못했어요.',
+    renewalSummary: '{{price}} {{period}}, 해지할 때까지 자동 갱신',
     renewalTerms: {
       apple:
         'Apple 계정으로 결제돼요. 이용 기간이 끝나기 24시간 전까지 App Store에서 해지하지 않으면 자동으로 갱신돼요.',
@@ -123,8 +125,8 @@ export const subscription = defineMessages({
     activate: '지금 동기화 켜기',
     terms: '이용약관',
     privacy: '개인정보 처리방침',
-    activated: '클라우드 동기화를 켰어요.',
-    nothingToRestore: '스토어에 복원할 구독이 없어요.',
+    activated: '클라우드 동기화를 켰어요',
+    nothingToRestore: '복원할 구독이 없어요',
     notActivated: '스토어에서 구독을 확인하지 못했어요. 다시 시도해 주세요.',
     unsentReceipt:
       '결제는 끝났지만 서버에 연결하지 못했어요. 연결되면 동기화가 켜지고, 다시 결제되지는 않아요.',

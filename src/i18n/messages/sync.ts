@@ -111,7 +111,7 @@ export const sync = defineMessages({
     },
     question: {
       title: 'Merge your records?',
-      body: 'This phone and your cloud both have records.',
+      body: 'You have records in both places.',
       emptyCloudBody: 'Your cloud is empty.',
       anotherAccount: 'The records on this phone came from another account.',
       device: 'This phone',
@@ -124,8 +124,7 @@ export const sync = defineMessages({
       cloudOnlyBody:
         "Replaces this phone's records, after saving them as an automatic backup.",
       later: 'Decide later',
-      failed:
-        "That couldn't be saved, and nothing has changed. Free up some storage, then try again.",
+      failed: 'Nothing was changed. Free up some storage, then try again.',
     },
   },
   ko: {
@@ -149,11 +148,11 @@ export const sync = defineMessages({
     pendingChanges: '보낼 변경 사항',
     pendingLine_other: '변경 사항 {{count, number}}건 대기 중',
     footnote:
-      '앱을 열 때와 저장하고 몇 초 뒤에 동기화해요. 같은 기록을 두 기기에서 고치면 나중에 고친 내용이 남아요.',
+      '앱을 열거나 기록을 저장하면 동기화해요. 두 기기에서 같은 기록을 고치면 나중 것이 남아요.',
     conditions: {
       signedOut: {
         title: '다시 로그인해 주세요',
-        body: '로그아웃되어 동기화가 멈췄어요. 기록은 이 휴대폰에 그대로 있어요.',
+        body: '로그아웃돼서 동기화가 멈췄어요. 기록은 이 휴대폰에 그대로 있어요.',
       },
       notSubscribed: {
         title: '동기화가 멈춰 있어요',
@@ -192,7 +191,7 @@ export const sync = defineMessages({
         body: '저장 공간을 비운 뒤 다시 시도해 주세요.',
       },
       hasProblems: {
-        title: '동기화하지 못한 기록이 있어요',
+        title: '동기화 안 된 기록이 있어요',
         body: '나머지 기록은 모두 최신이에요.',
       },
       pending: {

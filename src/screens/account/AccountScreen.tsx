@@ -25,7 +25,7 @@ export function AccountScreen({
   const isDownloadComplete = isNewDevice && hasPlayer && isFocused;
   useEffect(() => {
     if (isDownloadComplete) {
-      showSnackbar({ text: t('account.newPhone.done') });
+      showSnackbar({ text: t('account.initialDownload.done') });
       navigation.popToTop();
     }
   }, [isDownloadComplete, navigation, showSnackbar, t]);

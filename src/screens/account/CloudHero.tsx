@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CloudSyncIllustration } from '@/components/illustrations/CloudSyncIllustration';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { spacing } from '@/theme/tokens';
 
 interface CloudHeroProps {
@@ -11,9 +12,10 @@ interface CloudHeroProps {
 }
 
 export function CloudHero({ title, body }: CloudHeroProps): ReactElement {
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.hero}>
-      <CloudSyncIllustration width={200} />
+      <CloudSyncIllustration width={isShortScreen ? 120 : 200} />
       <AppText
         role="heading"
         variant="subtitle"

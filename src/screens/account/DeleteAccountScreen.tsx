@@ -12,30 +12,33 @@ import { EmptyState } from '@/components/EmptyState';
 import { InputField } from '@/components/form/InputField';
 import { StackScreen } from '@/components/StackScreen';
 import { SwitchRow } from '@/components/SwitchRow';
-import { useAccountAction } from '@/hooks/useAccount';
+import { useAccount, useAccountAction } from '@/hooks/useAccount';
 import { useAppContext } from '@/hooks/useAppContext';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { DeletionConsequences } from './DeletionConsequences';
 import { RequestErrorNotice } from './RequestErrorNotice';
+import { UnconfirmedDeletion } from './UnconfirmedDeletion';
 
 export function DeleteAccountScreen({
   navigation,
 }: ScreenProps<'DeleteAccount'>): ReactElement {
   const { t } = useTranslation();
-  const { i18n, sessionStore } = useAppContext();
+  const { i18n } = useAppContext();
+  const account = useAccount();
   const showSnackbar = useSnackbar();
   const [shouldEraseDevice, setShouldEraseDevice] = useState(false);
   const [confirmationText, setConfirmationText] = useState('');
-  const word = t('account.deletion.word');
+  const confirmationWord = t('account.deletion.word');
   const isConfirmed =
-    confirmationText.normalize().trim().toUpperCase() === word;
+    confirmationText.normalize().trim().toUpperCase() === confirmationWord;
 
   const erasure = useAccountAction(eraseDevice, {
     onSuccess() {
+      const key = deletion.isError ? 'erased' : 'doneErased';
       // Erasing resets the language, and `t` still has the previous one.
-      showSnackbar({ text: i18n.t('account.deletion.doneErased') });
+      showSnackbar({ text: i18n.t(`account.deletion.${key}`) });
       navigation.popToTop();
     },
   });
@@ -48,29 +51,39 @@ export function DeleteAccountScreen({
         navigation.popToTop();
       }
     },
-    onError() {
-      if (sessionStore.getState().account === null) {
-        showSnackbar({ text: t('account.deletion.signedOut') });
-        navigation.popTo('Account');
-      }
-    },
   });
-  const isWorking = deletion.isPending || erasure.isPending;
+  const isPending = deletion.isPending || erasure.isPending;
 
   if (erasure.isError) {
     return (
       <StackScreen title={t('account.deletion.title')}>
         <EmptyState
           icon={CircleAlert}
-          title={t('account.deletion.done')}
-          body={t('account.deletion.eraseFailed')}
+          title={t('account.deletion.eraseFailedTitle')}
+          body={t(
+            deletion.isSuccess
+              ? 'account.deletion.eraseFailedBody'
+              : 'account.errors.unknown',
+          )}
         >
           <Button
-            label={t('account.deletion.erase')}
+            label={t('common.retry')}
             variant="danger"
             onPress={() => erasure.mutate()}
           />
         </EmptyState>
+      </StackScreen>
+    );
+  }
+  if (deletion.isError && account === null) {
+    return (
+      <StackScreen title={t('account.deletion.title')}>
+        <UnconfirmedDeletion
+          canErase={shouldEraseDevice}
+          isErasing={erasure.isPending}
+          onErase={() => erasure.mutate()}
+          onSignIn={() => navigation.popTo('Account')}
+        />
       </StackScreen>
     );
   }
@@ -84,7 +97,7 @@ export function DeleteAccountScreen({
             label={t('account.deletion.title')}
             variant="danger"
             disabled={!isConfirmed}
-            isLoading={isWorking}
+            isLoading={isPending}
             onPress={() => {
               Keyboard.dismiss();
               deletion.mutate();
@@ -102,12 +115,12 @@ export function DeleteAccountScreen({
           label={t('account.deletion.erase')}
           description={t('account.deletion.eraseDescription')}
           value={shouldEraseDevice}
-          disabled={isWorking}
+          disabled={isPending}
           onChange={setShouldEraseDevice}
         />
       </Card>
       <InputField
-        label={t('account.deletion.confirmation', { word })}
+        label={t('account.deletion.confirmation', { word: confirmationWord })}
         autoCapitalize="characters"
         autoCorrect={false}
         value={confirmationText}

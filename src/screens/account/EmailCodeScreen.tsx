@@ -1,22 +1,24 @@
 import Info from 'lucide-react-native/icons/info';
+import MailCheck from 'lucide-react-native/icons/mail-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { requestEmailCode, signInWithEmail } from '@/account/accountActions';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { InputField } from '@/components/form/InputField';
+import { Card } from '@/components/Card';
+import { IconRow } from '@/components/IconRow';
 import { Notice } from '@/components/Notice';
 import { StackScreen } from '@/components/StackScreen';
-import { parseSignInCode } from '@/domain/signIn';
+import { SIGN_IN_CODE_LENGTH } from '@/domain/signIn';
 import { useAccountAction } from '@/hooks/useAccount';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { describeAccountError } from '@/i18n/describeAccountError';
 import type { ScreenProps } from '@/navigation/routes';
-import { spacing, typography } from '@/theme/tokens';
 
+import { CodeField } from './CodeField';
 import { RequestErrorNotice } from './RequestErrorNotice';
 import { useFinishSignIn } from './useFinishSignIn';
 
@@ -65,25 +67,28 @@ export function EmailCodeScreen({
   const signIn = useAccountAction(signInWithEmail, {
     onSuccess: useFinishSignIn(origin),
   });
-  const [codeText, setCodeText] = useState('');
+  const [code, setCode] = useState('');
   const [isIncomplete, setIsIncomplete] = useState(false);
 
-  function submitCode(text: string): void {
-    const code = parseSignInCode(text);
-    setIsIncomplete(code === null);
-    if (code !== null && !signIn.isPending) {
-      signIn.mutate({ email, code });
+  function submitCode(submittedCode: string): void {
+    if (submittedCode.length < SIGN_IN_CODE_LENGTH) {
+      setIsIncomplete(true);
+    } else if (!signIn.isPending) {
+      signIn.mutate({ email, code: submittedCode });
     }
   }
 
-  function changeCode(text: string): void {
-    setCodeText(text);
-    setIsIncomplete(false);
-    if (signIn.isError) {
-      signIn.reset();
+  function changeCode(newCode: string): void {
+    // A character that is not a digit must not use up an attempt.
+    if (newCode === code) {
+      return;
     }
-    if (parseSignInCode(text) !== null) {
-      submitCode(text);
+    setCode(newCode);
+    setIsIncomplete(false);
+    if (newCode.length === SIGN_IN_CODE_LENGTH) {
+      submitCode(newCode);
+    } else if (signIn.isError) {
+      signIn.reset();
     }
   }
 
@@ -97,41 +102,23 @@ export function EmailCodeScreen({
         <Button
           label={t('account.signIn')}
           isLoading={signIn.isPending}
-          onPress={() => submitCode(codeText)}
+          onPress={() => submitCode(code)}
         />
       }
     >
-      <View style={styles.heading}>
-        <AppText role="heading" variant="title">
-          {t('account.code.heading')}
-        </AppText>
-        <AppText color="onSurfaceVariant">{t('account.code.body')}</AppText>
-        <AppText variant="bodyStrong">{email}</AppText>
-      </View>
-      <InputField
-        label={t('account.code.label')}
+      <AppText role="heading" variant="title">
+        {t('account.code.heading')}
+      </AppText>
+      <Card>
+        <IconRow icon={MailCheck} title={email} body={t('account.code.body')} />
+      </Card>
+      <CodeField
+        value={code}
         error={error ?? undefined}
-        autoFocus
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        value={codeText}
-        onChangeText={changeCode}
-        onSubmitEditing={() => submitCode(codeText)}
-        style={styles.code}
+        onChange={changeCode}
       />
       <Notice icon={Info} text={t('account.code.hint')} />
       <ResendButton email={email} onResent={() => changeCode('')} />
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: spacing.xs },
-  code: {
-    minHeight: 64,
-    fontFamily: typography.numberLarge.fontFamily,
-    fontSize: typography.numberLarge.fontSize,
-    letterSpacing: spacing.md,
-    textAlign: 'center',
-  },
-});

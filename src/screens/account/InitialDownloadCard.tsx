@@ -48,14 +48,14 @@ export function InitialDownloadCard({
   return (
     <Card>
       <CloudHero
-        title={t(`account.newPhone.${state}Title`)}
-        body={t(`account.newPhone.${state}Body`)}
+        title={t(`account.initialDownload.${state}Title`)}
+        body={t(`account.initialDownload.${state}Body`)}
       />
       {state === 'downloading' && <LoadingState />}
       {['inactive', 'question', 'failed'].includes(state) && <SyncAction />}
       {(state === 'inactive' || state === 'empty') && (
         <Button
-          label={t('account.newPhone.createCard')}
+          label={t('account.initialDownload.createPlayer')}
           variant={state === 'empty' ? 'primary' : 'secondary'}
           onPress={() => navigation.navigate('FirstPlayer')}
         />

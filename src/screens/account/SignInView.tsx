@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
-import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { requestEmailCode } from '@/account/accountActions';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { InputField } from '@/components/form/InputField';
 import { Notice } from '@/components/Notice';
@@ -57,15 +55,17 @@ export function SignInView({ origin }: { origin: SignInOrigin }): ReactElement {
         </>
       }
     >
-      {isSessionExpired && (
-        <Card>
-          <Notice icon={LogOut} text={t('account.sessionExpired')} isError />
-        </Card>
+      {isSessionExpired ? (
+        <CloudHero
+          title={t('sync.conditions.signedOut.title')}
+          body={t('sync.conditions.signedOut.body')}
+        />
+      ) : (
+        <CloudHero
+          title={t('account.signInHeading')}
+          body={t('account.signInBody')}
+        />
       )}
-      <CloudHero
-        title={t('account.signInHeading')}
-        body={t('account.signInBody')}
-      />
       <View style={styles.group}>
         <AppleSignInSection onSignedIn={finishSignIn} />
       </View>

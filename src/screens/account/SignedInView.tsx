@@ -18,7 +18,9 @@ import { useAccountAction } from '@/hooks/useAccount';
 import { useSnackbar } from '@/hooks/useSnackbar';
 
 import { SubscriptionRow } from '../subscription/SubscriptionRow';
+import { SyncAction } from '../sync/SyncAction';
 import { SyncStatusRow } from '../sync/SyncStatusRow';
+import { CloudHero } from './CloudHero';
 import { InitialDownloadCard } from './InitialDownloadCard';
 
 interface SignedInViewProps {
@@ -33,6 +35,7 @@ export function SignedInView({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
+  const isSubscribed = hasActiveSubscription(account);
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   const signOut = useAccountAction(signOutAccount, {
     onSuccess: () => showSnackbar({ text: t('account.signOut.done') }),
@@ -48,10 +51,21 @@ export function SignedInView({
         />
       </Card>
       {isNewDevice && <InitialDownloadCard account={account} />}
-      <RowGroup>
-        <SubscriptionRow />
-        {hasActiveSubscription(account) && <SyncStatusRow />}
-      </RowGroup>
+      {!isNewDevice && !isSubscribed && (
+        <Card>
+          <CloudHero
+            title={t('account.syncOffTitle')}
+            body={t('account.syncOffBody')}
+          />
+          <SyncAction />
+        </Card>
+      )}
+      {isSubscribed && (
+        <RowGroup>
+          <SubscriptionRow />
+          <SyncStatusRow />
+        </RowGroup>
+      )}
       <RowGroup>
         <MenuRow
           icon={LogOut}

@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { TextField } from '@/components/form/TextField';
 import { MAX_FEEDBACK_LENGTH, MIN_FEEDBACK_LENGTH } from '@/domain/feedback';
 import { type Editor, useEditorField } from '@/hooks/useEditor';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
 /** Counts as the schema does: trimmed, in code points. */
 function countCharacters(text: string): number {
@@ -20,6 +21,7 @@ export function MessageField({
 }): ReactElement {
   const { t } = useTranslation();
   const { value, error, onChange } = useEditorField(editor, 'message');
+  const isShortScreen = useIsShortScreen();
   const length = countCharacters(value);
 
   function changeText(text: string): void {
@@ -40,7 +42,8 @@ export function MessageField({
         value={value}
         error={error}
         onChange={changeText}
-        style={styles.input}
+        // A short screen has no room for a taller input above the keyboard.
+        style={isShortScreen ? styles.shortInput : styles.input}
       />
       <AppText
         variant="micro"
@@ -54,6 +57,7 @@ export function MessageField({
 }
 
 const styles = StyleSheet.create({
+  shortInput: { maxHeight: 104 },
   input: { minHeight: 160 },
   counter: { position: 'absolute', top: 1, right: 0 },
 });

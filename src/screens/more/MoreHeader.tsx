@@ -8,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import { BaseballOutline } from '@/components/illustrations/BaseballOutline';
 import { useSelectedPlayer } from '@/hooks/usePlayers';
 import { usePlayerTeam } from '@/hooks/useTeams';
+import { joinParts } from '@/i18n/describeLines';
 import { getTeamColors } from '@/theme/teamColors';
 import { fontFamily, radius, SCREEN_MARGIN, spacing } from '@/theme/tokens';
 
@@ -37,7 +38,7 @@ export function MoreHeader(): ReactElement {
         <AppText
           role="heading"
           variant="title"
-          numberOfLines={1}
+          numberOfLines={2}
           style={[styles.name, { color: text }]}
         >
           {player.name}
@@ -48,8 +49,8 @@ export function MoreHeader(): ReactElement {
           </AppText>
         )}
       </View>
-      <AppText numberOfLines={1} style={{ color: text }}>
-        {details.join(' · ')}
+      <AppText numberOfLines={2} style={{ color: text }}>
+        {joinParts(details)}
       </AppText>
     </View>
   );

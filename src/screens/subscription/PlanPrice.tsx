@@ -9,21 +9,20 @@ import { usePlan } from '@/hooks/useSubscription';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
 
+import { describePeriod } from './describePeriod';
+
 function PriceContent(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { data: plan, isFetching, isError, refetch } = usePlan();
   if (plan) {
-    const { unit, count } = plan.period;
     return (
       <>
         <AppText variant="title" color="statValue">
           {plan.price}
         </AppText>
         <AppText color="onSurfaceVariant">
-          {count === 1
-            ? t(`subscription.singlePeriods.${unit}`)
-            : t(`subscription.periods.${unit}`, { length: count })}
+          {describePeriod(plan.period, t)}
         </AppText>
       </>
     );

@@ -34,7 +34,7 @@ export function StatusCard({ account }: { account: Account }): ReactNode {
     <Card style={styles.card}>
       <View style={styles.row}>
         <Icon icon={icon} color={color} />
-        <AppText variant="heading" color={color}>
+        <AppText variant="heading" color={color} style={styles.title}>
           {t(`subscription.statuses.${status}`)}
         </AppText>
       </View>
@@ -46,6 +46,7 @@ export function StatusCard({ account }: { account: Account }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  title: { flex: 1 },
   card: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasActiveSubscription } from '@/account/accountSession';
 import type { Account } from '@/api/apiTypes';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useSnackbar } from '@/hooks/useSnackbar';
@@ -14,11 +15,13 @@ import {
   usePlan,
   useSubscriptionAction,
 } from '@/hooks/useSubscription';
-import { BillingError } from '@/platform/billing';
+import { BillingError, type Plan } from '@/platform/billing';
 
+import { LegalLinks } from '../account/LegalLinks';
 import { RequestErrorNotice } from '../account/RequestErrorNotice';
+import { describePeriod } from './describePeriod';
 
-/** A pending or cancelled purchase is news, not an error. */
+/** A pending or cancelled purchase is shown as information, not as an error. */
 function FailureNotice({ error }: { error: Error | null }): ReactNode {
   const { t } = useTranslation();
   const reason = error instanceof BillingError ? error.reason : null;
@@ -29,15 +32,28 @@ function FailureNotice({ error }: { error: Error | null }): ReactNode {
   return <RequestErrorNotice error={error} />;
 }
 
+/** The price and its renewal, which the stores require beside the purchase button. */
+function RenewalSummary({ plan }: { plan: Plan }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AppText variant="caption" align="center">
+      {t('subscription.renewalSummary', {
+        price: plan.price,
+        period: describePeriod(plan.period, t),
+      })}
+    </AppText>
+  );
+}
+
 /** The buttons for the account's status, under the outcome of the last one pressed. */
-export function SubscriptionActions({
+export function SubscriptionFooter({
   account,
 }: {
   account: Account;
 }): ReactElement {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  const hasPlan = usePlan().data !== undefined;
+  const { data: plan } = usePlan();
   const hasUnsentReceipt = useHasUnsentReceipt();
   const {
     mutate,
@@ -84,6 +100,7 @@ export function SubscriptionActions({
           }
           {...getButtonProps('manage')}
         />
+        <LegalLinks />
       </>
     );
   }
@@ -96,6 +113,7 @@ export function SubscriptionActions({
           label={t('subscription.activate')}
           {...getButtonProps('refresh')}
         />
+        <LegalLinks />
       </>
     );
   }
@@ -103,18 +121,21 @@ export function SubscriptionActions({
   return (
     <>
       <FailureNotice error={error} />
+      {plan && <RenewalSummary plan={plan} />}
       <Button
         label={t(`subscription.${hasExpired ? 'resubscribe' : 'subscribe'}`)}
         // Nobody is asked to buy without seeing the price.
-        disabled={!hasPlan}
+        disabled={!plan}
         {...getButtonProps('purchase')}
       />
-      <Button
-        label={t('subscription.restore')}
-        variant="text"
-        isCompact
-        {...getButtonProps('restore')}
-      />
+      <LegalLinks>
+        <Button
+          label={t('subscription.restore')}
+          variant="text"
+          isCompact
+          {...getButtonProps('restore')}
+        />
+      </LegalLinks>
     </>
   );
 }

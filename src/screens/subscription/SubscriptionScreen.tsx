@@ -17,7 +17,7 @@ import { LegalLinks } from '../account/LegalLinks';
 import { SyncStatusRow } from '../sync/SyncStatusRow';
 import { PlanCard } from './PlanCard';
 import { StatusCard } from './StatusCard';
-import { SubscriptionActions } from './SubscriptionActions';
+import { SubscriptionFooter } from './SubscriptionFooter';
 
 export function SubscriptionScreen({
   navigation,
@@ -30,14 +30,17 @@ export function SubscriptionScreen({
       title={t('subscription.title')}
       footer={
         account ? (
-          <SubscriptionActions account={account} />
+          <SubscriptionFooter account={account} />
         ) : (
-          <Button
-            label={t('subscription.signIn')}
-            onPress={() =>
-              navigation.push('Account', { origin: 'Subscription' })
-            }
-          />
+          <>
+            <Button
+              label={t('subscription.signIn')}
+              onPress={() =>
+                navigation.push('Account', { origin: 'Subscription' })
+              }
+            />
+            <LegalLinks />
+          </>
         )
       }
     >
@@ -55,7 +58,6 @@ export function SubscriptionScreen({
         <AppText variant="micro" color="onSurfaceVariant" align="center">
           {t(`subscription.renewalTerms.${store}`)}
         </AppText>
-        <LegalLinks />
       </View>
     </StackScreen>
   );
