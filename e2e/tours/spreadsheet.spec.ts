@@ -88,6 +88,8 @@ test('a team workbook', async ({ app, captureState }) => {
     '2026 가을': [
       ['언제', '타수', '안타'],
       ['9월 5일', 4, 1],
+      ['9월 12일', 3, 2],
+      ['9월 19일', 4, 0],
     ],
   });
   await chooseFile(

@@ -17,7 +17,7 @@ export function useQueuedFeedback(): UseQueryResult<FeedbackItem[]> {
   return useStorageQuery(['queuedFeedback'], listQueuedFeedback);
 }
 
-/** Says in a snackbar whether the message was sent, queued or not stored. */
+/** Resolves to `sent` or `queued`. Shows a snackbar if the message was not stored. */
 export function useSubmitFeedback(): UseMutationResult<
   FeedbackItem['status'],
   Error,
@@ -28,8 +28,6 @@ export function useSubmitFeedback(): UseMutationResult<
   const showSnackbar = useSnackbar();
   return useMutation({
     mutationFn: feedbackQueue.submitFeedback,
-    onSuccess: status =>
-      showSnackbar({ text: t(`feedback.results.${status}`) }),
     onError: () => showSnackbar({ text: t('common.saveFailed') }),
   });
 }

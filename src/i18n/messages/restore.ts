@@ -36,7 +36,7 @@ export const restore = defineMessages({
     onDevice: 'Now on this phone',
     added: '{{total, number}} added',
     updated: '{{total, number}} updated',
-    kept: '{{total, number}} kept',
+    kept: '{{total, number}} unchanged',
     removed_one:
       "{{count, number}} record that wasn't in the file was removed. It's in the automatic backup.",
     removed_other:

@@ -41,7 +41,7 @@ export function AboutScreen({
         </AppText>
       </View>
       <SectionHeader title={t('about.storageTitle')} />
-      <Card>
+      <Card style={styles.locations}>
         {STORAGE_LOCATIONS.map(({ name, icon }) => (
           <IconRow
             key={name}
@@ -73,5 +73,6 @@ export function AboutScreen({
 }
 
 const styles = StyleSheet.create({
+  locations: { gap: spacing.lg },
   identity: { alignItems: 'center', gap: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -13,7 +13,7 @@ import { InputField } from '@/components/form/InputField';
 import { StackScreen } from '@/components/StackScreen';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useAccount, useAccountAction } from '@/hooks/useAccount';
-import { useAppContext } from '@/hooks/useAppContext';
+import { usePlayers } from '@/hooks/usePlayers';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -25,7 +25,7 @@ export function DeleteAccountScreen({
   navigation,
 }: ScreenProps<'DeleteAccount'>): ReactElement {
   const { t } = useTranslation();
-  const { i18n } = useAppContext();
+  const hasPlayer = usePlayers().length > 0;
   const account = useAccount();
   const showSnackbar = useSnackbar();
   const [shouldEraseDevice, setShouldEraseDevice] = useState(false);
@@ -34,14 +34,7 @@ export function DeleteAccountScreen({
   const isConfirmed =
     confirmationText.normalize().trim().toUpperCase() === confirmationWord;
 
-  const erasure = useAccountAction(eraseDevice, {
-    onSuccess() {
-      const key = deletion.isError ? 'erased' : 'doneErased';
-      // Erasing resets the language, and `t` still has the previous one.
-      showSnackbar({ text: i18n.t(`account.deletion.${key}`) });
-      navigation.popToTop();
-    },
-  });
+  const erasure = useAccountAction(eraseDevice);
   const deletion = useAccountAction(deleteAccount, {
     onSuccess() {
       if (shouldEraseDevice) {
@@ -54,11 +47,24 @@ export function DeleteAccountScreen({
   });
   const isPending = deletion.isPending || erasure.isPending;
 
+  // Waits until the welcome screen has replaced the tabs below this screen.
+  const isErased = erasure.isSuccess && !hasPlayer;
+  const erasedText = t(
+    `account.deletion.${deletion.isSuccess ? 'doneErased' : 'erased'}`,
+  );
+  useEffect(() => {
+    if (isErased) {
+      showSnackbar({ text: erasedText });
+      navigation.popToTop();
+    }
+  }, [erasedText, isErased, navigation, showSnackbar]);
+
   if (erasure.isError) {
     return (
       <StackScreen title={t('account.deletion.title')}>
         <EmptyState
           icon={CircleAlert}
+          isError
           title={t('account.deletion.eraseFailedTitle')}
           body={t(
             deletion.isSuccess

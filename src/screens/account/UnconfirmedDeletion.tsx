@@ -28,6 +28,7 @@ export function UnconfirmedDeletion({
   return (
     <EmptyState
       icon={CloudAlert}
+      isError
       title={t('account.deletion.unconfirmedTitle')}
       body={t('account.deletion.unconfirmedBody')}
     >

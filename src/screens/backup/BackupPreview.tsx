@@ -49,7 +49,7 @@ export function BackupPreview({ backup }: { backup: Backup }): ReactElement {
         />
       </Card>
       <SectionHeader title={t('restore.question')} />
-      <Card>
+      <Card style={styles.modes}>
         {MODES.map(({ mode, icon }) => (
           <IconRow
             key={mode}
@@ -64,5 +64,6 @@ export function BackupPreview({ backup }: { backup: Backup }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  modes: { gap: spacing.lg },
   card: { paddingTop: spacing.xl },
 });

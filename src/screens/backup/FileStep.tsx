@@ -51,6 +51,7 @@ export function FileStep({
         <View role="alert" aria-live="polite" style={styles.alert}>
           <EmptyState
             icon={FileX}
+            isError
             title={t('backupProblems.title')}
             body={describeReadError(error, t)}
           >

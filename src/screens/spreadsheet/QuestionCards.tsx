@@ -70,6 +70,7 @@ export function QuestionCards({
         <QuestionCard question={t('importReview.yearQuestion')}>
           <NumberField
             label={t('importReview.year')}
+            placeholder={t('importReview.yearPlaceholder')}
             value={answers.year}
             error={yearIssue && translateIssue(yearIssue, t)}
             onChange={year => updateAnswers({ year })}

@@ -28,7 +28,7 @@ export function FailureScreen({
   return (
     <ScreenBackground>
       <ScreenContent>
-        <EmptyState {...props}>
+        <EmptyState {...props} isError>
           <Button label={t('common.retry')} onPress={() => onRetry()} />
         </EmptyState>
       </ScreenContent>
