@@ -44,13 +44,23 @@ import { TeamListScreen } from '@/screens/team/TeamListScreen';
 import { toNavigationTheme } from '@/theme/navigationTheme';
 import { useAppTheme } from '@/theme/useAppTheme';
 
+import { getStatusBarStyle, MainStatusBar } from './MainStatusBar';
 import { MainTabs } from './MainTabs';
 import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 function MainScreen(): ReactElement {
-  return usePlayers().length > 0 ? <MainTabs /> : <WelcomeScreen />;
+  if (usePlayers().length > 0) {
+    return <MainTabs />;
+  }
+  return (
+    <>
+      {/* Replaces the style that a tab set before the phone was erased. */}
+      <MainStatusBar />
+      <WelcomeScreen />
+    </>
+  );
 }
 
 export function RootNavigator(): ReactElement {
@@ -63,7 +73,12 @@ export function RootNavigator(): ReactElement {
       theme={toNavigationTheme(theme)}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          statusBarStyle: getStatusBarStyle(theme.colors.background),
+        }}
+      >
         <Stack.Screen name="Main" component={MainScreen} />
         <Stack.Screen name="FirstPlayer" component={FirstPlayerScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
