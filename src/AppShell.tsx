@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
-import { Appearance, StatusBar } from 'react-native';
+import { Appearance, Platform, StatusBar } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useStore } from 'zustand';
 
@@ -27,9 +27,12 @@ export function AppShell({ context }: { context: AppContext }): ReactElement {
       <QueryClientProvider client={context.queryClient}>
         <I18nextProvider i18n={context.i18n}>
           <PaperProvider theme={theme}>
-            <StatusBar
-              barStyle={theme.dark ? 'light-content' : 'dark-content'}
-            />
+            {/* For the screens outside the navigator. iOS follows the color scheme. */}
+            {Platform.OS === 'android' && (
+              <StatusBar
+                barStyle={theme.dark ? 'light-content' : 'dark-content'}
+              />
+            )}
             <ErrorBoundary FallbackComponent={CrashScreen}>
               <StartupGate>
                 {/* Sheets render in this host, inside the gate's providers. */}

@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
@@ -9,6 +8,7 @@ import { BaseballOutline } from '@/components/illustrations/BaseballOutline';
 import { useSelectedPlayer } from '@/hooks/usePlayers';
 import { usePlayerTeam } from '@/hooks/useTeams';
 import { joinParts } from '@/i18n/describeLines';
+import { MainStatusBar } from '@/navigation/MainStatusBar';
 import { getTeamColors } from '@/theme/teamColors';
 import { fontFamily, radius, SCREEN_MARGIN, spacing } from '@/theme/tokens';
 
@@ -16,10 +16,9 @@ import { fontFamily, radius, SCREEN_MARGIN, spacing } from '@/theme/tokens';
 export function MoreHeader(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const player = useSelectedPlayer();
   const team = usePlayerTeam(player.id);
-  const { background, text, statusBarStyle } = getTeamColors(team?.color);
+  const { background, text } = getTeamColors(team?.color);
   const details = team
     ? [team.name, t(`team.roles.${team.role}`)]
     : player.positions.map(position => t(`player.positionNames.${position}`));
@@ -31,8 +30,7 @@ export function MoreHeader(): ReactElement {
         { backgroundColor: background, paddingTop: insets.top + spacing.lg },
       ]}
     >
-      {/* A tab stays mounted in the background, where it must not style the bar. */}
-      {isFocused && <StatusBar barStyle={statusBarStyle} />}
+      <MainStatusBar backgroundColor={background} />
       <BaseballOutline size={168} color={text} style={styles.baseball} />
       <View style={styles.titleRow}>
         <AppText
