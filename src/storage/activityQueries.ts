@@ -7,6 +7,7 @@ import type { TeamRecord } from '@/domain/totals';
 
 import type { ActivityType } from './activityRepository';
 import type { Connection } from './database';
+import { type GameNumbers, getGameNumbers } from './doubleheaders';
 import { getGameCondition, listGameSeasons } from './gameRepository';
 import { getPlayerCondition } from './playerScope';
 import { listLiveRecords, type RecordQuery } from './recordReads';
@@ -41,6 +42,7 @@ export interface ActivityPage {
    * Empty during a search, which lists only part of a month.
    */
   teamRecordsByMonth: Record<string, TeamRecord>;
+  gameNumbers: GameNumbers;
   nextCursor: ActivityCursor | null;
 }
 
@@ -81,11 +83,9 @@ function getSortKey({ record }: Activity): string {
 async function getTeamRecordsByMonth(
   connection: Connection,
   gameCondition: SQL | undefined,
-  activities: Activity[],
+  gameDates: string[],
 ): Promise<Record<string, TeamRecord>> {
-  const months = activities
-    .filter(activity => activity.type === 'game')
-    .map(activity => getMonth(activity.record.date));
+  const months = gameDates.map(getMonth);
   if (months.length === 0) {
     return {};
   }
@@ -110,13 +110,14 @@ export async function getActivityPage(
   cursor: ActivityCursor | null,
 ): Promise<ActivityPage> {
   const { searchText = '' } = filter;
-  const gameCondition = and(
-    await getGameCondition(connection, filter),
-    buildSearchCondition(GAME_SEARCH_COLUMNS, searchText),
-  );
+  const gameCondition = await getGameCondition(connection, filter);
   const candidates: Activity[] = [];
   if (filter.type !== 'practice') {
-    const query = buildPageQuery(games, gameCondition, cursor);
+    const condition = and(
+      gameCondition,
+      buildSearchCondition(GAME_SEARCH_COLUMNS, searchText),
+    );
+    const query = buildPageQuery(games, condition, cursor);
     for (const record of await listLiveRecords(connection, 'game', query)) {
       candidates.push({ type: 'game', record });
     }
@@ -135,14 +136,18 @@ export async function getActivityPage(
   const activities = candidates
     .sort((left, right) => (getSortKey(left) < getSortKey(right) ? 1 : -1))
     .slice(0, ACTIVITY_PAGE_SIZE);
+  const gameDates = activities
+    .filter(activity => activity.type === 'game')
+    .map(activity => activity.record.date);
   const lastRecord = activities.at(-1)?.record;
   const hasNextPage = lastRecord && candidates.length > ACTIVITY_PAGE_SIZE;
   return {
     activities,
     teamRecordsByMonth:
       searchText === ''
-        ? await getTeamRecordsByMonth(connection, gameCondition, activities)
+        ? await getTeamRecordsByMonth(connection, gameCondition, gameDates)
         : {},
+    gameNumbers: await getGameNumbers(connection, gameCondition, gameDates),
     nextCursor: hasNextPage ? lastRecord : null,
   };
 }

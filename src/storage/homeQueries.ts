@@ -2,7 +2,12 @@ import type { Game } from '@/domain/game';
 import { getCurrentSeason, type Totals } from '@/domain/totals';
 
 import type { Connection } from './database';
-import { findLatestGame, listGameSeasons } from './gameRepository';
+import { getGameNumbers } from './doubleheaders';
+import {
+  findLatestGame,
+  getGameCondition,
+  listGameSeasons,
+} from './gameRepository';
 import { getTotals } from './statsQueries';
 import { getCurrentStreakLength } from './streakQueries';
 
@@ -12,6 +17,17 @@ export interface HomeSummary {
   /** The length of the current hitting streak within `season`. */
   streakLength: number;
   latestGame: Game | null;
+  /** The position of `latestGame` in a doubleheader. */
+  latestGameNumber: number | undefined;
+}
+
+async function findGameNumber(
+  connection: Connection,
+  playerId: string,
+  { id, date }: Game,
+): Promise<number | undefined> {
+  const condition = await getGameCondition(connection, { playerId });
+  return (await getGameNumbers(connection, condition, [date]))[id];
 }
 
 export async function getHomeSummary(
@@ -21,6 +37,7 @@ export async function getHomeSummary(
 ): Promise<HomeSummary> {
   const seasons = await listGameSeasons(connection, playerId);
   const season = getCurrentSeason(seasons, currentYear);
+  const latestGame = await findLatestGame(connection, playerId);
   return {
     season,
     totals: await getTotals(connection, { playerId, season }),
@@ -28,6 +45,9 @@ export async function getHomeSummary(
       playerId,
       season,
     }),
-    latestGame: await findLatestGame(connection, playerId),
+    latestGame,
+    latestGameNumber: latestGame
+      ? await findGameNumber(connection, playerId, latestGame)
+      : undefined,
   };
 }
