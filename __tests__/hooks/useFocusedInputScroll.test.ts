@@ -8,7 +8,11 @@ function createMeasurableView(top, height) {
 }
 
 /** The scroll view spans y = 100 to 400, and the focused input is 48 high. */
-function arrangeForm({ inputTop, isKeyboardVisible = true }) {
+function arrangeForm({
+  inputTop,
+  isKeyboardVisible = true,
+  isScreenFocused = true,
+}) {
   jest.spyOn(Keyboard, 'isVisible').mockReturnValue(isKeyboardVisible);
   jest
     .spyOn(TextInput.State, 'currentlyFocusedInput')
@@ -21,7 +25,9 @@ function arrangeForm({ inputTop, isKeyboardVisible = true }) {
       getNativeScrollRef: () => createMeasurableView(100, 300),
     },
   };
-  const { result } = renderHook(() => useFocusedInputScroll(ref));
+  const { result } = renderHook(() =>
+    useFocusedInputScroll(ref, isScreenFocused),
+  );
   const [, emitKeyboardDidShow] = listenerSpy.mock.lastCall;
   return { props: result.current, scrollTo, emitKeyboardDidShow };
 }
@@ -48,6 +54,10 @@ test('an input covered before keyboardDidShow is revealed by that event', () => 
 test.each([
   ['the input is visible', { inputTop: 200 }],
   ['there is no keyboard', { inputTop: 500, isKeyboardVisible: false }],
+  [
+    'the screen is in the background',
+    { inputTop: 500, isScreenFocused: false },
+  ],
 ])('nothing scrolls when %s', (_title, options) => {
   const { props, scrollTo } = arrangeForm(options);
 

@@ -48,6 +48,15 @@ describe('Records', () => {
     expect(screen.getByLabelText('Loss')).toBeOnTheScreen();
   });
 
+  test('numbers the games of a doubleheader', async () => {
+    await renderApp({ game: [buildGame(), buildGame()] });
+
+    await openTab('Records');
+
+    expect(await screen.findByText('Game 1')).toBeOnTheScreen();
+    expect(screen.getByText('Game 2')).toBeOnTheScreen();
+  });
+
   test('filters by season', async () => {
     await renderApp({
       game: [buildGame(), buildGame({ date: '2025-05-01', opponent: 'Owls' })],

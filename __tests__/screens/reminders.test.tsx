@@ -159,6 +159,6 @@ describe('from a cold start', () => {
   test('a reminder of a deleted schedule opens the calendar', async () => {
     await launchFromReminder('followUp', {});
 
-    expect(await screen.findByText('An off day')).toBeOnTheScreen();
+    expect(await screen.findByText('Nothing scheduled')).toBeOnTheScreen();
   });
 });

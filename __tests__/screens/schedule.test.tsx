@@ -71,6 +71,17 @@ describe('calendar', () => {
       screen.getByLabelText('Wednesday, September 16 · Today'),
     ).toBeChecked();
   });
+
+  test('a chosen day gives way to today on a later day', async () => {
+    const context = await openSchedule({});
+    await pressControl('radio', 'Friday, September 4');
+
+    await setClock(context, '2026-09-22T08:00');
+
+    expect(
+      screen.getByLabelText('Tuesday, September 22 · Today'),
+    ).toBeChecked();
+  });
 });
 
 test("the editor suggests another schedule's opponent", async () => {
@@ -139,7 +150,7 @@ describe('a schedule row', () => {
     await pressButton(/^vs River Cats/);
     await pressButton('Delete schedule');
     await pressButton('Delete');
-    await screen.findByText('An off day');
+    await screen.findByText('Nothing scheduled');
 
     await pressButton('Undo');
 
@@ -161,6 +172,15 @@ describe('schedule editor', () => {
     expect(await readSchedules(context)).toMatchObject([
       { startsAt: new Date('2026-09-20T07:00').toISOString() },
     ]);
+  });
+
+  test('a new schedule for today starts at a time that has not passed', async () => {
+    const context = await openSchedule({});
+    await setClock(context, '2026-09-15T14:20');
+
+    await pressButton('Add schedule');
+
+    expect(await screen.findByLabelText('Time: 3:00 PM')).toBeOnTheScreen();
   });
 
   test('the calendar opens on the day that a schedule moved to', async () => {
@@ -216,6 +236,30 @@ describe('Home', () => {
     await setClock(context, '2026-09-15T21:00');
 
     expect(await screen.findByText('Write record')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['2026-09-15T09:00', 'How was today?'],
+    ['2026-09-14T21:00', 'How was yesterday?'],
+    ['2026-09-13T09:00', 'How was Sep 13?'],
+  ])(
+    'a schedule of %s is asked about with "%s"',
+    async (localTime, question) => {
+      await renderApp({ schedule: [buildScheduleAt(localTime)] });
+
+      expect(await screen.findByText(question)).toBeOnTheScreen();
+    },
+  );
+
+  test('an upcoming game names its team when there are several', async () => {
+    const team = buildTeam({ name: 'Old Boys' });
+
+    await renderApp({
+      team: [buildTeam(), team],
+      schedule: [{ ...eveningGame, teamId: team.id }],
+    });
+
+    expect(await screen.findByText(/^7:00 PM.* Old Boys$/)).toBeOnTheScreen();
   });
 
   test('a player without a game sees the last practice', async () => {

@@ -5,7 +5,7 @@ import {
   buildPlayer,
   buildTeam,
 } from '../../dev/fakes/recordFactories';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { LONG_NAMES } from '../support/longNames';
 
 test('a four-season career', async ({ app, captureState }) => {
@@ -15,6 +15,9 @@ test('a four-season career', async ({ app, captureState }) => {
 
   await app.openTab('Records');
   await captureState('records');
+  await app.pressRow(t('records.allSeasons'));
+  await captureState('records-seasons');
+  await app.getControl('radio', '2025').click();
   await app.pressButton(t('records.add'));
   await captureState('records-add-menu');
   await app
@@ -51,6 +54,12 @@ test('logging a game', async ({ app, captureState }) => {
   await app.fillField(t('statNames.pitching.er.name'), '2');
   await app.fillField(t('statNames.batting.r.name'), '0');
   await captureState('game-editor-error', { isFullHeight: true });
+
+  await app.pressRow(t('common.fixFirst'));
+  await expect(
+    app.getText(t('validation.earnedRunsExceedRuns')),
+  ).toBeInViewport();
+  await captureState('game-editor-invalid-field');
 
   await app.goBack();
   await captureState('game-editor-discard');
@@ -124,4 +133,42 @@ test('long names and large numbers', async ({
   await app.pressButton(t('records.clearFilters'));
   await app.pressRow(name);
   await captureState('game-detail-long', { isFullHeight: true });
+});
+
+test('a doubleheader, then a failing database', async ({
+  app,
+  captureState,
+}) => {
+  const { t } = app;
+  const batting = buildBattingLine({
+    pa: 5,
+    ab: 4,
+    h: 2,
+    doubles: 1,
+    rbi: 2,
+    bb: 1,
+  });
+  await app.launchWithRecords({
+    game: [buildGame({ teamScore: 11, oppScore: 10, batting })],
+  });
+  await app.seedRecords({ game: [buildGame()] });
+  await captureState('home-doubleheader');
+  await app.openTab('Records');
+  await captureState('records-doubleheader');
+  await app.pressRow(t('game.noScore'));
+  await captureState('game-detail-bare');
+
+  await app.pressButton(t('common.edit'));
+  await app.fillField(t('game.opponent'), 'Comets');
+  await app.page.evaluate(() =>
+    window.previewControls.setDatabaseFailing(true),
+  );
+  await app.pressButton(t('common.save'));
+  await captureState('game-editor-save-failed');
+
+  await app.goBack();
+  await app.pressButton(t('common.discard.confirm'));
+  await app.goBack();
+  await app.pressRow('11 : 10');
+  await captureState('game-detail-load-error');
 });

@@ -38,6 +38,10 @@ test('database failures', async ({ app, page, captureState }) => {
   await app.launchWithRecords();
   await expect(app.getText(t('home.emptyTitle'))).toBeVisible();
   await page.evaluate(() => window.previewControls.setDatabaseFailing(true));
+  // Home reads its agenda again in the next minute.
+  await page.clock.fastForward('01:00');
+  await expect(app.getText(t('common.loadFailedTitle'))).toBeVisible();
+  await captureState('home-load-error');
   await app.openTab('Records');
   await captureState('records-load-error');
   await app.openTab('Stats');

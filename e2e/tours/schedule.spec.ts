@@ -4,11 +4,7 @@ import {
   buildSchedule,
 } from '../../dev/fakes/recordFactories';
 import { test } from '../support/fixtures';
-
-const LONG_TITLES = {
-  en: 'Wolverhampton Wednesday Wanderers Senior',
-  ko: '대한민국에서 이름이 가장 긴 사회인 야구 동호회 수요일 새벽반 베이스볼클럽',
-};
+import { LONG_NAMES } from '../support/longNames';
 
 test('planning a season', async ({ app, captureState }) => {
   const { t } = app;
@@ -23,6 +19,9 @@ test('planning a season', async ({ app, captureState }) => {
   await app.fillField(t('practice.titleLabel'), 'Bullpen');
   await app.getControl('switch', t('schedule.repeat')).click();
   await captureState('schedule-editor-repeat', { isFullHeight: true });
+  await app.fillField(t('practice.titleLabel'), 'Bullpen '.repeat(9));
+  await captureState('schedule-editor-error');
+  await app.fillField(t('practice.titleLabel'), 'Bullpen');
   await app.pressButton(t('common.save'));
   await captureState('schedule-saved');
 
@@ -32,7 +31,7 @@ test('planning a season', async ({ app, captureState }) => {
 
 test('a full day with long names', async ({ app, language, captureState }) => {
   const { t } = app;
-  const name = LONG_TITLES[language];
+  const name = LONG_NAMES[language];
   const recorded = buildSchedule({ startsAt: '2026-09-14T22:00:00.000Z' });
   await app.launchWithRecords({
     game: [buildGame({ scheduleId: recorded.id })],
@@ -90,7 +89,7 @@ test('logging a practice', async ({ app, language, captureState }) => {
   await app.fillField(t('practice.minutesLabel'), '601');
   await captureState('practice-editor-error', { isFullHeight: true });
 
-  await app.fillField(t('practice.titleLabel'), LONG_TITLES[language]);
+  await app.fillField(t('practice.titleLabel'), LONG_NAMES[language]);
   await app.fillField(t('practice.minutesLabel'), '120');
   for (const focus of ['batting', 'pitching', 'running', 'conditioning']) {
     await app.getControl('checkbox', t(`practice.focuses.${focus}`)).click();
@@ -121,4 +120,24 @@ test('turning reminders on', async ({ app, captureState }) => {
   );
   await app.getControl('switch', t('reminders.enable')).click();
   await captureState('reminders-denied');
+});
+
+test('reminders without a schedule, then with long names', async ({
+  app,
+  language,
+  captureState,
+}) => {
+  const { t } = app;
+  const name = LONG_NAMES[language];
+  await app.launchWithRecords();
+  await app.openTab('More');
+  await app.pressRow(t('reminders.title'));
+  await app.getControl('switch', t('reminders.enable')).click();
+  await captureState('reminders-empty');
+
+  const startsAt = '2026-09-20T00:30:00.000Z';
+  await app.seedRecords({
+    schedule: [buildSchedule({ startsAt, opponent: name, venue: name })],
+  });
+  await captureState('reminders-long', { isFullHeight: true });
 });

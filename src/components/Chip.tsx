@@ -9,6 +9,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
+export const CHIP_HEIGHT = 36;
+
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
   isSelected?: boolean;
@@ -26,7 +28,13 @@ export function Chip({
   const color = isSelected ? 'inverseOnSurface' : 'onSurface';
   return (
     <Touchable {...props} style={[styles.touchArea, style]}>
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          trailingIcon && styles.withIcon,
+          isSelected && styles.selected,
+        ]}
+      >
         <AppText
           variant="captionStrong"
           color={color}
@@ -45,7 +53,7 @@ const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     touchArea: { justifyContent: 'center', maxWidth: 220 },
     chip: {
-      minHeight: 36,
+      minHeight: CHIP_HEIGHT,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
@@ -56,6 +64,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderColor: colors.outline,
       backgroundColor: colors.surface,
     },
+    withIcon: { paddingRight: 10 },
     selected: {
       borderColor: colors.inverseSurface,
       backgroundColor: colors.inverseSurface,

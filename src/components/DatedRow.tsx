@@ -47,7 +47,7 @@ export function DatedRow({
           </AppText>
         </View>
         {subtitle !== '' && (
-          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={3}>
             {subtitle}
           </AppText>
         )}
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
   },
   date: { minWidth: 30, alignItems: 'center' },
   text: { flex: 1, gap: 2 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  titleRow: { flexDirection: 'row', gap: 6 },
   title: { flexShrink: 1 },
 });

@@ -40,7 +40,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       height: BUTTON_SIZE,
       borderRadius: 18,
       backgroundColor: colors.primary,
-      boxShadow: '0 4px 10px rgba(0, 0, 0, 0.25)',
+      boxShadow: `0 4px 10px ${colors.floatingShadow}`,
     },
   }),
 );

@@ -6,16 +6,19 @@ import { type Game, getGameResult } from '@/domain/game';
 import { spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
-import { ResultBadge } from './ResultBadge';
+import { ResultBadge, STACKED_BADGE_WIDTH } from './ResultBadge';
 
 interface GameScoreProps {
   game: Pick<Game, 'teamScore' | 'oppScore'>;
   variant?: 'number' | 'numberLarge';
+  /** Puts a smaller score below the badge, to leave a narrow row its width. */
+  isStacked?: boolean;
 }
 
 export function GameScore({
   game,
   variant = 'number',
+  isStacked = false,
 }: GameScoreProps): ReactElement {
   const { t } = useTranslation();
   const result = getGameResult(game);
@@ -27,8 +30,8 @@ export function GameScore({
     );
   }
   return (
-    <View style={styles.row}>
-      <AppText variant={variant}>
+    <View style={isStacked ? styles.stack : styles.row}>
+      <AppText variant={isStacked ? 'numberSmall' : variant}>
         {`${game.teamScore} : ${game.oppScore}`}
       </AppText>
       <ResultBadge result={result} />
@@ -38,4 +41,9 @@ export function GameScore({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stack: {
+    flexDirection: 'column-reverse',
+    alignItems: 'center',
+    minWidth: STACKED_BADGE_WIDTH,
+  },
 });

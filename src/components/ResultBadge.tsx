@@ -10,6 +10,9 @@ import { AppText } from './AppText';
 
 export const BADGE_SIZE = 32;
 
+/** The width of a badge with a caption below it, so that badges in a list line up. */
+export const STACKED_BADGE_WIDTH = 46;
+
 const COLOR_BY_RESULT = { W: 'win', L: 'loss', T: 'tie' } as const;
 
 export function ResultBadge({

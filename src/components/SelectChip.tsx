@@ -7,8 +7,16 @@ import { Chip } from './Chip';
 import { getSelectedLabel, type SelectionProps } from './option';
 import { OptionSheet } from './OptionSheet';
 
+interface SelectChipProps<Value> extends SelectionProps<Value> {
+  /** A short text that the chip shows while `value` is undefined. */
+  placeholder?: string;
+}
+
 /** A chip that shows the selected option and opens a sheet to change it. */
-export function SelectChip<Value>(props: SelectionProps<Value>): ReactElement {
+export function SelectChip<Value>({
+  placeholder,
+  ...props
+}: SelectChipProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = getSelectedLabel(props);
@@ -19,7 +27,7 @@ export function SelectChip<Value>(props: SelectionProps<Value>): ReactElement {
           label: props.label,
           value: selectedLabel,
         })}
-        label={selectedLabel}
+        label={(props.value === undefined && placeholder) || selectedLabel}
         trailingIcon={ChevronDown}
         onPress={() => setIsOpen(true)}
         style={styles.chip}

@@ -1,7 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode, RefObject } from 'react';
-import { useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -50,7 +54,10 @@ export function StackScreen({
   const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
   const ownScrollViewRef = useRef<ScrollView>(null);
   const activeScrollViewRef = scrollViewRef ?? ownScrollViewRef;
-  const scrollProps = useFocusedInputScroll(activeScrollViewRef);
+  const scrollProps = useFocusedInputScroll(
+    activeScrollViewRef,
+    useIsFocused(),
+  );
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -68,7 +75,7 @@ export function StackScreen({
             role="heading"
             variant="heading"
             align="center"
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.title}
           >
             {title}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, spacing, type TextVariant } from '@/theme/tokens';
@@ -38,8 +38,11 @@ export function SwitchRow({
       <Switch
         // The native switch ignores `aria-label`.
         accessibilityLabel={label}
-        color={colors.switchThumb}
-        trackColor={{ false: colors.switchTrack, true: colors.primary }}
+        trackColor={{
+          false: colors.switchOffTrack,
+          // Android colors the thumb, and iOS the track.
+          true: Platform.OS === 'ios' ? colors.primary : colors.switchOnTrack,
+        }}
         value={value}
         disabled={disabled}
         onValueChange={onChange}

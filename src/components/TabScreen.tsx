@@ -7,6 +7,9 @@ import { AppText } from './AppText';
 import { ScreenBackground } from './ScreenBackground';
 import { SnackbarSlot } from './SnackbarSlot';
 
+/** A longer title, such as one with a player's name, gets a smaller font. */
+const MAX_LARGE_TITLE_LENGTH = 18;
+
 interface TabScreenProps {
   title: string;
   overline?: string;
@@ -33,7 +36,13 @@ export function TabScreen({
               {overline}
             </AppText>
           )}
-          <AppText role="heading" variant="title" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant={
+              title.length > MAX_LARGE_TITLE_LENGTH ? 'subtitle' : 'title'
+            }
+            numberOfLines={2}
+          >
             {title}
           </AppText>
         </View>

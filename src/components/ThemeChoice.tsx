@@ -68,9 +68,13 @@ export function ThemeChoice(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  option: { gap: spacing.md, borderRadius: radius.card + spacing.xs },
+  option: {
+    flexGrow: 1,
+    gap: spacing.md,
+    borderRadius: radius.card + spacing.xs,
+  },
   selected: { padding: 9, borderWidth: 3 },
   unselected: { padding: 11, borderWidth: 1 },
-  sample: { gap: spacing.sm },
+  sample: { flexGrow: 1, gap: spacing.sm },
   score: { alignItems: 'center', padding: spacing.sm },
 });

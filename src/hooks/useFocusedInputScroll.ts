@@ -11,29 +11,35 @@ const MARGIN_BELOW_INPUT = 56;
 
 /**
  * Returns the props that keep the focused input visible when the keyboard
- * shrinks the scroll view.
+ * shrinks the scroll view. A screen in the background also gets the keyboard's
+ * events, and must not scroll to the input of another screen.
  */
 export function useFocusedInputScroll(
   scrollViewRef: RefObject<ScrollView | null>,
+  isScreenFocused: boolean,
 ): ScrollViewProps {
   const scrollOffset = useRef(0);
 
   const revealFocusedInput = useCallback(() => {
-    if (!Keyboard.isVisible()) {
+    if (!isScreenFocused || !Keyboard.isVisible()) {
       return;
     }
     const input = TextInput.State.currentlyFocusedInput();
     const scrollView = scrollViewRef.current;
-    scrollView?.getNativeScrollRef()?.measureInWindow((_x, top, _w, height) => {
-      input?.measureInWindow((_inputX, inputTop, _inputWidth, inputHeight) => {
-        const overlap =
-          inputTop + inputHeight + MARGIN_BELOW_INPUT - (top + height);
-        if (overlap > 0) {
-          scrollView.scrollTo({ y: scrollOffset.current + overlap });
-        }
+    scrollView
+      ?.getNativeScrollRef()
+      ?.measureInWindow((_x, top, _width, height) => {
+        input?.measureInWindow(
+          (_inputX, inputTop, _inputWidth, inputHeight) => {
+            const overlap =
+              inputTop + inputHeight + MARGIN_BELOW_INPUT - (top + height);
+            if (overlap > 0) {
+              scrollView.scrollTo({ y: scrollOffset.current + overlap });
+            }
+          },
+        );
       });
-    });
-  }, [scrollViewRef]);
+  }, [isScreenFocused, scrollViewRef]);
 
   // iOS shrinks the view before `keyboardDidShow`, and Android after it.
   useEffect(() => {

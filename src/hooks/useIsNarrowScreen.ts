@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE } from '@/theme/tokens';
 
-const MIN_REGULAR_WIDTH = 350;
+const MIN_REGULAR_WIDTH = 370;
 
 /** True when a row holds little text: on a narrow phone, or at a large text size. */
 export function useIsNarrowScreen(): boolean {

@@ -25,6 +25,24 @@ export function joinParts(
   return parts.filter(Boolean).join(' · ');
 }
 
+/**
+ * Keeps a number on one line with its label. Android also breaks between a
+ * digit and a Hangul syllable, which U+2060 (word joiner) prevents.
+ */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0').replace(/(\d)(?=[가-힣])/g, '$1\u2060');
+}
+
+/** Names a game of a doubleheader. Empty for the only game of its day. */
+export function describeGameNumber(
+  gameNumber: number | undefined,
+  t: TFunction,
+): string {
+  return gameNumber === undefined
+    ? ''
+    : preventLineBreaks(t('game.gameNumber', { gameNumber }));
+}
+
 export function describeHits(
   { h, ab }: Pick<BattingCounts, 'h' | 'ab'>,
   t: TFunction,
@@ -53,12 +71,13 @@ export function describeGameLines(
   maxPartCount: number,
 ): string {
   const battingParts = batting ? describeBatting(batting, t) : [];
-  return pitching
-    ? joinParts([
+  const parts = pitching
+    ? [
         ...battingParts.slice(0, maxPartCount - 2),
         describePitching(pitching, t),
-      ])
-    : joinParts(battingParts.slice(0, maxPartCount));
+      ]
+    : battingParts.slice(0, maxPartCount);
+  return joinParts(parts.map(preventLineBreaks));
 }
 
 export function describeTeamRecord(record: TeamRecord, t: TFunction): string {

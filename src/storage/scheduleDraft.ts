@@ -6,13 +6,12 @@ import type { Connection } from './database';
 import { getLikelyTeamId } from './gameDraft';
 import { findSchedule } from './scheduleRepository';
 
-const DEFAULT_TIME = '09:00';
-
 export interface ScheduleDraftSource {
   scheduleId?: string;
-  /** The player and the date of a new schedule. */
+  /** The player, the date and the `HH:mm` time of a new schedule. */
   playerId: string;
   date: string;
+  time: string;
 }
 
 export interface ScheduleDraft {
@@ -23,13 +22,13 @@ export interface ScheduleDraft {
 /** Returns the editor's initial values, or null if `scheduleId` is deleted. */
 export async function getScheduleDraft(
   connection: Connection,
-  { scheduleId, playerId, date }: ScheduleDraftSource,
+  { scheduleId, playerId, date, time }: ScheduleDraftSource,
 ): Promise<ScheduleDraft | null> {
   if (scheduleId === undefined) {
     const entry: ScheduleEntry = {
       kind: 'game',
       date,
-      time: DEFAULT_TIME,
+      time,
       title: null,
       opponent: null,
       venue: null,

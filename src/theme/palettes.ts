@@ -15,8 +15,8 @@ export const classicPalette = {
   onError: '#FFFFFF',
   errorContainer: '#FBE3DC',
   disabledBackground: '#EDE7D9',
-  switchTrack: '#969284',
-  switchThumb: '#FFFFFF',
+  switchOffTrack: '#969284',
+  switchOnTrack: '#A5CB94',
   inverseSurface: '#16233A',
   inverseOnSurface: '#FFFFFF',
   inversePrimary: '#A9E08A',
@@ -42,6 +42,10 @@ export const classicPalette = {
   onAppleButton: '#FFFFFF',
   fieldGrass: '#E1EFC8',
   fieldDirt: '#DDBB82',
+  /** The ball and the bases. */
+  ballLeather: '#FFFFFF',
+  ballSeam: '#C7352E',
+  floatingShadow: 'rgba(0, 0, 0, 0.25)',
 };
 export type Palette = typeof classicPalette;
 export type ColorName = keyof Palette;
@@ -62,8 +66,8 @@ export const stadiumPalette: Palette = {
   onError: '#2A0705',
   errorContainer: '#3D2029',
   disabledBackground: '#1D3147',
-  switchTrack: '#5A7088',
-  switchThumb: '#FFFFFF',
+  switchOffTrack: '#5A7088',
+  switchOnTrack: '#2F7549',
   inverseSurface: '#F2F6FA',
   inverseOnSurface: '#09131F',
   inversePrimary: '#1F6B2E',
@@ -88,6 +92,9 @@ export const stadiumPalette: Palette = {
   onAppleButton: '#000000',
   fieldGrass: '#163D2E',
   fieldDirt: '#A98D5B',
+  ballLeather: '#FFFFFF',
+  ballSeam: '#C7352E',
+  floatingShadow: 'rgba(0, 0, 0, 0.6)',
 };
 
 /** Stands in for a team's color when the player has no team. */

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -6,7 +5,8 @@ import { radius, spacing } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 import { AppText } from '../AppText';
-import { Notice } from '../Notice';
+import { ErrorNotice } from '../ErrorNotice';
+import { useInvalidFieldRef } from './invalidFields';
 
 export interface FieldFrameProps {
   label: string;
@@ -22,10 +22,11 @@ export function FieldFrame({
   error,
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactElement {
+  const viewRef = useInvalidFieldRef(fullName ?? label, error !== undefined);
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} style={styles.field}>
       <View style={styles.label}>
-        <AppText variant="captionStrong" numberOfLines={1}>
+        <AppText variant="captionStrong">
           {label}
           {fullName !== undefined && fullName !== label && (
             <AppText variant="micro" color="onSurfaceVariant">
@@ -35,9 +36,7 @@ export function FieldFrame({
         </AppText>
       </View>
       {children}
-      {error !== undefined && (
-        <Notice icon={CircleAlert} text={error} isError />
-      )}
+      {error !== undefined && <ErrorNotice text={error} />}
     </View>
   );
 }
@@ -60,7 +59,7 @@ export function useInputBoxStyle(
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  // Extends into the column gap: "PA Plate appearances" is wider than its input at 320 pt.
+  // Extends into the column gap: in large text, "Plate appearances" is wider than its input.
   label: { marginRight: -spacing.sm },
   box: {
     minHeight: 48,

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { UNDEFINED_STAT } from '@/domain/statFormat';
 import { fontFamily } from '@/theme/tokens';
 
 import { InputField, type InputFieldProps } from './InputField';
@@ -39,6 +40,7 @@ export function NumberField({
     <InputField
       inputMode="numeric"
       selectTextOnFocus
+      placeholder={UNDEFINED_STAT}
       {...props}
       value={isTypedTextCurrent ? typedText : String(value ?? '')}
       onChangeText={text => {

@@ -39,7 +39,7 @@ export function PickerField({
         onPress={onPress}
         style={[boxStyle, styles.box]}
       >
-        <AppText numberOfLines={1} style={styles.text}>
+        <AppText numberOfLines={2} style={styles.text}>
           {text}
         </AppText>
         <Icon icon={icon} color="onSurfaceVariant" size={18} />
@@ -49,6 +49,10 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
-  box: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  box: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   text: { flex: 1, fontSize: 16 },
 });

@@ -6,6 +6,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { MAX_COUNT } from '@/domain/fields';
 import { usePlatform } from '@/hooks/useAppContext';
+import { spacing } from '@/theme/tokens';
 
 import { IconButton } from '../IconButton';
 import { NumberField, type NumberFieldProps } from './NumberField';
@@ -36,6 +37,8 @@ export function Stepper({
     <NumberField
       {...props}
       emptyValue={emptyValue}
+      // The default dash would look like a second minus button.
+      placeholder={String(emptyValue ?? '')}
       // On Android a centered single-line input takes every drag that starts on
       // it, so the form would not scroll.
       multiline={Platform.OS === 'android'}
@@ -48,6 +51,7 @@ export function Stepper({
           size={18}
           disabled={props.value === 0 || props.value === null}
           onPress={() => changeCount(-step)}
+          style={styles.button}
         />
       }
       trailingAccessory={
@@ -58,6 +62,7 @@ export function Stepper({
           size={18}
           disabled={count >= maxValue}
           onPress={() => changeCount(step)}
+          style={styles.button}
         />
       }
     />
@@ -65,7 +70,10 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
+  button: { zIndex: 1 },
   input: {
+    // Reaches under the buttons' padding, so that three digits fit at 320 pt.
+    marginHorizontal: -spacing.md,
     paddingHorizontal: 0,
     textAlign: 'center',
     textAlignVertical: 'center',

@@ -42,6 +42,7 @@ export function TextField({
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
+          style={styles.suggestionRow}
           contentContainerStyle={styles.suggestions}
         >
           {matches.map(text => (
@@ -62,5 +63,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  suggestions: { gap: spacing.sm },
+  // Scrolls to the edges of the enclosing card.
+  suggestionRow: { marginHorizontal: -spacing.lg },
+  suggestions: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -12,6 +12,23 @@ interface BaseballOutlineProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** The outline in a box of 100 by 100 units, for use inside an `Svg`. */
+export function BaseballShape({ color }: { color: string }): ReactElement {
+  return (
+    <G
+      fill="none"
+      stroke={color}
+      strokeWidth={1.8}
+      strokeLinecap="round"
+      opacity={0.2}
+    >
+      <Circle cx={50} cy={50} r={47} />
+      <Path d={SEAM_PATH + STITCHES_PATH} />
+      <Path d={SEAM_PATH + STITCHES_PATH} transform="rotate(180 50 50)" />
+    </G>
+  );
+}
+
 /** A faint baseball, used as a watermark on a team's color. */
 export function BaseballOutline({
   size,
@@ -26,17 +43,7 @@ export function BaseballOutline({
       viewBox="0 0 100 100"
       style={style}
     >
-      <G
-        fill="none"
-        stroke={color}
-        strokeWidth={1.8}
-        strokeLinecap="round"
-        opacity={0.2}
-      >
-        <Circle cx={50} cy={50} r={47} />
-        <Path d={SEAM_PATH + STITCHES_PATH} />
-        <Path d={SEAM_PATH + STITCHES_PATH} transform="rotate(180 50 50)" />
-      </G>
+      <BaseballShape color={color} />
     </Svg>
   );
 }

@@ -51,8 +51,8 @@ export function CloudSyncIllustration({
           </G>
         ))}
       </G>
-      <G stroke="#C7352E" strokeWidth={1.6} strokeLinecap="round">
-        <Circle cx={120} cy={48} r={20} fill="#FFFFFF" />
+      <G stroke={colors.ballSeam} strokeWidth={1.6} strokeLinecap="round">
+        <Circle cx={120} cy={48} r={20} fill={colors.ballLeather} />
         <Path
           d="M107 33q11 15 0 30M133 33q-11 15 0 30M108 41l5-2M110 48h5M108 55l5 2M132 41l-5-2M130 48h-5M132 55l-5 2"
           fill="none"

@@ -31,11 +31,15 @@ export function FieldIllustration({ width }: { width: number }): ReactElement {
           <Path
             key={x}
             d={`M${x} ${y}m0-6 6 6-6 6-6-6Z`}
-            fill="#FFFFFF"
+            fill={colors.ballLeather}
             strokeWidth={1.5}
           />
         ))}
-        <Path d="M114 156h12v7l-6 6-6-6Z" fill="#FFFFFF" strokeWidth={1.5} />
+        <Path
+          d="M114 156h12v7l-6 6-6-6Z"
+          fill={colors.ballLeather}
+          strokeWidth={1.5}
+        />
       </G>
       <Path
         d="M122 150C134 84 160 28 194 21"
@@ -45,8 +49,8 @@ export function FieldIllustration({ width }: { width: number }): ReactElement {
         strokeLinecap="round"
         strokeDasharray="2 6"
       />
-      <G stroke="#C7352E" strokeWidth={1.2}>
-        <Circle cx={207} cy={20} r={10} fill="#FFFFFF" />
+      <G stroke={colors.ballSeam} strokeWidth={1.2}>
+        <Circle cx={207} cy={20} r={10} fill={colors.ballLeather} />
         <Path d="M201 12q5 8 0 16M213 12q-5 8 0 16" fill="none" />
       </G>
     </Svg>

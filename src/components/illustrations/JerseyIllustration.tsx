@@ -12,6 +12,8 @@ import Svg, {
 import type { TeamColors } from '@/theme/teamColors';
 import { fontFamily } from '@/theme/tokens';
 
+import { BaseballShape } from './BaseballOutline';
+
 const BODY_PATH =
   'M121 112Q150 130 179 112L226 128Q246 135 254 156L280 222L234 240L224 214V330H76V214L66 240L20 222L46 156Q54 135 74 128Z';
 const TRIM_PATH = 'M114 116Q150 143 186 116M24 212L70 230M276 212L230 230';
@@ -48,7 +50,10 @@ export function JerseyIllustration({
         </LinearGradient>
       </Defs>
       <Rect width={300} height={330} fill={`url(#${gradientId})`} />
-      <Path d={BODY_PATH} fill={colors.text} opacity={0.95} />
+      <G transform="translate(190 44) scale(1.5)">
+        <BaseballShape color={colors.text} />
+      </G>
+      <Path d={BODY_PATH} fill={colors.text} />
       <G fill="none" stroke={colors.background}>
         <Path d={PINSTRIPE_PATH + SEAM_PATH} opacity={0.16} />
         <Path d={TRIM_PATH} strokeWidth={4} />

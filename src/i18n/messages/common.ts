@@ -13,6 +13,7 @@ export const common = defineMessages({
     undo: 'Undo',
     retry: 'Retry',
     loading: 'Loading',
+    optional: 'Optional',
     date: 'Date',
     team: 'Team',
     noTeam: 'No team',
@@ -26,7 +27,7 @@ export const common = defineMessages({
     loadFailedBody: 'Your records are safe. Please try again.',
     missingTitle: 'This is no longer here',
     missingBody: 'It may have been deleted on another phone.',
-    fixErrors: 'Fix the marked fields first.',
+    fixFirst: 'Fix this first',
     discard: {
       title: 'Leave without saving?',
       body: "What you've entered here will be lost.",
@@ -53,6 +54,7 @@ export const common = defineMessages({
     undo: '되돌리기',
     retry: '다시 시도',
     loading: '불러오는 중',
+    optional: '선택 사항',
     date: '날짜',
     team: '팀',
     noTeam: '팀 없음',
@@ -65,7 +67,7 @@ export const common = defineMessages({
     loadFailedBody: '기록은 안전해요. 다시 시도해 주세요.',
     missingTitle: '찾을 수 없는 기록이에요',
     missingBody: '다른 기기에서 삭제되었을 수 있어요.',
-    fixErrors: '표시된 항목을 먼저 고쳐 주세요.',
+    fixFirst: '먼저 고쳐 주세요',
     discard: {
       title: '저장하지 않고 나갈까요?',
       body: '입력한 내용이 사라져요.',

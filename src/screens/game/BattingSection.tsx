@@ -6,7 +6,7 @@ import { Columns } from '@/components/Columns';
 import { DashedDivider } from '@/components/Divider';
 import { Field } from '@/components/form/Field';
 import type { BattingCountName } from '@/domain/battingLine';
-import { getBattingHints } from '@/domain/lineHints';
+import { getBattingHints, getBattingScoreHints } from '@/domain/lineHints';
 
 import type { GameSectionProps } from './gameForm';
 import { LineHints } from './LineHints';
@@ -54,7 +54,10 @@ export function BattingSection({ editor }: GameSectionProps): ReactElement {
       </Columns>
       <LineHints
         editor={editor}
-        getHints={values => getBattingHints(values.batting)}
+        getHints={({ batting, ...score }) => [
+          ...getBattingHints(batting),
+          ...getBattingScoreHints(batting, score),
+        ]}
       />
     </Card>
   );

@@ -33,6 +33,7 @@ export function DetailsSection({
           <TextField
             {...field}
             label={t('game.venue')}
+            placeholder={t('common.optional')}
             autoCapitalize="words"
             autoCorrect={false}
             suggestions={venues}

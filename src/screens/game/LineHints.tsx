@@ -14,10 +14,16 @@ interface LineHintsProps extends GameSectionProps {
 
 export function LineHints({ editor, getHints }: LineHintsProps): ReactNode {
   const { t } = useTranslation();
+  // One string, because a snapshot must be a primitive.
   const text = useEditorSnapshot(editor, () =>
     getHints(editor.form.getValues())
       .map(hint => t(`game.hints.${hint}`))
       .join('\n'),
   );
-  return text !== '' && <Notice icon={Lightbulb} text={text} />;
+  return (
+    text !== '' &&
+    text
+      .split('\n')
+      .map(line => <Notice key={line} icon={Lightbulb} text={line} />)
+  );
 }

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { type BattingLine, hasBattingCounts } from '@/domain/battingLine';
@@ -59,22 +58,20 @@ export function LiveLine({ editor }: GameSectionProps): ReactElement {
     formatRates(getEnteredLines(editor), t),
   );
   return (
-    <View style={styles.container}>
+    <>
       <AppText variant="micro" color="onSurfaceVariant" numberOfLines={1}>
         {caption || t('game.slashLine')}
       </AppText>
       <AppText
         variant="number"
         color="statValue"
+        // Already large, and three rates must fit beside Save.
+        allowFontScaling={false}
         numberOfLines={1}
         adjustsFontSizeToFit
       >
         {rates}
       </AppText>
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { width: 184, flexShrink: 1 },
-});

@@ -8,7 +8,7 @@ import { Field } from '@/components/form/Field';
 import { Stepper } from '@/components/form/Stepper';
 import { createOptions } from '@/components/option';
 import { SwitchRow } from '@/components/SwitchRow';
-import { getPitchingHints } from '@/domain/lineHints';
+import { getPitchingHints, getPitchingScoreHints } from '@/domain/lineHints';
 import {
   EMPTY_PITCHING_LINE,
   OUTS_PER_INNING,
@@ -65,12 +65,6 @@ function PitchingFields({ editor }: GameSectionProps): ReactElement {
           </Field>
         ))}
       </Columns>
-      <LineHints
-        editor={editor}
-        getHints={({ pitching }) =>
-          pitching ? getPitchingHints(pitching) : []
-        }
-      />
       <Field editor={editor} name="pitching.decision">
         {field => (
           <ChoiceField
@@ -83,6 +77,17 @@ function PitchingFields({ editor }: GameSectionProps): ReactElement {
           />
         )}
       </Field>
+      <LineHints
+        editor={editor}
+        getHints={({ pitching, ...score }) =>
+          pitching
+            ? [
+                ...getPitchingHints(pitching),
+                ...getPitchingScoreHints(pitching, score),
+              ]
+            : []
+        }
+      />
     </>
   );
 }

@@ -63,9 +63,11 @@ export function Scoreboard({ game, teamName }: ScoreboardProps): ReactElement {
           teamName={teamName ?? t('game.ourTeam')}
           score={game.teamScore}
         />
-        <View style={styles.result}>
-          {result !== 'none' && <ResultBadge result={result} />}
-        </View>
+        {result !== 'none' && (
+          <View style={styles.result}>
+            <ResultBadge result={result} />
+          </View>
+        )}
         <ScoreColumn teamName={game.opponent} score={game.oppScore} />
       </View>
       <AppText variant="micro" color="scoreboardMutedText" align="center">
@@ -90,6 +92,13 @@ const useStyles = createThemedStyles(({ colors }) =>
     },
     row: { flexDirection: 'row', gap: spacing.sm },
     column: { flex: 1, alignItems: 'center' },
-    result: { paddingTop: spacing.lg },
+    // Out of the flow, so that each team's name has half of the board.
+    result: {
+      position: 'absolute',
+      top: spacing.lg,
+      left: 0,
+      right: 0,
+      alignItems: 'center',
+    },
   }),
 );

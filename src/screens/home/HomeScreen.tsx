@@ -60,7 +60,14 @@ export function HomeScreen(): ReactElement {
     >
       <ScreenContent>
         <QueryContent query={homeQuery}>
-          {({ season, totals, streakLength, latestGame, agenda }) =>
+          {({
+            season,
+            totals,
+            streakLength,
+            latestGame,
+            latestGameNumber,
+            agenda,
+          }) =>
             hasContent ? (
               <>
                 {agenda.unrecordedSchedule && (
@@ -71,7 +78,12 @@ export function HomeScreen(): ReactElement {
                   totals={totals}
                   streakLength={streakLength}
                 />
-                {latestGame && <LastGameCard game={latestGame} />}
+                {latestGame && (
+                  <LastGameCard
+                    game={latestGame}
+                    gameNumber={latestGameNumber}
+                  />
+                )}
                 {!latestGame && agenda.latestPractice && (
                   <LastPracticeSection practice={agenda.latestPractice} />
                 )}

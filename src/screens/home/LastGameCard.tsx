@@ -13,13 +13,28 @@ import { getYear } from '@/domain/calendarDate';
 import type { Game } from '@/domain/game';
 import { useToday } from '@/hooks/useClock';
 import { useFormatters } from '@/hooks/useFormatters';
-import { describeGameLines, joinParts } from '@/i18n/describeLines';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+import {
+  describeGameLines,
+  describeGameNumber,
+  joinParts,
+} from '@/i18n/describeLines';
 import { spacing } from '@/theme/tokens';
 
-export function LastGameCard({ game }: { game: Game }): ReactElement {
+interface LastGameCardProps {
+  game: Game;
+  /** The game's position in a doubleheader, from 1. */
+  gameNumber: number | undefined;
+}
+
+export function LastGameCard({
+  game,
+  gameNumber,
+}: LastGameCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   const isThisYear = getYear(useToday()) === getYear(game.date);
   const lines = describeGameLines(game, t, 4);
 
@@ -34,13 +49,21 @@ export function LastGameCard({ game }: { game: Game }): ReactElement {
             {joinParts([
               t('home.lastGame'),
               formatDate(game.date, isThisYear ? 'shortDay' : 'full'),
+              describeGameNumber(gameNumber, t),
             ])}
           </AppText>
           <View style={styles.row}>
-            <AppText variant="subtitle" numberOfLines={2} style={styles.title}>
+            <AppText
+              variant={isNarrowScreen ? 'heading' : 'subtitle'}
+              numberOfLines={2}
+              style={styles.title}
+            >
               {t('game.versus', { opponent: game.opponent })}
             </AppText>
-            <GameScore game={game} variant="numberLarge" />
+            <GameScore
+              game={game}
+              variant={isNarrowScreen ? 'number' : 'numberLarge'}
+            />
           </View>
           {lines !== '' && <AppText variant="bodyStrong">{lines}</AppText>}
         </View>
@@ -58,6 +81,12 @@ export function LastGameCard({ game }: { game: Game }): ReactElement {
 const styles = StyleSheet.create({
   container: { marginTop: spacing.xs },
   summary: { gap: 2 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  // The score moves below a name that needs the whole row.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

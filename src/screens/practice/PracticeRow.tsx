@@ -5,8 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { DatedRow } from '@/components/DatedRow';
+import { STACKED_BADGE_WIDTH } from '@/components/ResultBadge';
 import type { Practice } from '@/domain/practice';
-import { joinParts } from '@/i18n/describeLines';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+import { joinParts, preventLineBreaks } from '@/i18n/describeLines';
 import { spacing } from '@/theme/tokens';
 
 import { PracticeBadge } from './PracticeBadge';
@@ -18,19 +20,25 @@ export function PracticeRow({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <DatedRow
       date={date}
       title={title}
       subtitle={joinParts([
         focus.map(name => t(`practice.focuses.${name}`)).join(', '),
-        swings !== null && t('practice.swingCount', { count: swings }),
-        pitches !== null && t('practice.pitchCount', { count: pitches }),
+        swings !== null &&
+          preventLineBreaks(t('practice.swingCount', { count: swings })),
+        pitches !== null &&
+          preventLineBreaks(t('practice.pitchCount', { count: pitches })),
       ])}
       onPress={() => navigation.navigate('PracticeDetail', { practiceId: id })}
     >
-      <View style={styles.trailing}>
-        <AppText variant="caption" color="onSurfaceVariant">
+      <View style={isNarrowScreen ? styles.stack : styles.row}>
+        <AppText
+          variant={isNarrowScreen ? 'micro' : 'caption'}
+          color="onSurfaceVariant"
+        >
           {t('practice.minutes', { minutes })}
         </AppText>
         <PracticeBadge />
@@ -40,5 +48,11 @@ export function PracticeRow({
 }
 
 const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stack: {
+    flexDirection: 'column-reverse',
+    alignItems: 'center',
+    gap: 2,
+    minWidth: STACKED_BADGE_WIDTH,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -5,24 +5,39 @@ import { useTranslation } from 'react-i18next';
 import { DatedRow, type DatedRowProps } from '@/components/DatedRow';
 import { GameScore } from '@/components/GameScore';
 import type { Game } from '@/domain/game';
-import { describeGameLines } from '@/i18n/describeLines';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+import {
+  describeGameLines,
+  describeGameNumber,
+  joinParts,
+} from '@/i18n/describeLines';
 
 interface GameRowProps extends Pick<DatedRowProps, 'dateCaption'> {
   game: Game;
+  /** The game's position in a doubleheader, from 1. */
+  gameNumber?: number;
 }
 
-export function GameRow({ game, dateCaption }: GameRowProps): ReactElement {
+export function GameRow({
+  game,
+  gameNumber,
+  dateCaption,
+}: GameRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <DatedRow
       date={game.date}
       dateCaption={dateCaption}
       title={t('game.versus', { opponent: game.opponent })}
-      subtitle={describeGameLines(game, t, 3)}
+      subtitle={joinParts([
+        describeGameNumber(gameNumber, t),
+        describeGameLines(game, t, 3),
+      ])}
       onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}
     >
-      <GameScore game={game} />
+      <GameScore game={game} isStacked={isNarrowScreen} />
     </DatedRow>
   );
 }

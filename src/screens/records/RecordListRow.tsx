@@ -34,7 +34,7 @@ export function RecordListRow({
     );
   }
 
-  const { activity, isFirstInMonth, isLastInMonth } = item;
+  const { activity, gameNumber, isFirstInMonth, isLastInMonth } = item;
   return (
     <View
       style={[
@@ -45,7 +45,7 @@ export function RecordListRow({
     >
       {!isFirstInMonth && <Divider />}
       {activity.type === 'game' ? (
-        <GameRow game={activity.record} />
+        <GameRow game={activity.record} gameNumber={gameNumber} />
       ) : (
         <PracticeRow practice={activity.record} />
       )}

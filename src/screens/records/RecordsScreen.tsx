@@ -6,27 +6,25 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ActionSheet } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
-import { ChipGroup, ChipRow } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
 import { FloatingAddButton } from '@/components/FloatingAddButton';
 import { IconButton } from '@/components/IconButton';
-import { createOptions } from '@/components/option';
 import { PlayerSwitcher } from '@/components/player/PlayerSwitcher';
-import { SelectChip } from '@/components/SelectChip';
 import { TabScreen } from '@/components/TabScreen';
 import { useActivitySeasons } from '@/hooks/useActivities';
 import { useSelectedPlayer } from '@/hooks/usePlayers';
 import type { ActivityType } from '@/storage/activityRepository';
+import { spacing } from '@/theme/tokens';
 
 import { NoSearchResults } from './NoSearchResults';
+import { RecordFilters } from './RecordFilters';
 import { RecordList } from './RecordList';
 import { SearchField } from './SearchField';
 import { useRecordSearch } from './useRecordSearch';
-
-const TYPE_FILTERS = [undefined, 'game', 'practice'] as const;
 
 export function RecordsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -79,6 +77,7 @@ export function RecordsScreen(): ReactElement {
               icon={isSearchOpen ? X : Search}
               label={t(isSearchOpen ? 'search.close' : 'search.label')}
               onPress={() => setInputText(isSearchOpen ? null : '')}
+              style={styles.searchButton}
             />
           )}
         </>
@@ -88,25 +87,13 @@ export function RecordsScreen(): ReactElement {
         <SearchField value={inputText} onChange={setInputText} />
       )}
       {seasons.length > 0 && (
-        <ChipRow>
-          <ChipGroup
-            label={t('records.typeFilter')}
-            options={createOptions(TYPE_FILTERS, value =>
-              t(`records.types.${value ?? 'all'}`),
-            )}
-            value={type}
-            onChange={setType}
-          />
-          <SelectChip
-            label={t('common.season')}
-            options={[
-              { value: undefined, label: t('records.allSeasons') },
-              ...createOptions(seasons, String),
-            ]}
-            value={season}
-            onChange={setSeason}
-          />
-        </ChipRow>
+        <RecordFilters
+          type={type}
+          season={season}
+          seasons={seasons}
+          onChangeType={setType}
+          onChangeSeason={setSeason}
+        />
       )}
       <RecordList
         filter={{ playerId, type, season, searchText }}
@@ -146,3 +133,8 @@ export function RecordsScreen(): ReactElement {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Lines the icon, not its touch area, up with the screen margin.
+  searchButton: { marginRight: -spacing.sm },
+});

@@ -8,6 +8,7 @@ export type RecordListItem =
       kind: 'activity';
       key: string;
       activity: Activity;
+      gameNumber?: number;
       isFirstInMonth: boolean;
       isLastInMonth: boolean;
     };
@@ -19,6 +20,9 @@ export function toRecordListItems(pages: ActivityPage[]): RecordListItem[] {
   const teamRecords = new Map(
     pages.flatMap(page => Object.entries(page.teamRecordsByMonth)),
   );
+  const gameNumbers = new Map(
+    pages.flatMap(page => Object.entries(page.gameNumbers)),
+  );
 
   return activities.flatMap((activity, index): RecordListItem[] => {
     const month = getMonth(activity.record.date);
@@ -26,6 +30,7 @@ export function toRecordListItems(pages: ActivityPage[]): RecordListItem[] {
       kind: 'activity',
       key: activity.type + activity.record.id,
       activity,
+      gameNumber: gameNumbers.get(activity.record.id),
       isFirstInMonth: month !== months[index - 1],
       isLastInMonth: month !== months[index + 1],
     };

@@ -63,6 +63,7 @@ export function RemindersScreen(): ReactElement {
       {state === 'denied' && (
         <Card>
           <EmptyState
+            isError
             icon={BellOff}
             title={t('reminders.deniedTitle')}
             body={t('reminders.deniedBody')}

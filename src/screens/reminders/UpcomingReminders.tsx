@@ -30,7 +30,7 @@ function ReminderPreview({
           formatDate(triggerAt, 'time'),
         ])}
       </AppText>
-      <AppText variant="bodyStrong" numberOfLines={1}>
+      <AppText variant="bodyStrong" numberOfLines={2}>
         {title}
       </AppText>
       <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>

@@ -16,7 +16,7 @@ import { DOT_SIZE, type DotType, ScheduleDot } from './ScheduleDot';
 const CIRCLE_SIZE = 34;
 
 /** By Day.js weekday index. */
-const WEEKEND_COLORS: Record<number, ColorName> = {
+export const WEEKEND_COLORS: Record<number, ColorName> = {
   0: 'sundayText',
   6: 'saturdayText',
 };
@@ -100,9 +100,7 @@ export function CalendarDay({
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
-    // Seven columns are narrower than the minimum touch size on a 320 pt screen.
     day: {
-      minWidth: 0,
       alignSelf: 'stretch',
       alignItems: 'center',
       gap: 1,

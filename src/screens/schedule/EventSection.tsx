@@ -49,6 +49,7 @@ export function EventSection({
           <TextField
             {...field}
             label={t(isGame ? 'game.opponent' : 'practice.titleLabel')}
+            placeholder={t('common.optional')}
             autoCorrect={false}
             suggestions={isGame ? opponents : titles}
           />
@@ -59,6 +60,7 @@ export function EventSection({
           <TextField
             {...field}
             label={t(isGame ? 'game.venue' : 'schedule.place')}
+            placeholder={t('common.optional')}
             autoCapitalize="words"
             autoCorrect={false}
             suggestions={venues}

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import { AppText } from '@/components/AppText';
@@ -13,9 +13,9 @@ import { getMonth, toCalendarDate } from '@/domain/calendarDate';
 import type { Schedule } from '@/domain/schedule';
 import { addToDate } from '@/domain/scheduleTimes';
 import { useFormatters } from '@/hooks/useFormatters';
-import { spacing } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '@/theme/tokens';
 
-import { CalendarDay, type DayMarking } from './CalendarDay';
+import { CalendarDay, type DayMarking, WEEKEND_COLORS } from './CalendarDay';
 import { getDotType } from './ScheduleDot';
 
 const CALENDAR_THEME = {
@@ -24,6 +24,9 @@ const CALENDAR_THEME = {
 };
 
 const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
+
+/** Seven touch targets and the card's border. */
+const MIN_CARD_WIDTH = WEEKDAY_INDEXES.length * MIN_TOUCH_SIZE + 2;
 
 interface MonthCalendarProps {
   selectedDate: string;
@@ -57,7 +60,7 @@ function WeekdayHeader(): ReactElement {
         <AppText
           key={index}
           variant="micro"
-          color="onSurfaceVariant"
+          color={WEEKEND_COLORS[index] ?? 'onSurfaceVariant'}
           align="center"
           numberOfLines={1}
           style={styles.cell}
@@ -78,6 +81,10 @@ export function MonthCalendar({
 }: MonthCalendarProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  // On a narrow phone the card extends into the screen margins.
+  const spareWidth =
+    useWindowDimensions().width - 2 * SCREEN_MARGIN - MIN_CARD_WIDTH;
+  const marginHorizontal = Math.min(0, spareWidth / 2);
   const firstDate = `${getMonth(selectedDate)}-01`;
   const title = formatDate(firstDate, 'yearMonth');
 
@@ -87,7 +94,7 @@ export function MonthCalendar({
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { marginHorizontal }]}>
       <View style={styles.header}>
         <IconButton
           icon={ChevronLeft}
@@ -117,6 +124,7 @@ export function MonthCalendar({
           key={firstDate}
           current={firstDate}
           hideExtraDays
+          style={styles.calendar}
           theme={CALENDAR_THEME}
           customHeader={WeekdayHeader}
           dayComponent={CalendarDay}
@@ -129,11 +137,11 @@ export function MonthCalendar({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
+  card: { gap: 0, paddingHorizontal: 0, paddingVertical: spacing.xs },
+  calendar: { paddingLeft: 0, paddingRight: 0 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
   },
   weekdays: { flexDirection: 'row', paddingVertical: spacing.xs },
   cell: { flex: 1 },

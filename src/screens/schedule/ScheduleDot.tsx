@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schedule, ScheduleKind } from '@/domain/schedule';
+import { useFontScale } from '@/theme/fontScaling';
 import type { ColorName } from '@/theme/palettes';
+import { typography } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
 
 export const DOT_SIZE = 6;
@@ -33,7 +35,18 @@ export function ScheduleDot({ type }: { type: DotType }): ReactElement {
   );
 }
 
+/** The dot before a row's title, centered on the title's first line. */
+export function TitleDot({ schedule }: { schedule: Schedule }): ReactElement {
+  const height = typography.bodyStrong.lineHeight * useFontScale();
+  return (
+    <View style={[styles.titleDot, { height }]}>
+      <ScheduleDot type={getDotType(schedule)} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  titleDot: { justifyContent: 'center' },
   dot: {
     width: DOT_SIZE,
     height: DOT_SIZE,

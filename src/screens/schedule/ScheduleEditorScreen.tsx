@@ -11,10 +11,15 @@ import {
   expandScheduleEntry,
   type ScheduleEntry,
 } from '@/domain/scheduleEntry';
+import { getDefaultStartTime } from '@/domain/scheduleTimes';
 import { useToday } from '@/hooks/useClock';
 import { useEditor } from '@/hooks/useEditor';
 import { useSelectedPlayer } from '@/hooks/usePlayers';
-import { useSaveSchedule, useScheduleDraft } from '@/hooks/useSchedules';
+import {
+  useCurrentMinute,
+  useSaveSchedule,
+  useScheduleDraft,
+} from '@/hooks/useSchedules';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import type { ScreenProps } from '@/navigation/routes';
 import type { ScheduleDraft } from '@/storage/scheduleDraft';
@@ -66,7 +71,8 @@ export function ScheduleEditorScreen({
   const today = useToday();
   const { scheduleId, date = today } = route.params ?? {};
   const playerId = useSelectedPlayer().id;
-  const draftQuery = useScheduleDraft({ scheduleId, playerId, date });
+  const time = getDefaultStartTime(date, useCurrentMinute());
+  const draftQuery = useScheduleDraft({ scheduleId, playerId, date, time });
   const title = t(scheduleId ? 'schedule.editTitle' : 'schedule.newTitle');
 
   function showSavedSchedule(entry: ScheduleEntry): void {

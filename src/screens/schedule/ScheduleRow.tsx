@@ -13,19 +13,15 @@ import { IconButton } from '@/components/IconButton';
 import { Touchable } from '@/components/Touchable';
 import type { Schedule, ScheduleStatus } from '@/domain/schedule';
 import { canRecordSchedule } from '@/domain/scheduleTimes';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useCurrentMinute } from '@/hooks/useSchedules';
-import { useTeams } from '@/hooks/useTeams';
-import { joinParts } from '@/i18n/describeLines';
-import {
-  describeTimeAndVenue,
-  getScheduleTitle,
-} from '@/i18n/describeSchedule';
+import { getScheduleTitle } from '@/i18n/describeSchedule';
 import { spacing } from '@/theme/tokens';
 
-import { getDotType, ScheduleDot } from './ScheduleDot';
+import { TitleDot } from './ScheduleDot';
 import { ScheduleMenu } from './ScheduleMenu';
 import { getRecordRoute } from './scheduleNavigation';
+import { useScheduleDetails } from './useScheduleDetails';
 
 function StatusLabel({ status }: { status: ScheduleStatus }): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +31,7 @@ function StatusLabel({ status }: { status: ScheduleStatus }): ReactNode {
   const isRecorded = status === 'recorded';
   const color = isRecorded ? 'primary' : 'onSurfaceVariant';
   return (
-    <View style={styles.inline}>
+    <View style={styles.status}>
       <Icon icon={isRecorded ? Check : CloudRain} color={color} size={16} />
       <AppText variant="captionStrong" color={color}>
         {t(`schedule.${status}`)}
@@ -52,10 +48,10 @@ export function ScheduleRow({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const formatters = useFormatters();
+  const details = useScheduleDetails(schedule);
   const canRecord = canRecordSchedule(schedule, useCurrentMinute());
-  const teams = useTeams();
-  const team = teams.find(({ id }) => id === schedule.teamId);
+  // A narrow row has the status and the record button below the text.
+  const isStacked = useIsNarrowScreen();
   const title = getScheduleTitle(schedule, t);
   const isCancelled = schedule.status === 'cancelled';
 
@@ -63,56 +59,60 @@ export function ScheduleRow({
     navigation.navigate(...getRecordRoute(schedule));
   }
 
+  const recordButton = canRecord && (
+    <Button
+      isCompact
+      label={t('schedule.writeRecord')}
+      onPress={openRecord}
+      style={isStacked ? styles.buttonBelow : styles.buttonBeside}
+    />
+  );
+
   return (
     <ScheduleMenu schedule={schedule}>
       {openMenu => (
-        <View style={styles.row}>
-          <Touchable
-            onPress={schedule.status === 'recorded' ? openRecord : openMenu}
-            style={styles.summary}
-          >
-            <View style={styles.text}>
-              <View style={styles.inline}>
-                <ScheduleDot type={getDotType(schedule)} />
+        <View>
+          <View style={styles.row}>
+            <Touchable
+              onPress={schedule.status === 'recorded' ? openRecord : openMenu}
+              style={[styles.summary, !isStacked && styles.row]}
+            >
+              <View style={styles.text}>
+                <View style={styles.titleRow}>
+                  <TitleDot schedule={schedule} />
+                  <AppText
+                    variant="bodyStrong"
+                    color={isCancelled ? 'onSurfaceVariant' : 'onSurface'}
+                    numberOfLines={2}
+                    style={[styles.title, isCancelled && styles.cancelledTitle]}
+                  >
+                    {title}
+                  </AppText>
+                </View>
                 <AppText
-                  variant="bodyStrong"
-                  color={isCancelled ? 'onSurfaceVariant' : 'onSurface'}
-                  numberOfLines={2}
-                  style={[styles.title, isCancelled && styles.cancelledTitle]}
+                  variant="caption"
+                  color="onSurfaceVariant"
+                  numberOfLines={3}
                 >
-                  {title}
+                  {details}
                 </AppText>
               </View>
-              <AppText
-                variant="caption"
+              <StatusLabel status={schedule.status} />
+            </Touchable>
+            {canRecord && !isStacked ? (
+              recordButton
+            ) : (
+              <IconButton
+                icon={EllipsisVertical}
                 color="onSurfaceVariant"
-                numberOfLines={2}
-              >
-                {joinParts([
-                  describeTimeAndVenue(schedule, formatters),
-                  teams.length > 1 && team && (team.shortName ?? team.name),
-                ])}
-              </AppText>
-            </View>
-            <StatusLabel status={schedule.status} />
-          </Touchable>
-          {canRecord ? (
-            <Button
-              isCompact
-              label={t('schedule.writeRecord')}
-              onPress={openRecord}
-              style={styles.recordButton}
-            />
-          ) : (
-            <IconButton
-              icon={EllipsisVertical}
-              color="onSurfaceVariant"
-              size={18}
-              label={t('schedule.options', { title })}
-              onPress={openMenu}
-              style={styles.menuButton}
-            />
-          )}
+                size={18}
+                label={t('schedule.options', { title })}
+                onPress={openMenu}
+                style={styles.menuButton}
+              />
+            )}
+          </View>
+          {isStacked && recordButton}
         </View>
       )}
     </ScheduleMenu>
@@ -121,17 +121,17 @@ export function ScheduleRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  summary: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: 14,
-  },
-  text: { flex: 1, gap: 2 },
-  inline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  summary: { flex: 1, gap: spacing.xs, paddingVertical: 14 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  titleRow: { flexDirection: 'row', gap: 6 },
   title: { flexShrink: 1 },
   cancelledTitle: { textDecorationLine: 'line-through' },
-  recordButton: { marginLeft: spacing.sm },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  buttonBeside: { marginLeft: spacing.sm },
+  buttonBelow: {
+    alignSelf: 'flex-start',
+    marginTop: -spacing.xs,
+    marginBottom: 14,
+  },
   menuButton: { marginRight: -spacing.lg },
 });

@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -31,8 +31,19 @@ export function ScheduleScreen({
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const today = useToday();
-  const date = route.params?.date ?? today;
+  const chosenDate = route.params?.date;
+  const date = chosenDate ?? today;
   const monthQuery = useMonthSchedules(getMonth(date));
+
+  // A new day clears the choice, unless it comes with one from a pressed reminder.
+  const previousDates = useRef({ today, chosenDate });
+  useEffect(() => {
+    const previous = previousDates.current;
+    previousDates.current = { today, chosenDate };
+    if (previous.today !== today && previous.chosenDate === chosenDate) {
+      tabNavigation.setParams({ date: undefined });
+    }
+  }, [today, chosenDate, tabNavigation]);
 
   return (
     <TabScreen

@@ -13,23 +13,20 @@ import { toCalendarDate } from '@/domain/calendarDate';
 import type { Schedule } from '@/domain/schedule';
 import { countDaysBetween } from '@/domain/scheduleTimes';
 import { useToday } from '@/hooks/useClock';
-import { useFormatters } from '@/hooks/useFormatters';
-import {
-  describeTimeAndVenue,
-  getScheduleTitle,
-} from '@/i18n/describeSchedule';
+import { getScheduleTitle } from '@/i18n/describeSchedule';
 import { spacing } from '@/theme/tokens';
 
-import { ScheduleDot } from './ScheduleDot';
+import { TitleDot } from './ScheduleDot';
 import { ScheduleMenu } from './ScheduleMenu';
 import { createCalendarAction } from './scheduleNavigation';
+import { useScheduleDetails } from './useScheduleDetails';
 
 function UpcomingRow({ schedule }: { schedule: Schedule }): ReactElement {
   const { t } = useTranslation();
-  const formatters = useFormatters();
+  const details = useScheduleDetails(schedule);
   const date = toCalendarDate(schedule.startsAt);
-  const days = countDaysBetween(useToday(), date);
-  const dayName = [t('schedule.today'), t('schedule.tomorrow')][days];
+  const dayCount = countDaysBetween(useToday(), date);
+  const dayName = [t('schedule.today'), t('schedule.tomorrow')][dayCount];
 
   return (
     <ScheduleMenu schedule={schedule}>
@@ -37,15 +34,15 @@ function UpcomingRow({ schedule }: { schedule: Schedule }): ReactElement {
         <DatedRow
           date={date}
           title={getScheduleTitle(schedule, t)}
-          titleAccessory={<ScheduleDot type={schedule.kind} />}
-          subtitle={describeTimeAndVenue(schedule, formatters)}
+          titleAccessory={<TitleDot schedule={schedule} />}
+          subtitle={details}
           onPress={openMenu}
         >
           <AppText
             variant="captionStrong"
             color={dayName ? 'primary' : 'onSurfaceVariant'}
           >
-            {dayName ?? t('schedule.inDays', { days })}
+            {dayName ?? t('schedule.inDays', { days: dayCount })}
           </AppText>
         </DatedRow>
       )}
@@ -98,9 +95,10 @@ const styles = StyleSheet.create({
   section: { marginTop: -spacing.sm },
   emptyRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  emptyText: { flex: 1 },
+  emptyText: { flexGrow: 1 },
 });
