@@ -24,7 +24,6 @@ export interface TeamColors {
   /** The dark end of a gradient that starts at `background`. */
   shade: string;
   text: string;
-  statusBarStyle: 'light-content' | 'dark-content';
 }
 
 /** Returns the colors of a surface filled with `teamColor`. */
@@ -34,6 +33,5 @@ export function getTeamColors(teamColor = DEFAULT_TEAM_COLOR): TeamColors {
     background: teamColor,
     shade: colord(teamColor).darken(0.14).toHex(),
     text,
-    statusBarStyle: text === '#FFFFFF' ? 'light-content' : 'dark-content',
   };
 }
