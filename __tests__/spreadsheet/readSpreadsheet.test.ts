@@ -1,4 +1,5 @@
 import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
+import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
 import JSZip from 'jszip';
 
 import { createProgressReporter } from '@/progress';
@@ -28,7 +29,17 @@ describe('CSV', () => {
     ],
     ['UTF-16', '아울스', text => Buffer.from(`\ufeff${text}`, 'utf16le')],
     ['CP949', '아울스', createMultibyteEncoder('euc-kr')],
-    ['Windows-1252', 'Águilas', text => Buffer.from(text, 'latin1')],
+    ['Windows-1252', 'Águilas', createSinglebyteEncoder('windows-1252')],
+    [
+      'Windows-1252 punctuation',
+      'St. Mary’s',
+      createSinglebyteEncoder('windows-1252'),
+    ],
+    [
+      'UTF-8 in English text',
+      'The team from the north – and the rest',
+      text => Buffer.from(text),
+    ],
   ])('decodes %s', async (_, opponent, encodeText) => {
     const { games } = await convertFile(encodeText(createCsv(opponent)));
 

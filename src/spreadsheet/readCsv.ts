@@ -7,23 +7,23 @@ import { findHeaderIndex } from './headerNames';
 import { HEADER_SEARCH_ROW_COUNT } from './limits';
 import { SpreadsheetFileError } from './SpreadsheetFileError';
 
-/** What Excel writes besides Windows-1252. The EUC-KR decoder covers all of CP949. */
-const MULTI_BYTE_ENCODINGS = ['UTF-8', 'EUC-KR'];
+/** What Excel writes besides Unicode. The EUC-KR decoder covers all of CP949. */
+const LEGACY_ENCODINGS = ['EUC-KR', 'windows-1252'];
 const ENCODING_SAMPLE_BYTES = 1024;
 
 /** A byte order mark overrides the detected encoding. */
 function decodeText(bytes: Uint8Array): string {
-  // chardet runs 27 recognizers over its input, and ASCII tells them nothing.
-  const start = Math.max(
+  // chardet is slow, so it gets only the text around the first non-ASCII byte.
+  const sampleStart = Math.max(
+    bytes.findIndex(byte => byte > 0x7f) - ENCODING_SAMPLE_BYTES / 2,
     0,
-    bytes.findIndex(byte => byte > 0x7f),
   );
-  const matches = analyzeEncodings(
-    bytes.subarray(start, start + ENCODING_SAMPLE_BYTES),
-  );
-  const encoding = MULTI_BYTE_ENCODINGS.find(name =>
-    matches.some(match => match.name === name),
-  );
+  const candidates = analyzeEncodings(
+    bytes.subarray(sampleStart, sampleStart + ENCODING_SAMPLE_BYTES),
+  ).map(match => match.name);
+  const encoding =
+    candidates.find(name => name === 'UTF-8') ??
+    candidates.find(name => LEGACY_ENCODINGS.includes(name));
   return legacyHookDecode(bytes, encoding ?? 'windows-1252');
 }
 
