@@ -19,6 +19,31 @@ test.each(['ab,h', 'At-Bats,HITS', '타수,안타', '타수(AB),안타 (개)'])(
   },
 );
 
+test.each([
+  ['H/AB', '2/4'],
+  ['H-AB', '2-4'],
+  ['H/AB', '2-for-4'],
+  ['AB-H', '4-2'],
+  ['타수/안타', '4/2'],
+  ['AB,H,H/AB', '4,2,.500'],
+  ['AB,1B,2B,3B,HR', '4,1,,,1'],
+  ['타수,1루타,2루타', '4,,2'],
+  ['AB,H,1B', '4,2,1'],
+])(
+  'the columns %s with %s give 2 hits in 4 at-bats',
+  async (headers, cells) => {
+    const { game } = await convertRow(headers, cells);
+
+    expect(game.batting).toMatchObject({ ab: 4, h: 2 });
+  },
+);
+
+test('an H/AB cell with more hits than at-bats is refused', async () => {
+  const { problem } = await convertRow('H/AB', '4/2');
+
+  expect(problem).toMatchObject({ reason: 'invalid', field: 'batting.h' });
+});
+
 test.each(['BB%', 'K/9', 'Runs (team)', 'IBB'])(
   'does not import the column %s',
   async header => {

@@ -6,7 +6,12 @@ import {
   listPossibleOrders,
   parseDateCell,
 } from './dateCells';
-import type { ColumnFields, Field } from './fields';
+import {
+  AT_BAT_FIELDS,
+  type ColumnFields,
+  type Field,
+  HIT_FIELDS,
+} from './fields';
 import { groupRows, type RowGroups } from './gameRows';
 import { listColumnValues, type Table } from './table';
 
@@ -50,7 +55,10 @@ function findCombinedWalksHeader(
 
 function listAssumptions(table: Table, fields: ColumnFields): Assumption[] {
   const assumptions: Assumption[] = [];
-  if (fields.includes('batting.ab') && !fields.includes('batting.h')) {
+  if (
+    AT_BAT_FIELDS.some(field => fields.includes(field)) &&
+    !HIT_FIELDS.some(field => fields.includes(field))
+  ) {
     assumptions.push('missingHits');
   }
   if (fields.includes('pitching.outs') && !fields.includes('pitching.er')) {

@@ -69,6 +69,12 @@ export function parseCount(cell: string): number | null {
   return match && Number(match[1]);
 }
 
+/** Reads "2/4", "2-4" or "2 for 4". */
+export function parseCountPair(cell: string): [number, number] | null {
+  const match = /^'?(\d+)[\s-]*(?:[/–-]|for)[\s-]*(\d+)$/i.exec(cell);
+  return match && [Number(match[1]), Number(match[2])];
+}
+
 /** Returns the outs of "6.1", "6.333", "6 1/3" or "6⅓". */
 export function parseInnings(cell: string): number | null {
   const text = cell

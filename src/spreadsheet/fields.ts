@@ -40,6 +40,9 @@ const NAMES_BY_FIELD = {
   'batting.pa': ['PA', '타석', 'plate appearances|tpa|타석수'],
   'batting.ab': ['AB', '타수', 'abs|at bats|at bat'],
   'batting.h': ['H', '안타', 'hits|hit|안타수|총안타'],
+  'batting.hitsAtBats': ['H/AB', '안타/타수', 'h-ab|hits/at bats|안타-타수'],
+  'batting.atBatsHits': ['AB/H', '타수/안타', 'ab-h|at bats/hits|타수-안타'],
+  'batting.singles': ['1B', '1루타', 'singles|single|1타|단타|일루타'],
   'batting.doubles': ['2B', '2루타', 'doubles|double|2타|이루타'],
   'batting.triples': ['3B', '3루타', 'triples|triple|3타|삼루타'],
   'batting.hr': ['HR', '홈런', 'hrs|home runs|home run|homers'],
@@ -89,6 +92,20 @@ export const FIELDS = Object.keys(NAMES_BY_FIELD) as Field[];
 
 /** The field of each column; null for a column that is not imported. */
 export type ColumnFields = (Field | null)[];
+
+const PAIR_FIELDS: Field[] = ['batting.hitsAtBats', 'batting.atBatsHits'];
+/** Any one of these gives a batter's at-bats. */
+export const AT_BAT_FIELDS: Field[] = [
+  'batting.ab',
+  'batting.pa',
+  ...PAIR_FIELDS,
+];
+/** Any one of these gives a batter's hits. */
+export const HIT_FIELDS: Field[] = [
+  'batting.h',
+  'batting.singles',
+  ...PAIR_FIELDS,
+];
 
 export type LineSide = 'batting' | 'pitching';
 

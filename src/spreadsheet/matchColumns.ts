@@ -1,6 +1,7 @@
 import { parseHomeAway } from './cellValues';
 import { assignDecisionFlags } from './decisionColumns';
 import {
+  AT_BAT_FIELDS,
   type ColumnFields,
   type Field,
   findFieldOnSide,
@@ -56,7 +57,7 @@ function findOwner(matches: Matches): SharedStatOwner | null {
   if (!hasField(matches, 'pitching.outs')) {
     return 'batting';
   }
-  if (!hasField(matches, 'batting.ab') && !hasField(matches, 'batting.pa')) {
+  if (!AT_BAT_FIELDS.some(field => hasField(matches, field))) {
     return 'pitching';
   }
   const hasSharedName = matches.some(match => match?.isShared);

@@ -5,7 +5,12 @@ import {
 } from '@/domain/battingLine';
 import { PITCHING_COUNT_NAMES, type PitchingLine } from '@/domain/pitchingLine';
 
-import { parseCount, parseInnings, parsePlateAppearances } from './cellValues';
+import {
+  parseCount,
+  parseCountPair,
+  parseInnings,
+  parsePlateAppearances,
+} from './cellValues';
 import { readDecision } from './decisionColumns';
 import type { LineSide } from './fields';
 import { RowError, type RowReader } from './RowReader';
@@ -13,6 +18,10 @@ import { RowError, type RowReader } from './RowReader';
 /** What to do with a column that adds BB and HBP up, when neither has its own. */
 export const COMBINED_WALKS_MODES = ['walks', 'omit'] as const;
 export type CombinedWalksMode = (typeof COMBINED_WALKS_MODES)[number];
+
+const BATTING_COUNT_FIELDS = BATTING_COUNT_NAMES.map(
+  name => [name, `batting.${name}`] as const,
+);
 
 /** `total` is BB + HBP, including any that `mode` omits. */
 function readWalks(
@@ -30,18 +39,41 @@ function readWalks(
   return { bb: hasHbpColumn || mode === 'walks' ? total - hbp : 0, hbp, total };
 }
 
+/** Returns H and AB from a column such as "H/AB", unless each has its own. */
+function readHitsAndAtBats(row: RowReader): Partial<BattingLine> {
+  if (row.hasColumn('batting.h') && row.hasColumn('batting.ab')) {
+    return {};
+  }
+  const pair =
+    row.readValue('batting.hitsAtBats', parseCountPair) ??
+    row.readValue('batting.atBatsHits', parseCountPair)?.reverse();
+  return pair ? { h: pair[0], ab: pair[1] } : {};
+}
+
+/** Returns the batting counts whose cells are filled. Without H, the kinds of hit add up to it. */
+function readBattingCounts(row: RowReader): Partial<BattingLine> {
+  const counts = readHitsAndAtBats(row);
+  for (const [name, field] of BATTING_COUNT_FIELDS) {
+    const count = row.readValue(field, parseCount);
+    if (count !== null) {
+      counts[name] = count;
+    }
+  }
+  if (counts.h === undefined && row.hasColumn('batting.singles')) {
+    const singles = row.readValue('batting.singles', parseCount) ?? 0;
+    const { doubles = 0, triples = 0, hr = 0 } = counts;
+    const h = singles + doubles + triples + hr;
+    return h > 0 ? { ...counts, h } : counts;
+  }
+  return counts;
+}
+
 /** Returns null if every batting cell is empty. PA and AB each follow from the other. */
 export function readBattingLine(
   row: RowReader,
   mode: CombinedWalksMode | null,
 ): BattingLine | null {
-  const counts: Partial<BattingLine> = {};
-  for (const name of BATTING_COUNT_NAMES) {
-    const count = row.readValue(`batting.${name}`, parseCount);
-    if (count !== null) {
-      counts[name] = count;
-    }
-  }
+  const counts = readBattingCounts(row);
   const { bb, hbp, total: walkCount } = readWalks(row, 'batting', mode);
   if (Object.keys(counts).length === 0 && walkCount === 0) {
     return null;
