@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { RecordMetadata } from '@/domain/fields';
 import type { Game } from '@/domain/game';
@@ -61,7 +61,8 @@ async function parseElements<Name extends CollectionName>(
   collection: Name,
   acceptElement: (element: Element<Name>, index: number) => void,
 ): Promise<void> {
-  const schema: z.ZodType = ELEMENT_SCHEMAS[collection];
+  // Without a JIT, a compiled schema validates several times faster.
+  const schema: z.ZodType = z.compile(ELEMENT_SCHEMAS[collection]);
   const elements = getElements(json, collection);
   await processInBatches(elements, addProgress, (batch, offset) => {
     batch.forEach((element, indexInBatch) => {

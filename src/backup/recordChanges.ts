@@ -35,33 +35,43 @@ export function createRecordChanges(): RecordChanges {
   };
 }
 
-/** Calls `processBatch` on each batch of `records` with its stored versions. */
-export async function compareInBatches(
-  { connection }: Transaction,
+type RecordBatch = RecordsByType[RecordType][];
+
+export async function processRecordBatches(
   records: RecordLists,
   reportProgress: ProgressReporter,
-  processBatch: (
-    type: RecordType,
-    batch: RecordsByType[RecordType][],
-    storedVersions: Map<string, RecordMetadata>,
-  ) => void | Promise<void>,
+  processBatch: (type: RecordType, batch: RecordBatch) => Promise<void>,
 ): Promise<void> {
   const addProgress = createProgressCounter(
     reportProgress,
     RECORD_TYPES.reduce((sum, type) => sum + records[type].length, 0),
   );
   for (const type of RECORD_TYPES) {
-    await processInBatches<RecordsByType[RecordType]>(
+    await processInBatches<RecordBatch[number]>(
       records[type],
       addProgress,
-      async batch => {
-        const ids = batch.map(record => record.id);
-        await processBatch(
-          type,
-          batch,
-          await getStoredVersions(connection, type, ids),
-        );
-      },
+      batch => processBatch(type, batch),
     );
   }
+}
+
+/** Calls `compareBatch` on each batch of `records` with its stored versions. */
+export function compareInBatches(
+  { connection }: Transaction,
+  records: RecordLists,
+  reportProgress: ProgressReporter,
+  compareBatch: (
+    type: RecordType,
+    batch: RecordBatch,
+    storedVersions: Map<string, RecordMetadata>,
+  ) => void | Promise<void>,
+): Promise<void> {
+  return processRecordBatches(records, reportProgress, async (type, batch) => {
+    const ids = batch.map(record => record.id);
+    await compareBatch(
+      type,
+      batch,
+      await getStoredVersions(connection, type, ids),
+    );
+  });
 }

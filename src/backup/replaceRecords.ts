@@ -19,6 +19,7 @@ import type { RecordLists } from './backupFormat';
 import {
   compareInBatches,
   createRecordChanges,
+  processRecordBatches,
   type RecordChanges,
 } from './recordChanges';
 
@@ -73,8 +74,7 @@ async function replaceAsEdits(
     ...row,
     isDefault: row === defaultPlayer,
   }));
-  await compareInBatches(
-    transaction,
+  await processRecordBatches(
     { ...records, player },
     reportProgress,
     (type, batch) => saveRecords(transaction, type, batch),
@@ -89,7 +89,7 @@ async function replaceLocally(
 ): Promise<void> {
   await clearRecords(transaction);
   await transaction.connection.update(syncState).set({ cursor: null });
-  await compareInBatches(transaction, records, reportProgress, (type, batch) =>
+  await processRecordBatches(records, reportProgress, (type, batch) =>
     putRecords(transaction, type, batch, { pending: true }),
   );
 }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { createEntryDateSchema } from '@/domain/calendarDate';
 import { type GameFields, gameFieldsSchema } from '@/domain/game';
 import type { Team } from '@/domain/team';
@@ -84,7 +86,9 @@ function createGameOptions({
     findTeamId: name => teamIds.get(name.toLowerCase()) ?? choices.teamId,
     dateOrder:
       dateOrders.find(order => order === choices.dateOrder) ?? dateOrders[0]!,
-    dateSchema: createEntryDateSchema(today),
+    // Without a JIT, a compiled schema validates several times faster.
+    dateSchema: z.compile(createEntryDateSchema(today)),
+    gameSchema: z.compile(gameFieldsSchema),
   };
 }
 

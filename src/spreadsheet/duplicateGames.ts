@@ -21,24 +21,19 @@ export interface ComparedGames {
   similarCount: number;
 }
 
+type RowSummary = GameSummary & { game: GameFields };
+
 function getMatchupKey({ date, opponent }: GameSummary): string {
   return `${date} ${opponent.toLowerCase()}`;
 }
 
 function getLineKey(game: GameSummary): string {
   const { teamScore, oppScore, pa, ab, h, outs } = game;
-  return [
-    getMatchupKey(game),
-    teamScore,
-    oppScore,
-    pa ?? 0,
-    ab ?? 0,
-    h ?? 0,
-    outs,
-  ].join();
+  const batting = `${pa ?? 0} ${ab ?? 0} ${h ?? 0}`;
+  return `${getMatchupKey(game)} ${teamScore} ${oppScore} ${batting} ${outs}`;
 }
 
-function summarizeGame(game: GameFields): GameSummary {
+function summarizeGame(game: GameFields): RowSummary {
   const { date, opponent, teamScore, oppScore, batting, pitching } = game;
   const { pa = null, ab = null, h = null } = batting ?? {};
   return {
@@ -50,6 +45,7 @@ function summarizeGame(game: GameFields): GameSummary {
     ab,
     h,
     outs: pitching?.outs ?? null,
+    game,
   };
 }
 
@@ -58,7 +54,10 @@ function subtractByKey<Item extends GameSummary>(
   items: readonly Item[],
   others: readonly GameSummary[],
   getKey: (game: GameSummary) => string,
-): Item[] {
+): readonly Item[] {
+  if (items.length === 0 || others.length === 0) {
+    return items;
+  }
   const counts = new Map<string, number>();
   for (const key of others.map(getKey)) {
     counts.set(key, (counts.get(key) ?? 0) + 1);
@@ -105,7 +104,7 @@ function createCandidateFinder<Item extends GameSummary>(
 
 /** Pairs a row with a stored game only if each is the other's sole candidate. */
 function listLineAdditions(
-  rows: readonly (GameSummary & { game: GameFields })[],
+  rows: readonly RowSummary[],
   storedGames: readonly StoredGameSummary[],
 ): LineAddition[] {
   const findStoredGames = createCandidateFinder(storedGames);
@@ -133,7 +132,7 @@ export function compareGames(
   storedGames: readonly StoredGameSummary[],
   includeSimilar: boolean,
 ): ComparedGames {
-  const summaries = games.map(game => ({ ...summarizeGame(game), game }));
+  const summaries = games.map(summarizeGame);
   const differentGames = subtractByKey(summaries, storedGames, getLineKey);
   const unmatchedStoredGames = subtractByKey(
     storedGames,

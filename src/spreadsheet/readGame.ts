@@ -1,11 +1,7 @@
 import type { z } from 'zod';
 
 import { getYear } from '@/domain/calendarDate';
-import {
-  type GameFields,
-  gameFieldsSchema,
-  getGameResult,
-} from '@/domain/game';
+import { type GameFields, getGameResult } from '@/domain/game';
 
 import {
   parseCount,
@@ -30,7 +26,8 @@ export interface GameOptions {
   findTeamId(name: string): string | null;
   dateOrder: DateOrder;
   combinedWalks: CombinedWalksMode | null;
-  dateSchema: z.ZodType<string, string>;
+  dateSchema: z.ZodType<string>;
+  gameSchema: z.ZodType<GameFields>;
 }
 
 type Score = Pick<GameFields, 'teamScore' | 'oppScore'>;
@@ -102,7 +99,7 @@ export function readGame(
     ['date'],
   );
   const { opponent, homeAway } = parseOpponent(row.readText('opponent'));
-  return validateValue(gameFieldsSchema, {
+  return validateValue(options.gameSchema, {
     playerId: options.playerId,
     teamId: options.findTeamId(row.readText('team')),
     scheduleId: null,
