@@ -50,20 +50,23 @@ test.each([
   ['older', -1, 'In the file'],
   ['equally old', 0, 'On the device'],
   ['newer', 1, 'On the device'],
-])('a local record that is %s (%d ms) ends as "%s"', async (_, ms, winner) => {
-  const backup = await takeBackup(await createTestContext({ game: [game] }));
-  const context = await createTestContext();
-  context.platform.clock.advanceTime(ms);
-  await seedRecords(context.database, {
-    game: [{ ...game, opponent: 'On the device' }],
-  });
+])(
+  'a local record that is %s (%d ms) ends as "%s"',
+  async (_, offsetMs, expectedOpponent) => {
+    const backup = await takeBackup(await createTestContext({ game: [game] }));
+    const context = await createTestContext();
+    context.platform.clock.advanceTime(offsetMs);
+    await seedRecords(context.database, {
+      game: [{ ...game, opponent: 'On the device' }],
+    });
 
-  await mergeBackup(context, backup);
+    await mergeBackup(context, backup);
 
-  expect(await listStored(context, 'game')).toMatchObject([
-    { opponent: winner },
-  ]);
-});
+    expect(await listStored(context, 'game')).toMatchObject([
+      { opponent: expectedOpponent },
+    ]);
+  },
+);
 
 test('the language and theme of the file are not applied', async () => {
   const source = await createTestContext();
@@ -181,7 +184,7 @@ describe('a player made before the merge', () => {
     ]);
   });
 
-  test('is dropped when it is an unused namesake', async () => {
+  test('is dropped when it is unused and has the incoming name', async () => {
     const context = await createTestContext({ player: [localPlayer] });
 
     expect(await mergeAndListPlayers(context)).toMatchObject([

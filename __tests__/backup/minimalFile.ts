@@ -8,14 +8,14 @@ const TIMESTAMPS = {
   updatedAt: '2024-05-02T00:00:00Z',
 };
 
-export const MINIMAL_MANIFEST = {
+const MINIMAL_MANIFEST = {
   format: 1,
   exportedAt: '2024-06-01T00:00:00Z',
   appVersion: '1.0.0',
   counts: {},
 };
 
-export function buildMinimalData() {
+function buildMinimalData() {
   const line = { id: 'line', gameId: GAME_ID, h: 2, r: 1, bb: 1, so: 0, hr: 0 };
   return {
     players: [

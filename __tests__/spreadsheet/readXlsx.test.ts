@@ -53,8 +53,11 @@ describe('a cell', () => {
     },
   );
 
-  test('that names a missing shared string makes the file unreadable', async () => {
-    await expect(readCell('<c t="s"><v>0</v></c>')).rejects.toMatchObject({
+  test.each([
+    ['a missing shared string', '<c t="s"><v>0</v></c>'],
+    ['an address without a column', '<c r="1"><v>0</v></c>'],
+  ])('with %s makes the file unreadable', async (_, cellXml) => {
+    await expect(readCell(cellXml)).rejects.toMatchObject({
       problem: 'corrupted',
     });
   });

@@ -1,6 +1,6 @@
 import { calendarDateSchema } from '@/domain/fields';
 
-export const DATE_ORDERS = ['monthFirst', 'dayFirst', 'yearFirst'] as const;
+const DATE_ORDERS = ['monthFirst', 'dayFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 interface DateParts {

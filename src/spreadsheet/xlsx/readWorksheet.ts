@@ -79,6 +79,9 @@ export async function readWorksheet(
     if (text === '') {
       return;
     }
+    if (!(rowNumber >= 1 && columnNumber >= 1)) {
+      throw new SpreadsheetFileError('corrupted');
+    }
     if (rowNumber > MAX_ROW_COUNT) {
       throw new SpreadsheetFileError('tooManyRows');
     }
