@@ -71,19 +71,19 @@ export class Simulation {
     return this.saveRecord(device, type, `10000000-0000-4000-8000-${suffix}`);
   }
 
-  async editRecord(device, type, position) {
-    const id = await this.pickId(device, type, position);
+  async editRecord(device, type, recordIndex) {
+    const id = await this.findRecordId(device, type, recordIndex);
     if (id) {
       await this.saveRecord(device, type, id);
     }
   }
 
-  async deleteRecord(device, type, position) {
-    const id = await this.pickId(device, type, position);
+  async deleteRecord(device, type, recordIndex) {
+    const id = await this.findRecordId(device, type, recordIndex);
     if (id) {
       this.deletedIds.add(id);
       await device.deleteRecord(type, id);
-      await this.noteVersions(device);
+      await this.updateMinimumVersions(device);
     }
   }
 
@@ -98,7 +98,7 @@ export class Simulation {
   async restoreByMerge(device) {
     if (this.backup) {
       await mergeBackup(device.context, this.backup);
-      await this.noteVersions(device);
+      await this.updateMinimumVersions(device);
     }
   }
 
@@ -118,7 +118,7 @@ export class Simulation {
       this.minimumVersions.get(device).clear();
     }
     await replaceWithBackup(device.context, this.backup, { isSynced });
-    await this.noteVersions(device);
+    await this.updateMinimumVersions(device);
   }
 
   /** Signs in if needed, syncs, and gives `choice` if the merge question comes. */
@@ -153,15 +153,15 @@ export class Simulation {
           savePlayer(transaction, record),
         )
       : device.saveRecords({ [type]: [record] }));
-    await this.noteVersions(device);
+    await this.updateMinimumVersions(device);
   }
 
-  private async pickId(device, type, position) {
+  private async findRecordId(device, type, recordIndex) {
     const records = await device.listRecords(type);
-    return records[position % records.length]?.id;
+    return records[recordIndex % records.length]?.id;
   }
 
-  private async noteVersions(device) {
+  private async updateMinimumVersions(device) {
     const selections = Object.values(RECORD_TABLES).map(
       table => sql`select id, updatedAt, deletedAt from ${table}`,
     );

@@ -97,6 +97,12 @@ export class TestDevice {
     } while (this.status.isRunning);
   }
 
+  /** Needs Jest's fake timers. */
+  async advanceTimers(milliseconds) {
+    await jest.advanceTimersByTimeAsync(milliseconds);
+    await this.waitUntilIdle();
+  }
+
   async answerQuestion(choice) {
     await this.engine.answerQuestion(choice);
     return this.syncNow();

@@ -8,14 +8,16 @@ import { syncInOrder } from './TestDevice';
 
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 25);
 const DAY_MS = 24 * 60 * 60 * 1000;
+/** Shrinking a failure would otherwise continue for minutes after Jest's timeout. */
+const SHRINK_TIMEOUT_MS = 50_000;
 
 const ACTIONS = {
   create: (simulation, device, { type }) =>
     simulation.createRecord(device, type),
-  edit: (simulation, device, { type, position }) =>
-    simulation.editRecord(device, type, position),
-  delete: (simulation, device, { type, position }) =>
-    simulation.deleteRecord(device, type, position),
+  edit: (simulation, device, { type, recordIndex }) =>
+    simulation.editRecord(device, type, recordIndex),
+  delete: (simulation, device, { type, recordIndex }) =>
+    simulation.deleteRecord(device, type, recordIndex),
   sync: (simulation, device, { choice }) =>
     simulation.syncDevice(device, choice),
   shiftClock: (_, device, { shiftMs }) =>
@@ -33,9 +35,13 @@ const ACTIONS = {
   restoreByReplace: (simulation, device) => simulation.restoreByReplace(device),
   backUpServer: simulation => simulation.backUpServer(),
   restoreServer: simulation => simulation.restoreServer(),
+  toggleRecordLimit({ cloud }) {
+    cloud.recordLimit =
+      cloud.recordLimit === Infinity ? cloud.listRecords().length : Infinity;
+  },
   async editAgainDuringRequest(simulation, device, step) {
     const editRecord = () =>
-      simulation.editRecord(device, step.type, step.position);
+      simulation.editRecord(device, step.type, step.recordIndex);
     await editRecord();
     await runDuringRequest(device, step, editRecord);
   },
@@ -67,13 +73,14 @@ const stepArbitrary = fc.record({
   ),
   deviceIndex: fc.nat(DEVICE_COUNT - 1),
   type: fc.constantFrom('game', 'game', 'game', ...RECORD_TYPES),
-  position: fc.nat(2),
+  recordIndex: fc.nat(2),
   choice: fc.constantFrom('merge', 'merge', 'cloudOnly', null),
   route: fc.constantFrom('POST /sync/push', 'GET /sync/pull'),
   shiftMs: fc.constantFrom(1, 60_000, -60_000, 40 * DAY_MS, -400 * DAY_MS),
 });
 
-async function syncUntilSettled(simulation) {
+async function syncUntilConverged(simulation) {
+  simulation.cloud.recordLimit = Infinity;
   for (const device of simulation.devices) {
     device.connection.clearFaults();
     device.platform.network.setOnline(true);
@@ -123,7 +130,7 @@ async function runScenario(steps) {
       await ACTIONS[step.action](simulation, device, step);
       await device.waitUntilIdle();
     }
-    await syncUntilSettled(simulation);
+    await syncUntilConverged(simulation);
     await expectSameData(simulation);
     expectNothingLost(simulation);
   } finally {
@@ -139,6 +146,11 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
         fc.array(stepArbitrary, { maxLength: 120, size: 'max' }),
         runScenario,
       ),
-      { seed, numRuns: 1, unbiased: true },
+      {
+        seed,
+        numRuns: 1,
+        unbiased: true,
+        interruptAfterTimeLimit: SHRINK_TIMEOUT_MS,
+      },
     ),
 );

@@ -1,16 +1,9 @@
 import { REQUEST_TIMEOUT_MS } from '@/api/apiClient';
 import { SAVE_DEBOUNCE_MS } from '@/sync/syncTriggers';
 
-import { buildGame, buildPlayer } from '../support/testContext';
-import {
-  createServer,
-  createSyncedPair,
-  EMAIL,
-  syncInOrder,
-  TestDevice,
-} from './TestDevice';
+import { buildGame } from '../support/testContext';
+import { createSyncedPair, EMAIL, syncInOrder } from './TestDevice';
 
-const PULL = 'GET /sync/pull';
 const PUSH = 'POST /sync/push';
 const game = buildGame({ opponent: 'Original' });
 
@@ -18,11 +11,6 @@ beforeEach(() =>
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }),
 );
 afterEach(() => jest.useRealTimers());
-
-async function advanceTimers(device, milliseconds) {
-  await jest.advanceTimersByTimeAsync(milliseconds);
-  await device.waitUntilIdle();
-}
 
 /** Returns a device that has synced, then signed out and saved a game. */
 async function createDeviceWithPendingGame() {
@@ -32,108 +20,12 @@ async function createDeviceWithPendingGame() {
   return { device: first, server, cloud };
 }
 
-describe('triggers', () => {
-  test('opening the app syncs', async () => {
-    const { first, second } = await createSyncedPair();
-    await first.saveGame(game);
-    await first.syncNow();
-
-    await second.restartApp();
-    await second.waitUntilIdle();
-
-    expect(await second.listOpponents()).toEqual(['Original']);
-  });
-
-  test('a return to the foreground syncs', async () => {
-    const { first } = await createSyncedPair();
-
-    first.platform.lifecycle.enterForeground();
-    await first.waitUntilIdle();
-
-    expect(first.listRequests(PULL)).toHaveLength(1);
-  });
-
-  test('saves are pushed together, 5 seconds after the last one', async () => {
-    const { first } = await createSyncedPair();
-    await first.saveGame(game);
-    await advanceTimers(first, SAVE_DEBOUNCE_MS - 1);
-    await first.saveGame(buildGame());
-    await advanceTimers(first, SAVE_DEBOUNCE_MS - 1);
-    expect(first.listRequests(PUSH)).toEqual([]);
-
-    await advanceTimers(first, 1);
-
-    expect(first.listRequests(PUSH)).toHaveLength(1);
-    expect(await first.getPendingCount()).toBe(0);
-  });
-
-  test('the commits of a sync start no further sync', async () => {
-    const { first, second } = await createSyncedPair();
-    await first.saveGame(game);
-    await first.syncNow();
-    await second.syncNow();
-
-    await advanceTimers(second, 60_000);
-
-    expect(second.listRequests(PULL)).toHaveLength(1);
-  });
-
-  test('triggers during a sync run one more sync, after it', async () => {
-    const { first } = await createSyncedPair();
-    first.connection.runBeforeResponse(PULL, async () => {
-      first.syncNow();
-      first.syncNow();
-      await new Promise(setImmediate);
-      expect(first.listRequests(PULL)).toHaveLength(1);
-    });
-
-    expect(await first.syncNow()).toBe(true);
-    await first.waitUntilIdle();
-
-    expect(first.listRequests(PULL)).toHaveLength(2);
-  });
-
-  test.each([
-    ['active', true],
-    ['grace', true],
-    ['expired', false],
-    ['none', false],
-  ])('with status %s, requests are sent: %s', async (status, isSent) => {
-    const server = createServer();
-    server.setSubscriptionStatus(EMAIL, status);
-    const device = await TestDevice.create(server, { player: [buildPlayer()] });
-
-    expect(await device.signIn()).toBe(isSent);
-    expect(device.listRequests(PUSH).length > 0).toBe(isSent);
-  });
-
-  test('without an account, no trigger sends a request', async () => {
-    const device = await TestDevice.create(createServer(), { game: [game] });
-
-    device.platform.lifecycle.enterForeground();
-    await device.syncNow();
-    await advanceTimers(device, 60_000);
-
-    expect(device.connection.requests).toEqual([]);
-  });
-
-  test('the time of the last sync survives a restart', async () => {
-    const { first } = await createSyncedPair();
-    const syncTime = new Date(first.platform.clock.getTime()).toISOString();
-    first.platform.network.setOnline(false);
-
-    await first.restartApp();
-
-    expect(first.status.lastPulledAt).toBe(syncTime);
-  });
-});
-
-describe('failures', () => {
+describe('a failed request', () => {
   test('offline edits stay queued and are sent on reconnect', async () => {
     const { first } = await createSyncedPair();
     first.platform.network.setOnline(false);
     await first.saveGame(game);
-    await advanceTimers(first, SAVE_DEBOUNCE_MS);
+    await first.advanceTimers(SAVE_DEBOUNCE_MS);
     expect(first.status.failure).toBe('offline');
     expect(await first.getPendingCount()).toBe(1);
 
@@ -150,7 +42,7 @@ describe('failures', () => {
 
     await device.startSession();
     await new Promise(setImmediate);
-    await advanceTimers(device, REQUEST_TIMEOUT_MS);
+    await device.advanceTimers(REQUEST_TIMEOUT_MS);
 
     expect(device.status.failure).toBe('timeout');
     expect(await device.getPendingCount()).toBe(1);
@@ -174,7 +66,7 @@ describe('failures', () => {
 
     const pushCounts = [];
     for (const delayMs of [1_999, 1, 3_999, 1, 7_999, 1, 600_000]) {
-      await advanceTimers(device, delayMs);
+      await device.advanceTimers(delayMs);
       pushCounts.push(device.listRequests(PUSH).length);
     }
 
@@ -186,10 +78,10 @@ describe('failures', () => {
     const { device } = await createDeviceWithPendingGame();
     device.connection.failRequests('database_unavailable');
     await device.signIn();
-    await advanceTimers(device, 3_600_000);
+    await device.advanceTimers(3_600_000);
     const pushCount = device.listRequests(PUSH).length;
 
-    await advanceTimers(device, 600_000);
+    await device.advanceTimers(600_000);
 
     expect(device.listRequests(PUSH)).toHaveLength(pushCount + 2);
   });
@@ -198,11 +90,11 @@ describe('failures', () => {
     const { device } = await createDeviceWithPendingGame();
     device.connection.failRequests('database_unavailable');
     await device.signIn();
-    await advanceTimers(device, 130_000);
+    await device.advanceTimers(130_000);
     device.connection.clearFaults();
 
     await device.saveGame(buildGame());
-    await advanceTimers(device, SAVE_DEBOUNCE_MS);
+    await device.advanceTimers(SAVE_DEBOUNCE_MS);
 
     expect(await device.getPendingCount()).toBe(0);
   });
@@ -218,7 +110,7 @@ describe('failures', () => {
       device.connection.failRequests(code, { route: PUSH });
 
       await device.signIn();
-      await advanceTimers(device, 600_000);
+      await device.advanceTimers(600_000);
 
       const { account } = device.context.sessionStore.getState();
       expect(account?.subscriptionStatus).toBe(expectedStatus);

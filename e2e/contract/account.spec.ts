@@ -53,7 +53,7 @@ for (const [name, backend] of Object.entries(BACKENDS)) {
       expect(account.email).toBe(request.email);
     });
 
-    test('a wrong code is refused', async () => {
+    test('an incorrect code is refused', async () => {
       const request = changeCode(await backend.requestCode());
 
       await expect(publicApi.signInWithEmail(request)).rejects.toMatchObject(
@@ -70,9 +70,9 @@ for (const [name, backend] of Object.entries(BACKENDS)) {
       );
     });
 
-    test('five wrong tries lock the code', async () => {
+    test('five incorrect attempts lock the code', async () => {
       const request = await backend.requestCode();
-      for (let tryIndex = 0; tryIndex < 5; tryIndex += 1) {
+      for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
         await publicApi.signInWithEmail(changeCode(request)).catch(() => null);
       }
 
