@@ -8,12 +8,22 @@ import {
   buildTeam,
   PLAYER_ID,
 } from '../../dev/fakes/recordFactories';
-import { generateGame } from '../../dev/sampleData/generateActivities';
+import {
+  generateGame,
+  generatePractice,
+} from '../../dev/sampleData/generateActivities';
 import { SAMPLE_TEXT } from '../../dev/sampleData/sampleText';
 import { SeededRandom } from '../../dev/sampleData/SeededRandom';
 import { expect, test } from '../support/fixtures';
+import { LONG_NAMES } from '../support/longNames';
 
 const FULL_HEIGHT = { isFullHeight: true };
+
+async function captureExplanation(app, captureState, statName) {
+  await app.pressRow(app.t(`statNames.batting.${statName}.label`));
+  await captureState(`insights-explanation-${statName}`);
+  await app.pressButton(app.t('common.done'));
+}
 
 async function captureDeeperScreens(app, captureState, suffix) {
   const { t } = app;
@@ -21,7 +31,7 @@ async function captureDeeperScreens(app, captureState, suffix) {
   await captureState(`insights-form-${suffix}`, FULL_HEIGHT);
   await app.goBack();
   await app.pressRow(t('insights.splits.title'));
-  for (const kind of ['month', 'opponent']) {
+  for (const kind of ['homeAway', 'month', 'opponent']) {
     await app.getControl('radio', t(`insights.splits.kinds.${kind}`)).click();
     await captureState(`insights-${kind}-${suffix}`);
   }
@@ -37,12 +47,11 @@ async function captureDeeperScreens(app, captureState, suffix) {
 test('insights of a four-season career', async ({ app, captureState }) => {
   const { t } = app;
   await app.launchWithSampleData();
-  await captureState('insights-home');
   await app.openTab('Stats');
   await captureState('insights-season', FULL_HEIGHT);
-  await app.pressRow(t('statNames.batting.obp.label'));
-  await captureState('insights-explanation');
-  await app.pressButton(t('common.done'));
+  for (const name of ['obp', 'ops', 'hbp']) {
+    await captureExplanation(app, captureState, name);
+  }
   await captureDeeperScreens(app, captureState, 'sample');
   await app.getControl('radio', t('stats.career')).click();
   await captureState('insights-career', FULL_HEIGHT);
@@ -55,7 +64,7 @@ test('insights of 1,000 games against long names', async ({
 }) => {
   const text = SAMPLE_TEXT[language];
   const random = new SeededRandom(5);
-  const team = buildTeam({ inningsPerGame: 7 });
+  const team = buildTeam({ name: LONG_NAMES[language], inningsPerGame: 7 });
   const games = Array.from({ length: 1000 }, (_, index) => {
     const day = dayjs('2026-01-01').add(Math.floor(index / 4), 'day');
     const date = day.format('YYYY-MM-DD');
@@ -73,11 +82,17 @@ test('insights of 1,000 games against long names', async ({
   await app.launchWithRecords({
     team: [team],
     game: [...earlierGames, ...games],
+    practice: games.map(({ date }) =>
+      generatePractice({ random, text, playerId: PLAYER_ID, date }),
+    ),
   });
   await app.openTab('Stats');
+  await app.pressRow(app.t('stats.allTeams'));
+  await app.getControl('radio', team.name).click();
   await app.getControl('radio', app.t('insights.rates.ops')).click();
   await app.page.getByRole('slider').first().click();
   await captureState('insights-season-large', FULL_HEIGHT);
+  await captureExplanation(app, captureState, 'slg');
   await captureDeeperScreens(app, captureState, 'large');
   await app.getControl('radio', app.t('stats.career')).click();
   await captureState('insights-career-large');
@@ -91,6 +106,7 @@ test('insights of one game', async ({ app, captureState }) => {
   await app.launchWithRecords({ game: [game] });
   await app.openTab('Stats');
   await captureState('insights-season-single', FULL_HEIGHT);
+  await app.openTab('Home');
   await app.pressRow(game.opponent);
   await captureState('insights-game-milestones');
 });
@@ -108,10 +124,31 @@ test('insights of sparse games', async ({ app, page, captureState }) => {
   await page.getByRole('slider').click({ position: { x: 50, y: 60 } });
   await expect(app.getControl('button', /Owls/)).toBeVisible();
   await captureState('insights-season-sparse', FULL_HEIGHT);
+});
 
+test('insights of a season without a score, a hit or a practice', async ({
+  app,
+  captureState,
+}) => {
+  await app.launchWithRecords({
+    game: [buildGame({ date: '2025-05-01' }), buildGame()],
+  });
+  await app.openTab('Stats');
+  await captureExplanation(app, captureState, 'avg');
+  await captureDeeperScreens(app, captureState, 'empty');
+});
+
+test('insights that cannot be loaded', async ({ app, page, captureState }) => {
+  const { t } = app;
+  await app.launchWithRecords({ game: [buildGame()] });
+  await app.openTab('Stats');
+  await expect(app.getText(t('insights.form.title'))).toBeVisible();
   await page.evaluate(() => window.previewControls.setDatabaseFailing(true));
-  await app.pressRow(app.t('insights.bests.title'));
-  await captureState('insights-error');
+  for (const area of ['form', 'splits', 'bests', 'practice']) {
+    await app.pressRow(t(`insights.${area}.title`));
+    await captureState(`insights-${area}-error`);
+    await app.goBack();
+  }
 });
 
 test('practices without a game', async ({ app, captureState }) => {

@@ -5,9 +5,10 @@ import {
   buildTeam,
 } from '../../dev/fakes/recordFactories';
 import { expect, test } from '../support/fixtures';
+import { LONG_NAMES } from '../support/longNames';
+import { addPlayerPhoto } from '../support/playerPhoto';
 
 const LONG_NAME = 'Maximilian Alexander Featherstonehaugh';
-const LONG_TEAM_NAME = 'Seongdong Riverside Sunday Morning Owls';
 
 async function openMoreRow(app, label) {
   await app.openTab('More');
@@ -20,17 +21,12 @@ test('a card with a career', async ({ app, page, captureState }) => {
   await app.openTab('More');
   await captureState('cards-more', { isFullHeight: true });
   await app.pressRow(t('playerCard.listTitle'));
+  await captureState('cards-list-single');
   await app.pressRow(t('player.positionLabels.SS'));
-  await captureState('cards-card', { isFullHeight: true });
+  await captureState('cards-card');
 
   await app.pressButton(t('common.edit'));
-  await app.pressButton(t('playerCard.photo.add'));
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.pressButton(t('playerCard.photo.library'));
-  const buffer = await page.screenshot();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+  await addPlayerPhoto(app);
   await app.pressButton(t('playerCard.photo.change'));
   await captureState('cards-photo-menu');
   await page.evaluate(() => window.previewControls.setPermissionsDenied(true));
@@ -44,9 +40,9 @@ test('a card with a career', async ({ app, page, captureState }) => {
   await captureState('cards-card-photo');
 });
 
-test('two cards with long names', async ({ app, captureState }) => {
+test('two cards with long names', async ({ app, language, captureState }) => {
   const { t } = app;
-  const team = buildTeam({ name: LONG_TEAM_NAME, color: '#F5BE2E' });
+  const team = buildTeam({ name: LONG_NAMES[language], color: '#F5BE2E' });
   await app.launchWithRecords({
     player: [
       buildPlayer({
@@ -76,6 +72,9 @@ test('two cards with long names', async ({ app, captureState }) => {
   await captureState('cards-list');
   await app.pressRow('한민아');
   await captureState('cards-card-empty');
+  await app.pressButton(t('playerCard.deletion.button'));
+  await captureState('cards-delete');
+  await app.pressButton(t('common.cancel'));
   await app.goBack();
   await app.pressRow(LONG_NAME);
   await captureState('cards-card-long', { isFullHeight: true });
@@ -88,7 +87,7 @@ test('two cards with long names', async ({ app, captureState }) => {
   await captureState('cards-editor-errors', { isFullHeight: true });
 });
 
-test('teams', async ({ app, captureState }) => {
+test('teams', async ({ app, page, language, captureState }) => {
   const { t } = app;
   await app.launchWithRecords();
   await openMoreRow(app, t('team.listTitle'));
@@ -97,8 +96,8 @@ test('teams', async ({ app, captureState }) => {
     team: [
       buildTeam({ shortName: 'HRN', league: 'Sunday League', role: 'captain' }),
       buildTeam({
-        name: LONG_TEAM_NAME,
-        league: LONG_TEAM_NAME,
+        name: LONG_NAMES[language],
+        league: LONG_NAMES[language],
         color: '#F4F4F2',
         inningsPerGame: 7,
       }),
@@ -113,6 +112,32 @@ test('teams', async ({ app, captureState }) => {
   await app.pressButton(t('common.save'));
   await app.fillField(t('team.colorCode'), '#12');
   await captureState('teams-editor-errors');
+
+  await app.fillField(t('team.name'), 'Night Owls');
+  await app.fillField(t('team.colorCode'), '#123456');
+  await page.evaluate(() => window.previewControls.setDatabaseFailing(true));
+  await app.pressButton(t('common.save'));
+  await expect(app.getText(t('common.saveFailed'))).toBeVisible();
+  await captureState('teams-editor-save-failed');
+});
+
+test('a card and a team that cannot be loaded', async ({
+  app,
+  page,
+  captureState,
+}) => {
+  const { t } = app;
+  await app.launchWithRecords({ team: [buildTeam()] });
+  await openMoreRow(app, t('team.listTitle'));
+  await expect(app.getText('Herons')).toBeVisible();
+  await page.evaluate(() => window.previewControls.setDatabaseFailing(true));
+  await app.pressRow('Herons');
+  await captureState('teams-load-error');
+  await app.goBack();
+  await app.goBack();
+  await app.pressRow(t('playerCard.listTitle'));
+  await app.pressRow(t('player.positionLabels.SS'));
+  await captureState('cards-load-error');
 });
 
 test('the team picker', async ({ app, captureState }) => {

@@ -10,6 +10,7 @@ import {
 } from '../../dev/fakes/recordFactories';
 import { expect, test as baseTest } from '../support/fixtures';
 import { LONG_NAMES } from '../support/longNames';
+import { addPlayerPhoto } from '../support/playerPhoto';
 
 const PNG_WIDTH_OFFSET = 16;
 
@@ -46,15 +47,10 @@ async function openLatestGame(app) {
   await app.pressRow('vs ');
 }
 
-test('sharing from a four-season career', async ({
-  app,
-  captureState,
-  shareCard,
-}) => {
+test('sharing from a four-season career', async ({ app, shareCard }) => {
   const { t } = app;
   await app.launchWithSampleData();
   await app.openTab('Stats');
-  await captureState('share-stats-entry');
   await app.pressButton(t('share.stats'));
   await shareCard('season');
 
@@ -112,7 +108,7 @@ test('sharing long names', async ({ app, language, shareCard }) => {
   await shareCard('player-long');
 });
 
-test('sharing sparse data and a photo', async ({ app, page, shareCard }) => {
+test('sharing sparse data and a photo', async ({ app, shareCard }) => {
   const { t } = app;
   await app.launchWithRecords({
     game: [buildGame({ teamScore: null, oppScore: null, batting: null })],
@@ -124,17 +120,30 @@ test('sharing sparse data and a photo', async ({ app, page, shareCard }) => {
 
   await openPlayerCard(app);
   await app.pressButton(t('common.edit'));
-  const buffer = await page.screenshot();
-  await app.pressButton(t('playerCard.photo.add'));
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.pressButton(t('playerCard.photo.library'));
-  await (
-    await fileChooser
-  ).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
-  await expect(
-    app.getControl('button', t('playerCard.photo.change')),
-  ).toBeVisible();
+  await addPlayerPhoto(app);
   await app.pressButton(t('common.save'));
   await app.pressButton(t('share.player'));
   await shareCard('player-photo');
+});
+
+test('sharing that fails', async ({ app, page, captureState }) => {
+  const { t } = app;
+  await app.launchWithSampleData();
+  await app.openTab('Stats');
+  await app.pressButton(t('share.stats'));
+  await page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new Error('Simulated share failure.');
+    };
+  });
+  await app.pressButton(t('share.shareImage'));
+  await expect(app.getText(t('share.failed'))).toBeVisible();
+  await captureState('share-failed');
+  await app.goBack();
+
+  await app.getControl('radio', t('stats.career')).click();
+  await expect(app.getText(t('stats.bySeason'))).toBeVisible();
+  await page.evaluate(() => window.previewControls.setDatabaseFailing(true));
+  await app.pressButton(t('share.stats'));
+  await captureState('share-load-error');
 });
