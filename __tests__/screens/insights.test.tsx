@@ -90,13 +90,20 @@ describe('the trend chart', () => {
   });
 
   test('switches to OPS', async () => {
-    await openStats([buildGame(withHits(1))]);
+    await openStats(THREE_GAMES);
 
     await pressControl('radio', 'OPS');
 
     expect(await findChart('OPS')).toHaveAccessibleName(
-      'OPS chart: .500 (Sep 13).',
+      /from .500 \(Apr 1\) to .833 \(Apr 3\)/,
     );
+  });
+
+  test('is hidden until the second game', async () => {
+    await openStats([buildGame(withHits(1))]);
+
+    await screen.findByLabelText('Batting average: .250');
+    expect(screen.queryByRole('adjustable')).toBeNull();
   });
 
   test('has one point for each season of a career', async () => {
@@ -125,7 +132,9 @@ describe('Stats', () => {
     await pressStat('On-base percentage: .600', 'OBP');
 
     expect(
-      await screen.findByText('(2 + 1 + 0) ÷ (4 + 1 + 0 + 0)'),
+      await screen.findByLabelText(
+        /: 2 \+ 1 \+ 0, divided by 4 \+ 1 \+ 0 \+ 0$/,
+      ),
     ).toBeOnTheScreen();
   });
 
@@ -134,7 +143,11 @@ describe('Stats', () => {
 
     await pressStat('Earned run average: 2.84', 'ERA');
 
-    expect(await screen.findByText('2 × 27 ÷ 19')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(
+        'ER × 27, divided by Outs: 2 × 27, divided by 19',
+      ),
+    ).toBeOnTheScreen();
   });
 
   test('explains a stat when a screen reader activates it', async () => {
@@ -147,6 +160,12 @@ describe('Stats', () => {
         'Your singles, doubles, triples and home runs together.',
       ),
     ).toBeOnTheScreen();
+  });
+
+  test('shows no pitch count when no game has one', async () => {
+    await openStats([buildGame(withPitching({ outs: 9, pitches: null }))]);
+
+    expect(await screen.findByLabelText('Pitch count: —')).toBeOnTheScreen();
   });
 
   test('passes its filters on to the splits', async () => {
@@ -177,4 +196,37 @@ test('Splits has no ERA column for a player who did not pitch', async () => {
 
   expect(await screen.findByText('5-for-12')).toBeOnTheScreen();
   expect(screen.queryByText('ERA')).toBeNull();
+});
+
+test("the team's win rate leaves ties out", async () => {
+  await openStats(
+    buildDailyGames([
+      { teamScore: 5, oppScore: 1 },
+      { teamScore: 0, oppScore: 1 },
+      { teamScore: 2, oppScore: 2 },
+    ]),
+  );
+
+  await pressButton('Form and team record');
+
+  expect(await screen.findByLabelText('Win rate: .500')).toBeOnTheScreen();
+});
+
+describe('Bests', () => {
+  test('dates a streak within one year with that year once', async () => {
+    await openStats(THREE_GAMES);
+
+    await pressButton('Bests and milestones');
+
+    expect(await screen.findByText('Apr 1 – Apr 3, 2026')).toBeOnTheScreen();
+  });
+
+  test('opens the game of a best', async () => {
+    await openStats(THREE_GAMES);
+    await pressButton('Bests and milestones');
+
+    await pressButton(/Most hits/);
+
+    expect(await screen.findByText('Season .250 → .500')).toBeOnTheScreen();
+  });
 });

@@ -1,6 +1,13 @@
-import { listTeams } from '@/storage/teamRepository';
+import { findPlayerTeam, listTeams } from '@/storage/teamRepository';
 
-import { buildTeam, createTestContext } from '../support/testContext';
+import {
+  buildGame,
+  buildOtherPlayer,
+  buildPlayer,
+  buildTeam,
+  createTestContext,
+  PLAYER_ID,
+} from '../support/testContext';
 
 async function listTeamNames(team) {
   const { database } = await createTestContext({ team });
@@ -23,4 +30,57 @@ test('an archived team comes last', async () => {
   ]);
 
   expect(names).toEqual(['Owls', 'Bears']);
+});
+
+describe("a player's team", () => {
+  const bears = buildTeam({ name: 'Bears' });
+  const owls = buildTeam({ name: 'Owls' });
+  const archivedTeam = buildTeam({ name: 'Old Boys', archived: true });
+
+  async function findTeamName(records, playerId = PLAYER_ID) {
+    const { database } = await createTestContext(records);
+    const team = await database.read(connection =>
+      findPlayerTeam(connection, playerId),
+    );
+    return team?.name;
+  }
+
+  test('is the active team with the latest game', async () => {
+    const name = await findTeamName({
+      team: [bears, owls, archivedTeam],
+      game: [
+        buildGame({ date: '2026-04-01', teamId: owls.id }),
+        buildGame({ date: '2026-05-01', teamId: bears.id }),
+        buildGame({ date: '2026-06-01', teamId: archivedTeam.id }),
+        buildGame({ date: '2026-07-01', teamId: null }),
+      ],
+    });
+
+    expect(name).toBe('Bears');
+  });
+
+  test('is a new team once the previous one is archived', async () => {
+    const name = await findTeamName({
+      team: [owls, archivedTeam],
+      game: [buildGame({ teamId: archivedTeam.id })],
+    });
+
+    expect(name).toBe('Owls');
+  });
+
+  test('stays the archived team while no team is active', async () => {
+    const name = await findTeamName({
+      team: [archivedTeam],
+      game: [buildGame({ teamId: archivedTeam.id })],
+    });
+
+    expect(name).toBe('Old Boys');
+  });
+
+  test('is unset for a second player without a game', async () => {
+    const otherPlayer = buildOtherPlayer();
+    const records = { player: [buildPlayer(), otherPlayer], team: [owls] };
+
+    expect(await findTeamName(records, otherPlayer.id)).toBeUndefined();
+  });
 });

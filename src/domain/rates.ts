@@ -1,6 +1,7 @@
 import type { BattingCounts } from './battingLine';
 import { OUTS_PER_INNING, type PitchingCounts } from './pitchingLine';
 import { STANDARD_INNINGS_PER_GAME } from './team';
+import type { TeamRecord } from './totals';
 
 /** An exact rate. It is rounded once, when formatted. */
 export interface Ratio {
@@ -21,6 +22,11 @@ export const RATE_COUNT_NAMES = [
 ] as const;
 export type RateCountName = (typeof RATE_COUNT_NAMES)[number];
 type RateCounts = Pick<BattingCounts, RateCountName>;
+
+/** Returns `ratio` as a number to plot. An undefined rate gives 0. */
+export function getRatioValue({ numerator, denominator }: Ratio): number {
+  return denominator === 0 ? 0 : numerator / denominator;
+}
 
 export function getTotalBases(
   line: Pick<BattingCounts, 'h' | 'doubles' | 'triples' | 'hr'>,
@@ -72,4 +78,9 @@ export function getWhip(line: PitchingCounts): Ratio {
 
 export function getStrikeoutsPerNine(line: PitchingCounts): Ratio {
   return { numerator: line.so * 9 * OUTS_PER_INNING, denominator: line.outs };
+}
+
+/** A tie counts as neither a win nor a loss. */
+export function getWinRate({ wins, losses }: TeamRecord): Ratio {
+  return { numerator: wins, denominator: wins + losses };
 }

@@ -42,3 +42,11 @@ export function formatEra(ratio: Ratio): string {
 export function formatInnings(outs: number): string {
   return `${Math.floor(outs / OUTS_PER_INNING)}.${outs % OUTS_PER_INNING}`;
 }
+
+/** The total of an optional counter. A total of 0 means that nobody counted. */
+export function formatOptionalTotal(
+  total: number,
+  formatNumber: (value: number) => string,
+): string {
+  return total === 0 ? UNDEFINED_STAT : formatNumber(total);
+}

@@ -25,3 +25,12 @@ export type TeamFields = z.infer<typeof teamFieldsSchema>;
 
 export const teamSchema = teamFieldsSchema.extend(recordMetadataSchema.shape);
 export type Team = TeamFields & RecordMetadata;
+
+/** Returns the initials of the first two words of `name`. */
+export function getTeamMonogram({ name }: Pick<TeamFields, 'name'>): string {
+  return name
+    .split(/\s+/, 2)
+    .map(word => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+}

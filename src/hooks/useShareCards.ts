@@ -10,7 +10,8 @@ import type { GameFilter } from '@/storage/gameRepository';
 import {
   type GameCardContent,
   getGameCardContent,
-  getTotalsCardContent,
+  getPlayerCardContent,
+  getStatsCardContent,
   type TotalsCardContent,
 } from '@/storage/shareCardQueries';
 
@@ -31,7 +32,7 @@ export function useStatsCardContent(
   filter: GameFilter,
 ): UseQueryResult<TotalsCardContent | null> {
   return useStorageQuery(['statsCardContent', filter], connection =>
-    getTotalsCardContent(connection, filter),
+    getStatsCardContent(connection, filter),
   );
 }
 
@@ -44,7 +45,7 @@ export function usePlayerCardContent(
 ): UseQueryResult<PlayerCardContent | null> {
   const { files } = useAppContext().platform;
   return useStorageQuery(['playerCardContent', playerId], async connection => {
-    const content = await getTotalsCardContent(connection, { playerId });
+    const content = await getPlayerCardContent(connection, playerId);
     const photoUri = content?.player.photoUri;
     const imageUri = photoUri ? await files.getImageUri(photoUri) : null;
     return content && { ...content, imageUri };

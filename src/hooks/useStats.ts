@@ -1,11 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { getYear } from '@/domain/calendarDate';
-import type { Totals } from '@/domain/totals';
 import { type GameFilter, listGameSeasons } from '@/storage/gameRepository';
 import { getHomeSummary, type HomeSummary } from '@/storage/homeQueries';
 import { getStatsOverview, type StatsOverview } from '@/storage/statsOverview';
-import { getTotals } from '@/storage/statsQueries';
 
 import { useToday } from './useClock';
 import { useStorageQuery } from './useStorage';
@@ -20,12 +18,6 @@ export function useHomeSummary(playerId: string): UseQueryResult<HomeSummary> {
 export function useGameSeasons(playerId: string): UseQueryResult<number[]> {
   return useStorageQuery(['gameSeasons', playerId], connection =>
     listGameSeasons(connection, playerId),
-  );
-}
-
-export function useTotals(filter: GameFilter): UseQueryResult<Totals> {
-  return useStorageQuery(['totals', filter], connection =>
-    getTotals(connection, filter),
   );
 }
 

@@ -3,10 +3,9 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import type { RecordInput } from '@/domain/records';
 import type { Team } from '@/domain/team';
 import { getLikelyTeamId } from '@/storage/gameDraft';
-import { findLatestGame } from '@/storage/gameRepository';
 import { listPlayers } from '@/storage/playerRepository';
 import { saveRecords } from '@/storage/recordWrites';
-import { listTeams } from '@/storage/teamRepository';
+import { findPlayerTeam, listTeams } from '@/storage/teamRepository';
 
 import { useStorageMutation, useStorageQuery } from './useStorage';
 
@@ -28,12 +27,14 @@ export function useTeam(teamId: string | null | undefined): Team | undefined {
   return useTeams().find(team => team.id === teamId);
 }
 
-/** A player's team is the team of the player's latest game. */
+/** Undefined while loading, and for a player without a team. */
 export function usePlayerTeam(playerId: string): Team | undefined {
-  const latestGame = useStorageQuery(['latestGame', playerId], connection =>
-    findLatestGame(connection, playerId),
+  const teamIdQuery = useStorageQuery(
+    ['playerTeamId', playerId],
+    async connection =>
+      (await findPlayerTeam(connection, playerId))?.id ?? null,
   );
-  return useTeam(latestGame.data?.teamId);
+  return useTeam(teamIdQuery.data);
 }
 
 /** Returns, by player id, the team that a new game starts with. Empty while loading. */

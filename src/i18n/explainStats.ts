@@ -1,51 +1,83 @@
 import type { TFunction } from 'i18next';
 
-import type { BattingCountName, BattingCounts } from '@/domain/battingLine';
+import type { BattingCounts } from '@/domain/battingLine';
 import { OUTS_PER_INNING, type PitchingCounts } from '@/domain/pitchingLine';
-import { getObp, getSlg } from '@/domain/rates';
+import { getObp, getSlg, type RateCountName } from '@/domain/rates';
 
-/** One formula written twice: with the names of its terms, and with their values. */
-export interface Formula {
+/** One expression written twice: with the names of its terms, and with their values. */
+export interface Expression {
   withNames: string;
   withValues: string;
 }
 
-type GetTerm<Name> = (name: Name) => string | number;
+export interface Formula {
+  numerator: Expression;
+  /** Absent from a formula that is not a single fraction. */
+  denominator?: Expression;
+}
+
+/** A count, or a count with the factor that it is multiplied by. */
+type Term = RateCountName | [factor: number, name: RateCountName];
+
+const BATTING_TERMS: Record<
+  'avg' | 'obp' | 'slg',
+  { numerator: Term[]; denominator: Term[] }
+> = {
+  avg: { numerator: ['h'], denominator: ['ab'] },
+  obp: {
+    numerator: ['h', 'bb', 'hbp'],
+    denominator: ['ab', 'bb', 'hbp', 'sf'],
+  },
+  slg: {
+    numerator: ['h', 'doubles', [2, 'triples'], [3, 'hr']],
+    denominator: ['ab'],
+  },
+};
+
+function writeSum(
+  terms: Term[],
+  getText: (name: RateCountName) => string | number,
+): string {
+  return terms
+    .map(term =>
+      typeof term === 'string'
+        ? getText(term)
+        : `${term[0]} × ${getText(term[1])}`,
+    )
+    .join(' + ');
+}
 
 export function getBattingFormula(
   rateName: 'avg' | 'obp' | 'slg' | 'ops',
   line: BattingCounts,
   t: TFunction,
 ): Formula {
-  const getLabel: GetTerm<BattingCountName | 'obp' | 'slg'> = name =>
-    t(`statNames.batting.${name}.label`);
-  if (rateName === 'ops') {
-    // Exact fractions, because the two rounded rates need not add up to OPS.
-    const fractions = [getObp(line), getSlg(line)].map(
-      ({ numerator, denominator }) => `(${numerator} ÷ ${denominator})`,
-    );
+  function getLabel(name: RateCountName | 'obp' | 'slg'): string {
+    return t(`statNames.batting.${name}.label`);
+  }
+  function writeExpression(terms: Term[]): Expression {
     return {
-      withNames: `${getLabel('obp')} + ${getLabel('slg')}`,
-      withValues: fractions.join(' + '),
+      withNames: writeSum(terms, getLabel),
+      withValues: writeSum(terms, name => line[name]),
     };
   }
 
-  function writeFormula(getTerm: GetTerm<BattingCountName>): string {
-    const [h, ab, bb, hbp, sf, doubles, triples, hr] = (
-      ['h', 'ab', 'bb', 'hbp', 'sf', 'doubles', 'triples', 'hr'] as const
-    ).map(getTerm);
-    switch (rateName) {
-      case 'obp':
-        return `(${h} + ${bb} + ${hbp}) ÷ (${ab} + ${bb} + ${hbp} + ${sf})`;
-      case 'slg':
-        return `(${h} + ${doubles} + 2 × ${triples} + 3 × ${hr}) ÷ ${ab}`;
-      default:
-        return `${h} ÷ ${ab}`;
-    }
+  if (rateName === 'ops') {
+    // Exact fractions, because the two rounded rates need not add up to OPS.
+    const fractions = [getObp(line), getSlg(line)].map(
+      ({ numerator, denominator }) => `${numerator}/${denominator}`,
+    );
+    return {
+      numerator: {
+        withNames: `${getLabel('obp')} + ${getLabel('slg')}`,
+        withValues: fractions.join(' + '),
+      },
+    };
   }
+  const { numerator, denominator } = BATTING_TERMS[rateName];
   return {
-    withNames: writeFormula(getLabel),
-    withValues: writeFormula(name => line[name]),
+    numerator: writeExpression(numerator),
+    denominator: writeExpression(denominator),
   };
 }
 
@@ -56,21 +88,20 @@ export function getPitchingFormula(
   line: PitchingCounts,
   t: TFunction,
 ): Formula {
-  function writeFormula(
-    terms: (string | number)[],
-    outs: string | number,
-  ): string {
+  function writeProduct(terms: (string | number)[]): string {
     const sum = terms.length > 1 ? `(${terms.join(' + ')})` : terms[0];
-    return `${sum} × ${innings * OUTS_PER_INNING} ÷ ${outs}`;
+    return `${sum} × ${innings * OUTS_PER_INNING}`;
   }
   return {
-    withNames: writeFormula(
-      countNames.map(name => t(`statNames.pitching.${name}.label`)),
-      t('statHelp.outs'),
-    ),
-    withValues: writeFormula(
-      countNames.map(name => line[name]),
-      line.outs,
-    ),
+    numerator: {
+      withNames: writeProduct(
+        countNames.map(name => t(`statNames.pitching.${name}.label`)),
+      ),
+      withValues: writeProduct(countNames.map(name => line[name])),
+    },
+    denominator: {
+      withNames: t('statHelp.outs'),
+      withValues: String(line.outs),
+    },
   };
 }

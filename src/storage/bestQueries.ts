@@ -11,7 +11,7 @@ import { findLongestStreak, type HittingStreak } from './streakQueries';
 /** The columns of `games` that have a single-game best, in display order. */
 const BEST_KINDS = ['h', 'hr', 'rbi', 'r', 'sb', 'pitchingSo', 'outs'] as const;
 
-interface GameBest {
+export interface GameBest {
   kind: (typeof BEST_KINDS)[number];
   value: number;
   game: GameReference;

@@ -4,11 +4,12 @@ import type { Team } from '@/domain/team';
 import type { Totals } from '@/domain/totals';
 
 import type { Connection } from './database';
-import { findLatestGame, type GameFilter } from './gameRepository';
+import type { GameFilter } from './gameRepository';
 import { findOwner } from './playerScope';
+import { listPlayers } from './playerRepository';
 import { findLiveRecord } from './recordReads';
 import { getStats } from './statsQueries';
-import { listTeams } from './teamRepository';
+import { findLatestTeam, findPlayerTeam, listTeams } from './teamRepository';
 
 // Each card is read in one query, so that no image is captured half loaded.
 
@@ -20,18 +21,10 @@ export interface GameCardContent {
 
 export interface TotalsCardContent {
   player: Player;
-  /** The team of the filter, or else the team of the player's latest game. */
   team: Team | undefined;
   totals: Totals;
   /** The seasons that have a matching game. */
   seasons: number[];
-}
-
-async function findTeam(
-  connection: Connection,
-  teamId: string | null | undefined,
-): Promise<Team | undefined> {
-  return (await listTeams(connection)).find(({ id }) => id === teamId);
 }
 
 /** Returns null when the game is deleted or missing. */
@@ -41,27 +34,42 @@ export async function getGameCardContent(
 ): Promise<GameCardContent | null> {
   const game = await findLiveRecord(connection, 'game', gameId);
   const player = game && (await findOwner(connection, game));
-  return game && player
-    ? { game, player, team: await findTeam(connection, game.teamId) }
-    : null;
+  if (!game || !player) {
+    return null;
+  }
+  const teams = await listTeams(connection);
+  return { game, player, team: teams.find(({ id }) => id === game.teamId) };
 }
 
-/** Returns null when the player is deleted or missing. */
-export async function getTotalsCardContent(
+async function getTotalsCardContent(
   connection: Connection,
   filter: GameFilter,
+  team: Team | undefined,
 ): Promise<TotalsCardContent | null> {
-  const player = await findLiveRecord(connection, 'player', filter.playerId);
+  const players = await listPlayers(connection);
+  const player = players.find(({ id }) => id === filter.playerId);
   if (!player) {
     return null;
   }
-  const teamId =
-    filter.teamId ?? (await findLatestGame(connection, player.id))?.teamId;
   const { totals, seasons } = await getStats(connection, filter);
-  return {
-    player,
-    team: await findTeam(connection, teamId),
-    totals,
-    seasons: seasons.map(({ season }) => season),
-  };
+  return { player, team, totals, seasons: seasons.map(({ season }) => season) };
+}
+
+/** Has the team of the latest matching game. Null when the player is deleted or missing. */
+export async function getStatsCardContent(
+  connection: Connection,
+  filter: GameFilter,
+): Promise<TotalsCardContent | null> {
+  const teams = await listTeams(connection);
+  const team = await findLatestTeam(connection, filter, teams);
+  return getTotalsCardContent(connection, filter, team);
+}
+
+/** Has the career and the current team. Null when the player is deleted or missing. */
+export async function getPlayerCardContent(
+  connection: Connection,
+  playerId: string,
+): Promise<TotalsCardContent | null> {
+  const team = await findPlayerTeam(connection, playerId);
+  return getTotalsCardContent(connection, { playerId }, team);
 }

@@ -1,8 +1,9 @@
 import { type ScaleLinear, scaleLinear } from 'd3-scale';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
 
+import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { fontFamily } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
 
@@ -10,8 +11,8 @@ import { type AxisLabel, selectAxisLabels } from './axisLabels';
 
 /** The chart's width on a 390 pt phone, assumed until it is measured. */
 const INITIAL_WIDTH = 316;
-const HEIGHT = 132;
-const MARGIN = { top: 22, right: 10, bottom: 22 };
+const HEIGHT = 140;
+const MARGIN = { top: 26, right: 10, bottom: 22 };
 const FONT_SIZE = 11;
 /** The approximate width of a digit at `FONT_SIZE`. */
 const DIGIT_WIDTH = 6.5;
@@ -60,7 +61,7 @@ export function ChartFrame({
   children,
 }: ChartFrameProps): ReactElement {
   const { colors } = useAppTheme();
-  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const { width, onLayout } = useMeasuredWidth(INITIAL_WIDTH);
   const lastIndex = xLabels.length - 1;
 
   const yScale = scaleLinear(yDomain, [
@@ -104,10 +105,7 @@ export function ChartFrame({
       onStartShouldSetResponder={() => true}
       onResponderGrant={selectTouchedDatum}
       onResponderMove={selectTouchedDatum}
-      // A hidden screen reports a width of 0.
-      onLayout={({ nativeEvent }) =>
-        setWidth(nativeEvent.layout.width || width)
-      }
+      onLayout={onLayout}
       style={styles.frame}
     >
       <View aria-hidden style={styles.canvas}>

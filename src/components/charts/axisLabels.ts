@@ -1,6 +1,6 @@
 /** Room for a year or a short month name, in points. */
 const LABEL_WIDTH = 28;
-const MIN_LABEL_DISTANCE = 38;
+const MIN_LABEL_DISTANCE = 32;
 
 export interface AxisLabel {
   text: string;

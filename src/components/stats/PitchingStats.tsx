@@ -6,6 +6,7 @@ import { getEra, getStrikeoutsPerNine, getWhip } from '@/domain/rates';
 import {
   formatEra,
   formatInnings,
+  formatOptionalTotal,
   formatPitchingRate,
 } from '@/domain/statFormat';
 import { STANDARD_INNINGS_PER_GAME } from '@/domain/team';
@@ -109,9 +110,14 @@ export function PitchingCountGrid({
   const { formatNumber } = useFormatters();
   const stats = COUNT_NAMES.flatMap(name => {
     const count = counts[name];
-    return typeof count === 'number'
-      ? [createStat(name, formatNumber(count))]
-      : [];
+    if (typeof count !== 'number') {
+      return [];
+    }
+    const value =
+      name === 'pitches'
+        ? formatOptionalTotal(count, formatNumber)
+        : formatNumber(count);
+    return [createStat(name, value)];
   });
   return (
     <StatGrid variant="counts" stats={stats} isExplainable={isExplainable} />

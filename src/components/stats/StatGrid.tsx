@@ -1,16 +1,68 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { useFontScale } from '@/theme/fontScaling';
 import { spacing } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import type { ExplainableProps, Stat } from './stat';
+import { getHeadlineLayout, getWrappedLayout } from './statLayout';
 import { StatSheet } from './StatSheet';
 
-export type { Stat };
+/** The grid's width on a 390 pt phone, assumed until it is measured. */
+const INITIAL_WIDTH = 332;
+
+interface StatCellProps {
+  stat: Stat;
+  style: ViewStyle;
+  onExplain: (() => void) | undefined;
+  /** The value, as it is drawn. */
+  children: ReactElement;
+}
+
+function StatCell({
+  stat: { label, name, value },
+  style,
+  onExplain,
+  children,
+}: StatCellProps): ReactElement {
+  const { t } = useTranslation();
+  const content = (
+    <>
+      <AppText variant="micro" color="onSurfaceVariant" numberOfLines={1}>
+        {label}
+      </AppText>
+      {children}
+    </>
+  );
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t('common.labeledValue', { label: name, value })}
+      {...(onExplain && {
+        accessibilityHint: t('statHelp.hint'),
+        accessibilityActions: [
+          { name: 'activate', label: t('statHelp.action') },
+        ],
+        onAccessibilityAction: onExplain,
+        onAccessibilityTap: onExplain,
+      })}
+      style={[styles.cell, style]}
+    >
+      {onExplain ? (
+        <Touchable accessible={false} onPress={onExplain} style={styles.cell}>
+          {content}
+        </Touchable>
+      ) : (
+        content
+      )}
+    </View>
+  );
+}
 
 interface StatGridProps extends ExplainableProps {
   stats: Stat[];
@@ -18,112 +70,52 @@ interface StatGridProps extends ExplainableProps {
   variant: 'headline' | 'counts';
 }
 
-/** The grid's width on a 390 pt phone, assumed until it is measured. */
-const INITIAL_WIDTH = 332;
-/** Approximate widths of one digit in `number` and `numberLarge`, in points. */
-const DIGIT_WIDTH = 10;
-const LARGE_DIGIT_WIDTH = 13.5;
-const MIN_COLUMN_WIDTH = 41;
-const MAX_COLUMN_COUNT = 8;
-
-/** Returns the fewest columns that hold `stats` in the fewest rows. */
-function getColumnCount(stats: Stat[], width: number): number {
-  const longestLength = Math.max(...stats.map(stat => stat.value.length));
-  const columnWidth = Math.max(
-    MIN_COLUMN_WIDTH,
-    longestLength * DIGIT_WIDTH + spacing.md,
-  );
-  const fittingCount = Math.min(
-    MAX_COLUMN_COUNT,
-    Math.max(1, Math.floor(width / columnWidth)),
-  );
-  const rowCount = Math.ceil(stats.length / fittingCount);
-  return Math.ceil(stats.length / rowCount);
-}
-
-function getRowWidth(stats: Stat[], digitWidth: number, gap: number): number {
-  const characterCount = stats.map(stat => stat.value).join('').length;
-  return characterCount * digitWidth + stats.length * gap;
-}
-
 export function StatGrid({
   stats,
   variant,
   isExplainable = false,
 }: StatGridProps): ReactElement {
-  const { t } = useTranslation();
-  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const { width, onLayout } = useMeasuredWidth(INITIAL_WIDTH);
   const [explainedName, setExplainedName] = useState<string>();
   const explainedStat = stats.find(stat => stat.name === explainedName);
-  const textWidth = width / useFontScale();
   const isHeadline = variant === 'headline';
-  const isLarge =
-    isHeadline &&
-    getRowWidth(stats, LARGE_DIGIT_WIDTH, spacing.sm) <= textWidth;
-  const isOneRow =
-    isHeadline && getRowWidth(stats, DIGIT_WIDTH, spacing.md) <= textWidth;
-  const cellStyle = isOneRow
-    ? styles.headlineCell
-    : {
-        width: `${
-          Math.floor(1000 / getColumnCount(stats, textWidth)) / 10
-        }%` as const,
-      };
+  const getLayout = isHeadline ? getHeadlineLayout : getWrappedLayout;
+  const { valueVariant, columnCount } = getLayout(
+    stats,
+    width / useFontScale(),
+  );
+
+  function getCellStyle(index: number): ViewStyle {
+    if (columnCount === null) {
+      return styles.flexibleCell;
+    }
+    // Rounded down, so that a full row never exceeds 100%.
+    const columnWidth = `${Math.floor(1000 / columnCount) / 10}%` as const;
+    const canOverflow =
+      index === stats.length - 1 && stats.length % columnCount > 0;
+    return canOverflow ? { minWidth: columnWidth } : { width: columnWidth };
+  }
 
   return (
-    <View
-      // A hidden screen reports a width of 0.
-      onLayout={({ nativeEvent }) =>
-        setWidth(nativeEvent.layout.width || width)
-      }
-      style={styles.grid}
-    >
-      {stats.map(({ label, name, value }) => {
-        const explainStat = (): void => setExplainedName(name);
-        const content = (
-          <>
-            <AppText variant="micro" color="onSurfaceVariant" numberOfLines={1}>
-              {label}
-            </AppText>
-            <AppText
-              variant={isLarge ? 'numberLarge' : 'number'}
-              color={isHeadline ? 'statValue' : 'onSurface'}
-              numberOfLines={1}
-            >
-              {value}
-            </AppText>
-          </>
-        );
-        return (
-          <View
-            key={name}
-            accessible
-            role="group"
-            aria-label={t('common.labeledValue', { label: name, value })}
-            {...(isExplainable && {
-              accessibilityHint: t('statHelp.hint'),
-              accessibilityActions: [
-                { name: 'activate', label: t('statHelp.action') },
-              ],
-              onAccessibilityAction: explainStat,
-              onAccessibilityTap: explainStat,
-            })}
-            style={[styles.cell, cellStyle]}
+    <View onLayout={onLayout} style={styles.grid}>
+      {stats.map((stat, index) => (
+        <StatCell
+          key={stat.name}
+          stat={stat}
+          style={getCellStyle(index)}
+          onExplain={
+            isExplainable ? () => setExplainedName(stat.name) : undefined
+          }
+        >
+          <AppText
+            variant={valueVariant}
+            color={isHeadline ? 'statValue' : 'onSurface'}
+            numberOfLines={1}
           >
-            {isExplainable ? (
-              <Touchable
-                accessible={false}
-                onPress={explainStat}
-                style={styles.cell}
-              >
-                {content}
-              </Touchable>
-            ) : (
-              content
-            )}
-          </View>
-        );
-      })}
+            {stat.value}
+          </AppText>
+        </StatCell>
+      ))}
       {explainedStat && (
         <StatSheet
           stat={explainedStat}
@@ -142,5 +134,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.sm,
   },
   cell: { alignItems: 'center' },
-  headlineCell: { flexGrow: 1, paddingHorizontal: 2 },
+  flexibleCell: { flexGrow: 1 },
 });

@@ -9,6 +9,7 @@ import { createThemedStyles } from '@/theme/useAppTheme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
+import { FormulaView } from './FormulaView';
 import type { Stat } from './stat';
 
 interface StatSheetProps {
@@ -27,18 +28,16 @@ export function StatSheet({
     <Sheet title={name} onDismiss={onDismiss}>
       <AppText>{definition}</AppText>
       <View style={styles.board}>
-        <AppText variant="caption" color="scoreboardMutedText" align="center">
-          {formula ? `${label} = ${formula.withNames}` : label}
-        </AppText>
-        {formula && (
-          <AppText variant="number" color="scoreboardLabel" align="center">
-            {formula.withValues}
+        {formula && <FormulaView formula={formula} />}
+        <View style={styles.result}>
+          <AppText variant="bodyStrong" color="scoreboardLabel">
+            {label}
           </AppText>
-        )}
-        <AppText variant="numberHero" color="scoreboardText" align="center">
-          {value}
-        </AppText>
-        {value === UNDEFINED_STAT && (
+          <AppText variant="numberHero" color="scoreboardText">
+            {value}
+          </AppText>
+        </View>
+        {formula && value === UNDEFINED_STAT && (
           <AppText variant="caption" color="scoreboardMutedText" align="center">
             {t('statHelp.undefinedRate')}
           </AppText>
@@ -55,6 +54,13 @@ export function StatSheet({
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
+    result: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'center',
+      columnGap: spacing.sm,
+    },
     board: {
       gap: spacing.xs,
       padding: spacing.lg,

@@ -6,14 +6,10 @@ export const insights = defineMessages({
     seasonAvg: 'Season {{after}}',
     seasonAvgChange: 'Season {{before}} → {{after}}',
     chartedRate: 'Stat on the chart',
-    rates: {
-      avg: 'AVG',
-      ops: 'OPS',
-      era: 'ERA',
-    },
+    rates: { avg: 'AVG', ops: 'OPS', era: 'ERA' },
     trendSummary:
       '{{rate}} chart: from {{first}} to {{last}}. Lowest {{low}}, highest {{high}}.',
-    trendSummarySingle: '{{rate}} chart: {{first}}.',
+    sameYearRange: '{{start}} – {{end}}, {{year}}',
     change: {
       label: '{{rate}} {{amount}} from {{season}}',
       up: '{{rate}} is up {{amount}} from {{season}}',
@@ -26,6 +22,7 @@ export const insights = defineMessages({
       wins: 'Wins',
       losses: 'Losses',
       ties: 'Ties',
+      winRate: 'Win rate',
       unscored_one: '{{count}} game has no score.',
       unscored_other: '{{count, number}} games have no score.',
       lastGames_one: 'Last game',
@@ -36,7 +33,7 @@ export const insights = defineMessages({
       title: 'Splits',
       splitBy: 'Split by',
       kinds: {
-        homeAway: 'Home / away',
+        homeAway: 'Home/away',
         month: 'Month',
         opponent: 'Opponent',
       },
@@ -44,7 +41,7 @@ export const insights = defineMessages({
     },
     bests: {
       title: 'Bests and milestones',
-      longestStreak: 'Longest hit streak, in games',
+      longestStreak: 'Most games in a row with a hit',
       singleGame: 'Best in one game',
       milestones: 'Career milestones',
       kinds: {
@@ -95,14 +92,10 @@ export const insights = defineMessages({
     seasonAvg: '시즌 타율 {{after}}',
     seasonAvgChange: '시즌 타율 {{before}} → {{after}}',
     chartedRate: '그래프에 표시할 기록',
-    rates: {
-      avg: '타율',
-      ops: 'OPS',
-      era: '평균자책점',
-    },
+    rates: { avg: '타율', ops: 'OPS', era: '평균자책점' },
     trendSummary:
       '{{rate}} 그래프: {{first}}에서 {{last}}까지. 최저 {{low}}, 최고 {{high}}.',
-    trendSummarySingle: '{{rate}} 그래프: {{first}}.',
+    sameYearRange: '{{year}}년 {{start}} – {{end}}',
     change: {
       label: '{{season}}년보다 {{rate}} {{amount}}',
       up: '{{season}}년보다 {{rate}} {{amount}} 올랐어요',
@@ -115,6 +108,7 @@ export const insights = defineMessages({
       wins: '승',
       losses: '패',
       ties: '무',
+      winRate: '승률',
       unscored_other: '{{count, number}}경기는 점수가 없어서 빠졌어요.',
       lastGames_other: '최근 {{count}}경기',
       total: '합계',
@@ -144,7 +138,8 @@ export const insights = defineMessages({
         outs: '최다 이닝',
       },
       emptyTitle: '최고의 경기는 지금부터예요',
-      emptyBody: '안타나 득점, 투구를 기록하면 여기에 모아 드려요.',
+      emptyBody:
+        '안타나 득점, 투구를 기록하면 가장 잘한 경기를 여기에 모아 드려요.',
     },
     firstMilestones: {
       games: '첫 경기',

@@ -4,7 +4,8 @@ export const statHelp = defineMessages({
   en: {
     action: 'Explain',
     hint: 'Explains this stat',
-    outs: 'outs',
+    outs: 'Outs',
+    fraction: '{{numerator}}, divided by {{denominator}}',
     undefinedRate: 'There is nothing to divide by yet.',
     batting: {
       gameCount: 'The games you recorded, whether or not you batted.',
@@ -56,6 +57,7 @@ export const statHelp = defineMessages({
     action: '설명 보기',
     hint: '이 기록의 뜻을 보여 줘요',
     outs: '아웃 수',
+    fraction: '{{numerator}}, 나누기 {{denominator}}',
     undefinedRate: '나눌 수가 0이라 아직 계산할 수 없어요.',
     batting: {
       gameCount: '타석에 서지 않은 경기까지 포함해 기록한 경기 수예요.',

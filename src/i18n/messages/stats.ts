@@ -12,6 +12,8 @@ export const stats = defineMessages({
     emptyBody: 'Log a game and your numbers show up here.',
     noMatchTitle: 'No games match',
     noMatchBody: 'Try another season, team or game type.',
+    homeRunCount: '({{total, number}} HR)',
+    didNotPitch: 'Did not pitch',
     noPitching: 'No pitching in these games.',
   },
   ko: {
@@ -24,6 +26,8 @@ export const stats = defineMessages({
     emptyBody: '경기를 기록하면 여기에서 성적을 볼 수 있어요.',
     noMatchTitle: '조건에 맞는 경기가 없어요',
     noMatchBody: '다른 시즌이나 팀, 경기 종류를 골라 보세요.',
+    homeRunCount: '{{total, number}}홈런',
+    didNotPitch: '등판 없음',
     noPitching: '등판한 경기가 없어요.',
   },
 });

@@ -1,13 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import Flame from 'lucide-react-native/icons/flame';
-import Medal from 'lucide-react-native/icons/medal';
 import Trophy from 'lucide-react-native/icons/trophy';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { BadgeRow } from '@/components/BadgeRow';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { QueryContent } from '@/components/QueryContent';
@@ -15,46 +11,25 @@ import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StackScreen } from '@/components/StackScreen';
 import { StatTile } from '@/components/stats/StatTile';
-import { formatInnings } from '@/domain/statFormat';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAchievements } from '@/hooks/useInsights';
-import { joinParts } from '@/i18n/describeLines';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Achievements } from '@/storage/bestQueries';
-import type { GameReference } from '@/storage/gameReference';
 import { spacing } from '@/theme/tokens';
 
-import { describeDateRange, describeMilestone } from './describeInsights';
+import { BestRow, MilestoneRow } from './AchievementRows';
+import { describeDateRange } from './describeInsights';
 import { FilterCaption } from './FilterCaption';
 
-interface AchievementRowProps {
-  title: string;
-  game: GameReference;
-  badge?: ReactNode;
-  children?: ReactNode;
-}
-
-function AchievementRow({ game, ...props }: AchievementRowProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { formatDate } = useFormatters();
-  return (
-    <BadgeRow
-      {...props}
-      subtitle={joinParts([
-        formatDate(game.date, 'date'),
-        t('game.versus', { opponent: game.opponent }),
-      ])}
-      onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}
-    />
-  );
+interface AchievementListProps {
+  achievements: Achievements;
+  season: number | undefined;
 }
 
 function AchievementList({
-  longestStreak,
-  bests,
-  milestones,
-}: Achievements): ReactElement {
+  achievements: { longestStreak, bests, milestones },
+  season,
+}: AchievementListProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   if (bests.length === 0 && milestones.length === 0) {
@@ -77,30 +52,19 @@ function AchievementList({
             caption={describeDateRange(
               longestStreak.startDate,
               longestStreak.endDate,
+              t,
               formatters,
             )}
+            icon={<Icon icon={Flame} color="error" size={40} />}
           />
-          <View style={styles.flame}>
-            <Icon icon={Flame} color="error" size={32} />
-          </View>
         </View>
       )}
       {bests.length > 0 && (
         <View style={styles.section}>
           <SectionHeader title={t('insights.bests.singleGame')} />
           <RowGroup>
-            {bests.map(({ kind, value, game }) => (
-              <AchievementRow
-                key={kind}
-                title={t(`insights.bests.kinds.${kind}`)}
-                game={game}
-              >
-                <AppText variant="number" color="statValue">
-                  {kind === 'outs'
-                    ? formatInnings(value)
-                    : formatters.formatNumber(value)}
-                </AppText>
-              </AchievementRow>
+            {bests.map(best => (
+              <BestRow key={best.kind} best={best} season={season} />
             ))}
           </RowGroup>
         </View>
@@ -110,11 +74,10 @@ function AchievementList({
           <SectionHeader title={t('insights.bests.milestones')} />
           <RowGroup>
             {milestones.map(milestone => (
-              <AchievementRow
+              <MilestoneRow
                 key={`${milestone.kind}-${milestone.threshold}`}
-                title={describeMilestone(milestone, t)}
-                game={milestone.game}
-                badge={<Icon icon={Medal} color="primary" />}
+                milestone={milestone}
+                season={season}
               />
             ))}
           </RowGroup>
@@ -133,7 +96,9 @@ export function BestsScreen({
     <StackScreen title={t('insights.bests.title')}>
       <FilterCaption filter={filter} />
       <QueryContent query={achievementsQuery}>
-        {achievements => <AchievementList {...achievements} />}
+        {achievements => (
+          <AchievementList achievements={achievements} season={filter.season} />
+        )}
       </QueryContent>
     </StackScreen>
   );
@@ -141,5 +106,4 @@ export function BestsScreen({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  flame: { position: 'absolute', top: spacing.md, right: spacing.md },
 });

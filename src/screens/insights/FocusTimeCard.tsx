@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { RatioBar } from '@/components/charts/RatioBar';
 import { SectionHeader } from '@/components/SectionHeader';
 import type { FocusTime } from '@/storage/practiceTotals';
-import { radius, spacing } from '@/theme/tokens';
-import { createThemedStyles } from '@/theme/useAppTheme';
+import { spacing } from '@/theme/tokens';
 
 import { describeDuration } from './describeInsights';
 
@@ -21,14 +21,12 @@ export function FocusTimeCard({
   totalMinutes,
 }: FocusTimeCardProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <Card>
       <SectionHeader title={t('insights.practice.timeByFocus')} />
       {focusTimes.map(({ focus, minutes }) => {
         const label = t(`practice.focuses.${focus}`);
         const value = describeDuration(minutes, t);
-        const width = `${(100 * minutes) / totalMinutes}%` as const;
         return (
           <View
             key={focus}
@@ -43,9 +41,7 @@ export function FocusTimeCard({
                 {value}
               </AppText>
             </View>
-            <View style={styles.track}>
-              <View style={[styles.bar, { width }]} />
-            </View>
+            <RatioBar value={minutes} maximum={totalMinutes} color="practice" />
           </View>
         );
       })}
@@ -53,16 +49,7 @@ export function FocusTimeCard({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) =>
-  StyleSheet.create({
-    item: { gap: spacing.xs },
-    labels: { flexDirection: 'row', justifyContent: 'space-between' },
-    track: { borderRadius: radius.pill, backgroundColor: colors.outline },
-    bar: {
-      height: 8,
-      minWidth: 8,
-      borderRadius: radius.pill,
-      backgroundColor: colors.practice,
-    },
-  }),
-);
+const styles = StyleSheet.create({
+  item: { gap: spacing.xs },
+  labels: { flexDirection: 'row', justifyContent: 'space-between' },
+});

@@ -10,6 +10,7 @@ import { QueryContent } from '@/components/QueryContent';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StackScreen } from '@/components/StackScreen';
 import { StatGrid } from '@/components/stats/StatGrid';
+import { formatOptionalTotal } from '@/domain/statFormat';
 import { useActivitySeasons } from '@/hooks/useActivities';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePracticeTotals } from '@/hooks/useInsights';
@@ -27,14 +28,19 @@ function WorkloadCard({ totals }: { totals: PracticeTotals }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const stats = [
-    { label: t('insights.practice.countLabel'), count: totals.practiceCount },
-    { label: t('practice.swings'), count: totals.swings },
-    { label: t('practice.pitches'), count: totals.pitches },
-  ].map(({ label, count }) => ({
-    label,
-    name: label,
-    value: formatNumber(count),
-  }));
+    {
+      label: t('insights.practice.countLabel'),
+      value: formatNumber(totals.practiceCount),
+    },
+    {
+      label: t('practice.swings'),
+      value: formatOptionalTotal(totals.swings, formatNumber),
+    },
+    {
+      label: t('practice.pitches'),
+      value: formatOptionalTotal(totals.pitches, formatNumber),
+    },
+  ].map(stat => ({ ...stat, name: stat.label }));
   return (
     <Card isTaped>
       <SectionHeader

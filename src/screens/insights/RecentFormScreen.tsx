@@ -10,7 +10,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useRecentForm } from '@/hooks/useInsights';
 import type { ScreenProps } from '@/navigation/routes';
 import { GameRow } from '@/screens/records/GameRow';
-import { CountsSummary, hasPitching } from '@/screens/stats/CountsSummary';
+import { getSummaryScale, SummaryRow } from '@/screens/stats/SummaryRow';
 import type { RecentForm } from '@/storage/splitQueries';
 import { spacing } from '@/theme/tokens';
 
@@ -37,14 +37,15 @@ function RecentFormContent({ form }: { form: RecentForm }): ReactElement {
           caption={describeDateRange(
             oldestGame.date,
             newestGame.date,
+            t,
             formatters,
           )}
         />
         <RowGroup>
-          <CountsSummary
+          <SummaryRow
             title={t('insights.form.total')}
-            counts={recentSummary}
-            hasEraColumn={hasPitching(recentSummary)}
+            summary={recentSummary}
+            scale={getSummaryScale([recentSummary])}
           />
           {recentGames.map(game => (
             <GameRow key={game.id} game={game} dateCaption="shortMonth" />

@@ -12,30 +12,32 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useSplitPage } from '@/hooks/useInsights';
 import { describeTeamRecord, joinParts } from '@/i18n/describeLines';
 import type { ScreenProps } from '@/navigation/routes';
-import { CountsSummary, hasPitching } from '@/screens/stats/CountsSummary';
+import { getSummaryScale, SummaryRow } from '@/screens/stats/SummaryRow';
+import type { GameFilter } from '@/storage/gameRepository';
 import {
   SPLIT_KINDS,
   SPLIT_PAGE_SIZE,
   type SplitKind,
+  type SplitPage,
 } from '@/storage/splitQueries';
 import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
 
 import { FilterCaption } from './FilterCaption';
 import { NoMatchingGames } from './NoMatchingGames';
 
-/** Keeps a team record on one line, so that "49 L" is never split. */
-const NO_BREAK_SPACE = '\u00a0';
+interface SplitRowsProps {
+  page: SplitPage;
+  filter: GameFilter;
+}
 
-export function SplitsScreen({
-  route: { params: filter },
-}: ScreenProps<'Splits'>): ReactElement {
+function SplitRows({
+  page: { kind, splits },
+  filter,
+}: SplitRowsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const [selectedKind, setSelectedKind] = useState<SplitKind>('homeAway');
-  const [limit, setLimit] = useState(SPLIT_PAGE_SIZE);
-  const pageQuery = useSplitPage(filter, selectedKind, limit);
 
-  function describeKey(kind: SplitKind, key: string): string {
+  function describeKey(key: string): string {
     switch (kind) {
       case 'homeAway':
         return t(`game.homeAwayValues.${key === 'home' ? 'home' : 'away'}`);
@@ -48,6 +50,36 @@ export function SplitsScreen({
         return key;
     }
   }
+
+  if (splits.length === 0) {
+    return <NoMatchingGames />;
+  }
+  const scale = getSummaryScale(splits);
+  return (
+    <RowGroup>
+      {splits.map(split => (
+        <SummaryRow
+          key={split.key}
+          title={describeKey(split.key)}
+          caption={joinParts([
+            t('stats.gameCount', { count: split.gameCount }),
+            describeTeamRecord(split.teamRecord, t),
+          ])}
+          summary={split}
+          scale={scale}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function SplitsScreen({
+  route: { params: filter },
+}: ScreenProps<'Splits'>): ReactElement {
+  const { t } = useTranslation();
+  const [selectedKind, setSelectedKind] = useState<SplitKind>('homeAway');
+  const [limit, setLimit] = useState(SPLIT_PAGE_SIZE);
+  const pageQuery = useSplitPage(filter, selectedKind, limit);
 
   return (
     <StackScreen title={t('insights.splits.title')}>
@@ -67,28 +99,10 @@ export function SplitsScreen({
         </View>
       </View>
       <QueryContent query={pageQuery}>
-        {({ kind, splits, hasMore }) => (
+        {page => (
           <>
-            {splits.length === 0 && <NoMatchingGames />}
-            <RowGroup>
-              {splits.map(split => (
-                <View key={split.key} accessible>
-                  <CountsSummary
-                    title={describeKey(kind, split.key)}
-                    subtitle={joinParts([
-                      t('stats.gameCount', { count: split.gameCount }),
-                      describeTeamRecord(split.teamRecord, t).replace(
-                        / /g,
-                        NO_BREAK_SPACE,
-                      ),
-                    ])}
-                    counts={split}
-                    hasEraColumn={splits.some(hasPitching)}
-                  />
-                </View>
-              ))}
-            </RowGroup>
-            {hasMore && (
+            <SplitRows page={page} filter={filter} />
+            {page.hasMore && (
               <Button
                 variant="secondary"
                 label={t('insights.splits.showMore')}

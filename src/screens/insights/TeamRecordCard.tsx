@@ -6,6 +6,8 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StatGrid } from '@/components/stats/StatGrid';
+import { getWinRate } from '@/domain/rates';
+import { formatBattingRate } from '@/domain/statFormat';
 import type { TeamRecord } from '@/domain/totals';
 import { useFormatters } from '@/hooks/useFormatters';
 import { radius } from '@/theme/tokens';
@@ -30,20 +32,23 @@ export function TeamRecordCard({
   const { colors } = useAppTheme();
   const { formatNumber } = useFormatters();
   const unscoredCount = gameCount - record.wins - record.losses - record.ties;
+  const stats = [
+    ...OUTCOMES.map(({ name }) => ({
+      label: t(`insights.form.${name}`),
+      value: formatNumber(record[name]),
+    })),
+    {
+      label: t('insights.form.winRate'),
+      value: formatBattingRate(getWinRate(record)),
+    },
+  ].map(stat => ({ ...stat, name: stat.label }));
   return (
     <Card isTaped>
       <SectionHeader
         title={t('insights.form.teamRecord')}
         caption={t('stats.gameCount', { count: gameCount })}
       />
-      <StatGrid
-        variant="headline"
-        stats={OUTCOMES.map(({ name }) => ({
-          label: t(`insights.form.${name}`),
-          name: t(`insights.form.${name}`),
-          value: formatNumber(record[name]),
-        }))}
-      />
+      <StatGrid variant="headline" stats={stats} />
       {unscoredCount < gameCount && (
         <View aria-hidden style={styles.bar}>
           {OUTCOMES.filter(({ name }) => record[name] > 0).map(

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { getYear } from '@/domain/calendarDate';
 import type { Milestone } from '@/domain/milestones';
 import type { Formatters } from '@/i18n/formatters';
 
@@ -17,10 +18,20 @@ export function describeMilestone(
 export function describeDateRange(
   startDate: string,
   endDate: string,
+  t: TFunction,
   { formatDate }: Formatters,
 ): string {
-  const dates = new Set([startDate, endDate]);
-  return [...dates].map(date => formatDate(date, 'date')).join(' – ');
+  if (startDate === endDate) {
+    return formatDate(startDate, 'date');
+  }
+  const year = getYear(startDate);
+  return year === getYear(endDate)
+    ? t('insights.sameYearRange', {
+        year,
+        start: formatDate(startDate, 'monthDay'),
+        end: formatDate(endDate, 'monthDay'),
+      })
+    : `${formatDate(startDate, 'date')} – ${formatDate(endDate, 'date')}`;
 }
 
 export function describeDuration(totalMinutes: number, t: TFunction): string {

@@ -8,10 +8,7 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { QueryContent } from '@/components/QueryContent';
 import { StackScreen } from '@/components/StackScreen';
-import { usePhotoImageUri } from '@/hooks/usePhoto';
-import { usePlayers } from '@/hooks/usePlayers';
-import { useGameSeasons, useTotals } from '@/hooks/useStats';
-import { usePlayerTeam } from '@/hooks/useTeams';
+import { usePlayerCardContent } from '@/hooks/useShareCards';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
@@ -26,20 +23,14 @@ export function PlayerCardScreen({
   const { t } = useTranslation();
   const styles = useStyles();
   const { playerId } = route.params;
-  const storedPlayer = usePlayers().find(({ id }) => id === playerId);
-  const team = usePlayerTeam(playerId);
-  const imageUri = usePhotoImageUri(storedPlayer?.photoUri ?? null);
-  const seasons = useGameSeasons(playerId).data ?? [];
-  const { data: totals, isError, refetch } = useTotals({ playerId });
-  const data =
-    totals &&
-    (storedPlayer ? { player: storedPlayer, careerTotals: totals } : null);
+  const query = usePlayerCardContent(playerId);
+  const hasCard = Boolean(query.data) && !query.isError;
 
   return (
     <StackScreen
       title={t('playerCard.title')}
       actions={
-        storedPlayer && (
+        hasCard && (
           <IconButton
             icon={Pencil}
             label={t('common.edit')}
@@ -47,26 +38,27 @@ export function PlayerCardScreen({
           />
         )
       }
+      footer={
+        hasCard && (
+          <Button
+            icon={Share}
+            label={t('share.player')}
+            onPress={() => navigation.navigate('SharePlayer', { playerId })}
+          />
+        )
+      }
     >
-      <QueryContent query={{ data, isError, refetch }}>
-        {({ player, careerTotals }) => (
+      <QueryContent query={query}>
+        {content => (
           <>
             <View style={styles.card}>
               <TradingCard
-                player={player}
-                team={team}
-                imageUri={imageUri}
-                careerTotals={careerTotals}
-                seasons={seasons}
+                content={content}
+                hasDefaultBadge={content.player.isDefault}
               />
             </View>
-            <Button
-              icon={Share}
-              label={t('share.player')}
-              onPress={() => navigation.navigate('SharePlayer', { playerId })}
-            />
             <DeletePlayerButton
-              player={player}
+              player={content.player}
               onConfirmed={navigation.goBack}
             />
           </>

@@ -1,10 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { BadgeRow } from '@/components/BadgeRow';
 import { Button } from '@/components/Button';
+import { ColorBadge } from '@/components/ColorBadge';
+import { Icon } from '@/components/Icon';
 import { PlayerAvatar } from '@/components/player/PlayerAvatar';
 import { RowGroup } from '@/components/RowGroup';
 import { StackScreen } from '@/components/StackScreen';
@@ -14,8 +18,7 @@ import { usePlayerTeam } from '@/hooks/useTeams';
 import { joinParts } from '@/i18n/describeLines';
 import { describeHandedness, describePositions } from '@/i18n/describePlayer';
 import type { ScreenProps } from '@/navigation/routes';
-
-import { DefaultBadge } from './DefaultBadge';
+import { useAppTheme } from '@/theme/useAppTheme';
 
 function PlayerRow({
   player,
@@ -25,20 +28,30 @@ function PlayerRow({
   onPress(): void;
 }): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const team = usePlayerTeam(player.id);
   return (
     <BadgeRow
-      badge={<PlayerAvatar player={player} />}
+      badge={
+        <View>
+          <PlayerAvatar player={player} />
+          {player.isDefault && (
+            <View style={styles.defaultMark}>
+              <ColorBadge color={colors.primaryContainer} size={20}>
+                <Icon icon={Star} color="onPrimaryContainer" size={12} />
+              </ColorBadge>
+            </View>
+          )}
+        </View>
+      }
       title={player.name}
       subtitle={joinParts([
-        team?.name,
+        player.isDefault && t('playerCard.defaultBadge'),
         describePositions(player, t),
-        !team && describeHandedness(player, t),
+        team?.name ?? describeHandedness(player, t),
       ])}
       onPress={onPress}
-    >
-      {player.isDefault && <DefaultBadge />}
-    </BadgeRow>
+    />
   );
 }
 
@@ -75,3 +88,7 @@ export function PlayerListScreen({
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  defaultMark: { position: 'absolute', right: -4, bottom: -4 },
+});

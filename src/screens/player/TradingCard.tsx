@@ -6,20 +6,20 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { DashedDivider } from '@/components/Divider';
-import { BaseballOutline } from '@/components/illustrations/BaseballOutline';
 import {
   JERSEY_ASPECT_RATIO,
   JerseyIllustration,
 } from '@/components/illustrations/JerseyIllustration';
 import { getJerseyText } from '@/components/player/jerseyText';
 import { PlayerPhoto } from '@/components/player/PlayerPhoto';
-import { type Stat, StatGrid } from '@/components/stats/StatGrid';
+import type { Stat } from '@/components/stats/stat';
+import { StatGrid } from '@/components/stats/StatGrid';
 import type { Player } from '@/domain/player';
 import { getAvg, getEra } from '@/domain/rates';
 import { formatBattingRate, formatEra } from '@/domain/statFormat';
-import type { Team } from '@/domain/team';
 import type { Totals } from '@/domain/totals';
 import { useFormatters } from '@/hooks/useFormatters';
+import type { PlayerCardContent } from '@/hooks/useShareCards';
 import { joinParts } from '@/i18n/describeLines';
 import {
   describeHandedness,
@@ -34,13 +34,10 @@ import { DefaultBadge } from './DefaultBadge';
 /** A longer name gets a smaller font. */
 const MAX_TITLE_NAME_LENGTH = 16;
 
-export interface TradingCardProps {
-  player: Player;
-  team: Team | undefined;
-  imageUri: string | null;
-  careerTotals: Totals;
-  /** The seasons that have a game. */
-  seasons: readonly number[];
+interface TradingCardProps {
+  content: PlayerCardContent;
+  /** The badge says "Me", so a shared card has none. */
+  hasDefaultBadge?: boolean;
   onPhotoLoadEnd?(): void;
 }
 
@@ -85,15 +82,12 @@ function useCareerStats({ batting, pitching }: Totals): Stat[] {
 
 /** Presentational: it reads no storage and has no controls. */
 export function TradingCard({
-  player,
-  team,
-  imageUri,
-  careerTotals,
-  seasons,
+  content: { player, team, imageUri, totals, seasons },
+  hasDefaultBadge = false,
   onPhotoLoadEnd,
 }: TradingCardProps): ReactElement {
   const { t } = useTranslation();
-  const stats = useCareerStats(careerTotals);
+  const stats = useCareerStats(totals);
   const colors = getTeamColors(team?.color);
   const profile = describeProfile(player, seasons, t);
   const banner = joinParts([
@@ -108,17 +102,7 @@ export function TradingCard({
           imageUri={imageUri}
           onLoadEnd={onPhotoLoadEnd}
           fallback={
-            <>
-              <JerseyIllustration
-                colors={colors}
-                text={getJerseyText(player)}
-              />
-              <BaseballOutline
-                size={160}
-                color={colors.text}
-                style={styles.baseball}
-              />
-            </>
+            <JerseyIllustration colors={colors} text={getJerseyText(player)} />
           }
         />
         {banner !== '' && (
@@ -144,7 +128,7 @@ export function TradingCard({
           >
             {player.name}
           </AppText>
-          {player.isDefault && <DefaultBadge />}
+          {hasDefaultBadge && <DefaultBadge />}
         </View>
         <AppText variant="caption" color="onSurfaceVariant">
           {joinParts([
@@ -154,7 +138,9 @@ export function TradingCard({
         </AppText>
       </View>
       <DashedDivider />
-      <StatGrid variant="headline" stats={stats} />
+      <View style={styles.stats}>
+        <StatGrid variant="headline" stats={stats} />
+      </View>
       {profile !== '' && (
         <AppText variant="caption" color="onSurfaceVariant" align="center">
           {profile}
@@ -171,7 +157,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     overflow: 'hidden',
   },
-  baseball: { position: 'absolute', top: 58, right: -52 },
   banner: {
     position: 'absolute',
     top: 0,
@@ -182,6 +167,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.input,
   },
   identity: { gap: 2, paddingHorizontal: spacing.xs },
+  stats: { paddingHorizontal: spacing.xs },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
 });

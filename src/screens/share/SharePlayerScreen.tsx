@@ -25,16 +25,11 @@ export function SharePlayerScreen({
       baseName="player-card"
       isPhotoLoading={imageUri !== null && imageUri !== settledUri}
     >
-      {({ player, team, totals, seasons }, canvasRef) => (
+      {(content, canvasRef) => (
         <CardCanvas ref={canvasRef}>
           <View style={styles.card}>
             <TradingCard
-              // The default card's badge says "Me", which means nothing to a recipient.
-              player={{ ...player, isDefault: false }}
-              team={team}
-              imageUri={imageUri}
-              careerTotals={totals}
-              seasons={seasons}
+              content={content}
               onPhotoLoadEnd={() => setSettledUri(imageUri)}
             />
           </View>

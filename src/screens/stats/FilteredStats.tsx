@@ -1,107 +1,85 @@
-import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { createOptions } from '@/components/option';
+import { IconButton } from '@/components/IconButton';
+import { PlayerSwitcher } from '@/components/player/PlayerSwitcher';
 import { QueryContent } from '@/components/QueryContent';
 import { ScreenContent } from '@/components/ScreenContent';
-import { SelectChip } from '@/components/SelectChip';
-import { getYear } from '@/domain/calendarDate';
-import { GAME_TYPES, type GameType } from '@/domain/game';
-import { getCurrentSeason } from '@/domain/totals';
-import { useToday } from '@/hooks/useClock';
+import { TabScreen } from '@/components/TabScreen';
 import { useStats } from '@/hooks/useStats';
-import { useTeams } from '@/hooks/useTeams';
 import { NoMatchingGames } from '@/screens/insights/NoMatchingGames';
-import { ShareStatsButton } from '@/screens/share/ShareStatsButton';
 import { spacing } from '@/theme/tokens';
 
+import { FilterChips } from './FilterChips';
 import { InsightRows } from './InsightRows';
-import { type Period, PeriodChips } from './PeriodChips';
+import { PeriodChips } from './PeriodChips';
 import { SeasonBreakdown } from './SeasonBreakdown';
 import { TotalsCards } from './TotalsCards';
+import { useStatsFilter } from './useStatsFilter';
 
 interface FilteredStatsProps {
   playerId: string;
   seasons: number[];
 }
 
+/** The Stats tab of a player who has a game. */
 export function FilteredStats({
   playerId,
   seasons,
 }: FilteredStatsProps): ReactElement {
   const { t } = useTranslation();
-  const teams = useTeams();
-  const currentSeason = getCurrentSeason(seasons, getYear(useToday()));
-  const [chosenPeriod, setPeriod] = useState<Period>();
-  const [chosenTeamId, setTeamId] = useState<string>();
-  const [gameType, setGameType] = useState<GameType>();
-
-  // A chosen season or team can disappear, as after a delete or a restore.
-  const periods = ['career' as const, ...seasons];
-  const period = periods.find(value => value === chosenPeriod) ?? currentSeason;
-  const teamId = teams.find(team => team.id === chosenTeamId)?.id;
-  const season = period === 'career' ? undefined : period;
-  const filter = { playerId, season, teamId, gameType };
+  const navigation = useNavigation();
+  const filterState = useStatsFilter(playerId, seasons);
+  const { filter, period, setPeriod } = filterState;
   const statsQuery = useStats(filter);
+  const hasGames = Boolean(statsQuery.data?.totals.gameCount);
 
   return (
-    <>
+    <TabScreen
+      title={t('common.tabs.Stats')}
+      actions={
+        <>
+          <PlayerSwitcher />
+          <IconButton
+            icon={Share}
+            label={t('share.stats')}
+            disabled={!hasGames}
+            onPress={() => navigation.navigate('ShareStats', { filter })}
+            style={styles.shareButton}
+          />
+        </>
+      }
+    >
       <PeriodChips seasons={seasons} value={period} onChange={setPeriod} />
       <ScreenContent key={period} contentContainerStyle={styles.content}>
-        <View style={styles.filters}>
-          {teams.length > 0 && (
-            <SelectChip
-              label={t('common.team')}
-              options={[
-                { value: undefined, label: t('stats.allTeams') },
-                ...teams.map(team => ({ value: team.id, label: team.name })),
-              ]}
-              value={teamId}
-              onChange={setTeamId}
-            />
-          )}
-          <SelectChip
-            label={t('game.gameType')}
-            options={[
-              { value: undefined, label: t('stats.allGameTypes') },
-              ...createOptions(GAME_TYPES, type => t(`game.gameTypes.${type}`)),
-            ]}
-            value={gameType}
-            onChange={setGameType}
-          />
-          <ShareStatsButton
-            filter={filter}
-            disabled={!statsQuery.data?.totals.gameCount}
-          />
-        </View>
+        <FilterChips state={filterState} />
         <QueryContent query={statsQuery}>
-          {overview => {
-            const hasGames = overview.totals.gameCount > 0;
-            return (
-              <>
-                {hasGames ? (
-                  <TotalsCards overview={overview} onSelectSeason={setPeriod} />
-                ) : (
-                  <NoMatchingGames />
-                )}
-                <InsightRows filter={filter} hasGames={hasGames} />
-                {hasGames && period === 'career' && (
-                  <SeasonBreakdown
-                    seasons={overview.seasons}
-                    onSelectSeason={setPeriod}
-                  />
-                )}
-              </>
-            );
-          }}
+          {overview => (
+            <>
+              {hasGames ? (
+                <TotalsCards overview={overview} onSelectSeason={setPeriod} />
+              ) : (
+                <NoMatchingGames />
+              )}
+              <InsightRows filter={filter} hasGames={hasGames} />
+              {hasGames && period === 'career' && (
+                <SeasonBreakdown
+                  seasons={overview.seasons}
+                  onSelectSeason={setPeriod}
+                />
+              )}
+            </>
+          )}
         </QueryContent>
       </ScreenContent>
-    </>
+    </TabScreen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0 },
-  filters: { flexDirection: 'row', gap: spacing.sm, marginBottom: -spacing.sm },
+  shareButton: { marginRight: -spacing.sm },
 });

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
-import { Touchable } from '@/components/Touchable';
 import type { SeasonTotals } from '@/domain/totals';
 import { joinParts } from '@/i18n/describeLines';
 import { spacing } from '@/theme/tokens';
 
-import { CountsSummary, hasPitching } from './CountsSummary';
+import { getSummaryScale, SummaryRow } from './SummaryRow';
 
 interface SeasonBreakdownProps {
   seasons: SeasonTotals[];
@@ -21,24 +20,22 @@ export function SeasonBreakdown({
   onSelectSeason,
 }: SeasonBreakdownProps): ReactElement {
   const { t } = useTranslation();
+  const scale = getSummaryScale(seasons);
   return (
     <View style={styles.section}>
       <SectionHeader title={t('stats.bySeason')} />
       <RowGroup>
         {seasons.map(totals => (
-          <Touchable
+          <SummaryRow
             key={totals.season}
+            title={joinParts([
+              String(totals.season),
+              t('stats.gameCount', { count: totals.gameCount }),
+            ])}
+            summary={totals}
+            scale={scale}
             onPress={() => onSelectSeason(totals.season)}
-          >
-            <CountsSummary
-              title={joinParts([
-                String(totals.season),
-                t('stats.gameCount', { count: totals.gameCount }),
-              ])}
-              counts={totals}
-              hasEraColumn={seasons.some(hasPitching)}
-            />
-          </Touchable>
+          />
         ))}
       </RowGroup>
     </View>

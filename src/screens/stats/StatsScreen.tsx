@@ -36,30 +36,29 @@ export function StatsScreen(): ReactElement {
   const seasonsQuery = useGameSeasons(playerId);
   const seasons = seasonsQuery.data ?? [];
 
+  if (seasons.length > 0) {
+    return <FilteredStats playerId={playerId} seasons={seasons} />;
+  }
   return (
     <TabScreen title={t('common.tabs.Stats')} actions={<PlayerSwitcher />}>
-      {seasons.length > 0 ? (
-        <FilteredStats playerId={playerId} seasons={seasons} />
-      ) : (
-        <ScreenContent>
-          <QueryContent query={seasonsQuery}>
-            {() => (
-              <>
-                <EmptyState
-                  title={t('stats.emptyTitle')}
-                  body={t('stats.emptyBody')}
-                >
-                  <Button
-                    label={t('home.addGame')}
-                    onPress={() => navigation.navigate('GameEditor')}
-                  />
-                </EmptyState>
-                <PracticeOnlyRows playerId={playerId} />
-              </>
-            )}
-          </QueryContent>
-        </ScreenContent>
-      )}
+      <ScreenContent>
+        <QueryContent query={seasonsQuery}>
+          {() => (
+            <>
+              <EmptyState
+                title={t('stats.emptyTitle')}
+                body={t('stats.emptyBody')}
+              >
+                <Button
+                  label={t('home.addGame')}
+                  onPress={() => navigation.navigate('GameEditor')}
+                />
+              </EmptyState>
+              <PracticeOnlyRows playerId={playerId} />
+            </>
+          )}
+        </QueryContent>
+      </ScreenContent>
     </TabScreen>
   );
 }

@@ -9,6 +9,7 @@ import { AppText } from '@/components/AppText';
 import { LineChart, type LinePoint } from '@/components/charts/LineChart';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
+import { getRatioValue } from '@/domain/rates';
 import { TREND_RATES, type TrendRateName } from '@/domain/trendRates';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinParts } from '@/i18n/describeLines';
@@ -17,6 +18,8 @@ import { spacing } from '@/theme/tokens';
 
 import { listTrendPoints, type TrendPoint } from './trendPoints';
 
+/** One point is no trend, so the chart is hidden below this count. */
+const MIN_POINT_COUNT = 2;
 const MIN_SPANS: Record<TrendRateName, number> = { avg: 0.1, ops: 0.2, era: 2 };
 
 type ChartPoint = TrendPoint & LinePoint;
@@ -26,23 +29,19 @@ function describeTrend(
   rateName: TrendRateName,
   t: TFunction,
 ): string {
-  const rate = t(`insights.rates.${rateName}`);
   const sortedPoints = [...points].sort(
     (left, right) => left.value - right.value,
   );
   function describePoint(point: ChartPoint | undefined): string {
     return point ? `${point.valueText} (${point.period})` : '';
   }
-  const first = describePoint(points[0]);
-  return points.length === 1
-    ? t('insights.trendSummarySingle', { rate, first })
-    : t('insights.trendSummary', {
-        rate,
-        first,
-        last: describePoint(points.at(-1)),
-        low: describePoint(sortedPoints[0]),
-        high: describePoint(sortedPoints.at(-1)),
-      });
+  return t('insights.trendSummary', {
+    rate: t(`insights.rates.${rateName}`),
+    first: describePoint(points[0]),
+    last: describePoint(points.at(-1)),
+    low: describePoint(sortedPoints[0]),
+    high: describePoint(sortedPoints.at(-1)),
+  });
 }
 
 interface TrendChartProps {
@@ -68,7 +67,7 @@ export function TrendChart({
     () =>
       listTrendPoints(overview, rateName, t, formatters).map(point => ({
         ...point,
-        value: point.ratio.numerator / point.ratio.denominator,
+        value: getRatioValue(point.ratio),
         valueText: formatRatio(point.ratio),
       })),
     [overview, rateName, t, formatters, formatRatio],
@@ -81,7 +80,7 @@ export function TrendChart({
       ? Math.min(selection.index, lastIndex)
       : lastIndex;
   const selectedPoint = points[selectedIndex];
-  if (!selectedPoint) {
+  if (!selectedPoint || points.length < MIN_POINT_COUNT) {
     return null;
   }
 
@@ -108,7 +107,7 @@ export function TrendChart({
             </AppText>
             <Icon icon={ChevronRight} color="onSurfaceVariant" size={14} />
           </View>
-          <AppText variant="micro" color="onSurfaceVariant" numberOfLines={1}>
+          <AppText variant="micro" color="onSurfaceVariant">
             {subtitle}
           </AppText>
         </Touchable>

@@ -12,7 +12,6 @@ import { getReadableTextColor } from '@/theme/contrast';
 import { TEAM_COLOR_PRESETS } from '@/theme/teamColors';
 import { spacing } from '@/theme/tokens';
 
-import { TeamBadge } from './TeamBadge';
 import { colorCodeSchema } from './teamForm';
 
 /** Swatches, and a text input for any other color. */
@@ -40,7 +39,7 @@ export function ColorField({
               onPress={() => onChange(color)}
               style={styles.swatch}
             >
-              <ColorBadge color={color} size={38}>
+              <ColorBadge color={color} size={36}>
                 {color === selectedColor && (
                   <Check color={getReadableTextColor(color)} size={20} />
                 )}
@@ -59,7 +58,7 @@ export function ColorField({
         trailingAccessory={
           selectedColor && (
             <View style={styles.preview}>
-              <TeamBadge color={selectedColor} size={32} />
+              <ColorBadge color={selectedColor} size={32} />
             </View>
           )
         }

@@ -1,19 +1,20 @@
-import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/AppText';
 import { ColorBadge } from '@/components/ColorBadge';
+import { getTeamMonogram, type Team } from '@/domain/team';
 import { getReadableTextColor } from '@/theme/contrast';
 
-export function TeamBadge({
-  color,
-  size = 44,
-}: {
-  color: string;
-  size?: number;
-}): ReactElement {
+export function TeamBadge({ team }: { team: Team }): ReactElement {
   return (
-    <ColorBadge color={color} size={size}>
-      <Shield color={getReadableTextColor(color)} size={size / 2} />
+    <ColorBadge color={team.color}>
+      <AppText
+        variant="bodyStrong"
+        allowFontScaling={false}
+        style={{ color: getReadableTextColor(team.color) }}
+      >
+        {getTeamMonogram(team)}
+      </AppText>
     </ColorBadge>
   );
 }

@@ -26,7 +26,7 @@ function TeamRows({ teams }: { teams: Team[] }): ReactElement {
       {teams.map(team => (
         <BadgeRow
           key={team.id}
-          badge={<TeamBadge color={team.color} />}
+          badge={<TeamBadge team={team} />}
           title={joinParts([team.name, team.shortName])}
           subtitle={joinParts([
             t(`team.roles.${team.role}`),

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { createOptions } from '@/components/option';
+import { SelectChip } from '@/components/SelectChip';
+import { GAME_TYPES } from '@/domain/game';
+import { useTeams } from '@/hooks/useTeams';
+import { spacing } from '@/theme/tokens';
+
+import type { StatsFilterState } from './useStatsFilter';
+
+export function FilterChips({
+  state: { filter, setTeamId, setGameType },
+}: {
+  state: StatsFilterState;
+}): ReactElement {
+  const { t } = useTranslation();
+  const teams = useTeams();
+  return (
+    <View style={styles.chips}>
+      {teams.length > 0 && (
+        <SelectChip
+          label={t('common.team')}
+          options={[
+            { value: undefined, label: t('stats.allTeams') },
+            ...teams.map(team => ({ value: team.id, label: team.name })),
+          ]}
+          value={filter.teamId}
+          onChange={setTeamId}
+        />
+      )}
+      <SelectChip
+        label={t('game.gameType')}
+        options={[
+          { value: undefined, label: t('stats.allGameTypes') },
+          ...createOptions(GAME_TYPES, type => t(`game.gameTypes.${type}`)),
+        ]}
+        value={filter.gameType}
+        onChange={setGameType}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginBottom: -spacing.sm,
+  },
+});
