@@ -10,7 +10,7 @@ const DEVICE_ID_KEY = 'deviceId';
 
 type Credentials = ApiSchemas['SignInResponse'];
 
-/** Keeps `sessionStore.account` and the token in step with the secure storage. */
+/** Keeps `sessionStore.account` and the token consistent with the secure storage. */
 export interface AccountSession extends ApiSession {
   /** Loads the stored session. It needs no network and never rejects. */
   restoreSession(): Promise<void>;

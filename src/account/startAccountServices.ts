@@ -3,7 +3,7 @@ import type { AppContext } from '@/appContext';
 import { runOnRetryTriggers } from './retryTriggers';
 
 /** A failure leaves the status as it was, and the next trigger tries again. */
-function watchSubscription({
+function startSubscriptionUpdates({
   platform,
   subscriptionService,
 }: AppContext): () => void {
@@ -26,15 +26,15 @@ function watchSubscription({
  */
 export function startAccountServices(context: AppContext): () => void {
   const { platform, sessionStore, feedbackQueue } = context;
-  let watchedUserId: string | undefined;
-  let stopWatching: (() => void) | undefined;
+  let activeUserId: string | undefined;
+  let stopUpdates: (() => void) | undefined;
 
   function handleSessionChange(): void {
     const userId = sessionStore.getState().account?.userId;
-    if (userId !== watchedUserId) {
-      watchedUserId = userId;
-      stopWatching?.();
-      stopWatching = userId ? watchSubscription(context) : undefined;
+    if (userId !== activeUserId) {
+      activeUserId = userId;
+      stopUpdates?.();
+      stopUpdates = userId ? startSubscriptionUpdates(context) : undefined;
     }
   }
 
@@ -45,7 +45,7 @@ export function startAccountServices(context: AppContext): () => void {
   });
   return () => {
     unsubscribeFromSession();
-    stopWatching?.();
+    stopUpdates?.();
     stopSendingFeedback();
   };
 }

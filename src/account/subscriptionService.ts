@@ -9,7 +9,7 @@ import type { Billing, StoreSubscription } from '@/platform/billing';
 import { type AccountSession, hasActiveSubscription } from './accountSession';
 
 export interface SubscriptionService {
-  /** `hasUnsentReceipt`: the store has charged, and the server has not heard of it. */
+  /** `hasUnsentReceipt`: the store has charged, but the server has not received the receipt. */
   receiptStore: StoreApi<{ hasUnsentReceipt: boolean }>;
   purchasePlan(): Promise<void>;
   restorePurchases(): Promise<void>;

@@ -9,12 +9,7 @@ import type { ApiErrorCode, ApiSchemas } from './apiTypes';
  * - `server`: a 5xx response.
  * - `client`: any other error response; see `code`.
  */
-export type ApiErrorKind =
-  | 'offline'
-  | 'timeout'
-  | 'aborted'
-  | 'server'
-  | 'client';
+type ApiErrorKind = 'offline' | 'timeout' | 'aborted' | 'server' | 'client';
 
 interface ErrorResponse extends Partial<ApiSchemas['ApiError']> {
   status: number;

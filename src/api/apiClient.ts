@@ -8,9 +8,7 @@ import type { operations } from './schema.generated';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
-export type PullQuery = NonNullable<
-  operations['pullRecords']['parameters']['query']
->;
+type PullQuery = NonNullable<operations['pullRecords']['parameters']['query']>;
 
 /** The signed-in session, as the client sees it. */
 export interface ApiSession {

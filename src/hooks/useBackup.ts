@@ -23,7 +23,7 @@ const REMINDER_RECORD_COUNT = 10;
 
 export type ContentCounts = RecordCounts & { photo: number };
 
-export interface BackupSummary {
+interface BackupSummary {
   counts: ContentCounts;
   /** Records that are newer than the last backup. */
   changedCount: number;

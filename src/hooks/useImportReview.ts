@@ -27,7 +27,7 @@ import { useToday } from './useClock';
 import { useSelectedPlayer } from './usePlayers';
 import { useLikelyTeamIds } from './useTeams';
 
-export interface ReviewAnswers extends ImportChoices {
+interface ReviewAnswers extends ImportChoices {
   owner: SharedStatOwner | null;
   includeSimilar: boolean;
 }

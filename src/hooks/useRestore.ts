@@ -31,9 +31,7 @@ export interface OpenedBackup {
   isAutomatic: boolean;
 }
 
-export type RestoreChoice =
-  | { mode: 'merge' }
-  | { mode: 'replace'; isSynced: boolean };
+type RestoreChoice = { mode: 'merge' } | { mode: 'replace'; isSynced: boolean };
 
 /** A storage query, because an automatic backup is always followed by a commit. */
 export function useAutomaticBackups(): UseQueryResult<AutomaticBackup[]> {

@@ -43,7 +43,10 @@ async function runSubscriptionAction(
   return hasActiveSubscription(sessionStore.getState().account);
 }
 
-/** One mutation for all actions, so that only the latest failure is shown. Resolves to whether the account may sync. */
+/**
+ * One mutation for all actions, so that only the latest failure is shown. Resolves
+ * to whether the account may sync.
+ */
 export function useSubscriptionAction(): UseMutationResult<
   boolean,
   Error,

@@ -15,7 +15,7 @@ import type { MergeChoice, SyncStatus } from '@/sync/syncStatus';
 import { useAppContext } from './useAppContext';
 import { useStorageQuery } from './useStorage';
 
-export interface StoredSyncSummary extends StoredSyncCounts {
+interface StoredSyncSummary extends StoredSyncCounts {
   /** The account that this device last synced with. */
   ownerUserId: string | null;
 }

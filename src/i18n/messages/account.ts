@@ -15,6 +15,7 @@ export const account = defineMessages({
     emailHint: "No password: we'll send you a 6-digit code.",
     sendCode: 'Send code',
     signedIn: 'Signed in',
+    signedInStatus: 'Signed in',
     syncOffTitle: 'Cloud sync is off',
     syncOffBody:
       'Subscribe to keep your records in the cloud and on your other phones.',
@@ -116,6 +117,7 @@ export const account = defineMessages({
     emailHint: '비밀번호 대신 6자리 인증 코드를 보내 드려요.',
     sendCode: '인증 코드 받기',
     signedIn: '로그인했어요',
+    signedInStatus: '로그인됨',
     syncOffTitle: '동기화가 꺼져 있어요',
     syncOffBody:
       '구독하면 기록을 클라우드에 보관하고 다른 기기에서도 볼 수 있어요.',
@@ -131,8 +133,8 @@ export const account = defineMessages({
       resent: '새 코드를 보냈어요',
     },
     providers: {
-      apple: 'Apple로 로그인',
-      email: '이메일로 로그인',
+      apple: 'Apple로 로그인됨',
+      email: '이메일로 로그인됨',
     },
     appleAccount: 'Apple 계정',
     signOut: {

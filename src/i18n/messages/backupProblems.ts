@@ -55,12 +55,11 @@ export const backupProblems = defineMessages({
     invalidJson: '안에 든 {{part}} 파일이 올바른 UTF-8 JSON이 아니에요.',
     missingPart: '백업에 {{part}} 항목이 빠져 있어요.',
     invalidPart: '백업의 {{part}} 항목이 올바르지 않아요.',
-    duplicateRecord:
-      '{{position}}번째 {{collection}} 항목이 두 번 들어 있어요.',
-    orphanLine: '{{position}}번째 {{collection}}의 경기가 파일에 없어요.',
-    invalidRecord: '{{position}}번째 {{collection}} 항목이 올바르지 않아요.',
+    duplicateRecord: '{{position}}번 {{collection}} 항목이 두 번 들어 있어요.',
+    orphanLine: '{{position}}번 {{collection}}의 경기가 파일에 없어요.',
+    invalidRecord: '{{position}}번 {{collection}} 항목이 올바르지 않아요.',
     invalidField:
-      '{{position}}번째 {{collection}}의 "{{field}}" 값이 올바르지 않아요.',
+      '{{position}}번 {{collection}}의 "{{field}}" 값이 올바르지 않아요.',
     collections: {
       players: '선수 카드',
       teams: '팀',

@@ -75,7 +75,7 @@ export const importReview = defineMessages({
     sheet: '시트',
     yearQuestion: '몇 년도 경기인가요?',
     year: '연도',
-    yearPlaceholder: '숫자 4자리',
+    yearPlaceholder: 'YYYY',
     orderQuestion: '"{{date}}" 날짜를 어떻게 읽을까요?',
     order: '날짜 순서',
     orders: {

@@ -85,7 +85,7 @@ export const restore = defineMessages({
     onDevice: '지금 이 휴대폰의 기록',
     added: '{{total, number}}개 추가',
     updated: '{{total, number}}개 수정',
-    kept: '{{total, number}}개 그대로',
+    kept: '{{total, number}}개 유지',
     removed_other:
       '파일에 없던 기록 {{count, number}}개는 지웠어요. 자동 백업에 남아 있어요.',
     missingPhotos_other:

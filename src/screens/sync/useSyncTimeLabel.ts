@@ -5,7 +5,7 @@ import { toCalendarDate } from '@/domain/calendarDate';
 import { useToday } from '@/hooks/useClock';
 import { useFormatters } from '@/hooks/useFormatters';
 
-/** Words `timestamp` with the messages under `sync.<form>`, relative to today. */
+/** Formats `timestamp` with the messages under `sync.<form>`, relative to today. */
 export function useSyncTimeLabel(
   form: 'time' | 'syncedTime',
   timestamp: string | null,
