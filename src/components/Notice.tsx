@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { spacing } from '@/theme/tokens';
+import { useFontScale } from '@/theme/fontScaling';
+import { spacing, typography } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -17,10 +18,11 @@ interface NoticeProps {
 /** A line of small text with an icon: a hint, or an error that is announced. */
 export function Notice({ icon, text, isError }: NoticeProps): ReactElement {
   const color = isError ? 'error' : 'onSurfaceVariant';
+  const lineHeight = typography.caption.lineHeight * useFontScale();
   useAnnouncement(isError ? text : undefined);
   return (
     <View style={styles.row}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon icon={icon} color={color} size={14} />
       </View>
       <AppText
@@ -38,6 +40,6 @@ export function Notice({ icon, text, isError }: NoticeProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
-  icon: { paddingTop: 2 },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
 });

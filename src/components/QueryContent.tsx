@@ -16,6 +16,18 @@ export interface QueryState<Data> {
   refetch(): unknown;
 }
 
+/** Returns one state that has data once both queries have it. */
+export function combineQueries<First extends object, Second extends object>(
+  first: QueryState<First>,
+  second: QueryState<Second>,
+): QueryState<[First, Second]> {
+  return {
+    data: first.data && second.data && [first.data, second.data],
+    isError: first.isError || second.isError,
+    refetch: () => Promise.all([first.refetch(), second.refetch()]),
+  };
+}
+
 interface QueryContentProps<Data> {
   query: QueryState<Data>;
   children(data: Data): ReactNode;

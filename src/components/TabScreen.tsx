@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
+import { LIMITED_FONT_SCALE, SCREEN_MARGIN, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { ScreenBackground } from './ScreenBackground';
@@ -42,6 +42,7 @@ export function TabScreen({
               title.length > MAX_LARGE_TITLE_LENGTH ? 'subtitle' : 'title'
             }
             numberOfLines={2}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           >
             {title}
           </AppText>

@@ -6,6 +6,7 @@ import { ThemeProvider } from 'react-native-paper';
 import { THEME_NAMES } from '@/domain/settings';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useSetting } from '@/hooks/useSetting';
+import { FontScalingContext } from '@/theme/fontScaling';
 import { THEMES } from '@/theme/themes';
 import { radius, spacing } from '@/theme/tokens';
 import { useAppTheme } from '@/theme/useAppTheme';
@@ -44,18 +45,21 @@ export function ThemeChoice(): ReactElement {
             ]}
           >
             <ThemeProvider theme={THEMES[name]}>
-              <View aria-hidden style={styles.sample}>
-                <StatTile
-                  kind="batting"
-                  label={t('statNames.batting.avg.label')}
-                  value=".341"
-                />
-                {!isShortScreen && (
-                  <Card style={styles.score}>
-                    <GameScore game={{ teamScore: 7, oppScore: 4 }} />
-                  </Card>
-                )}
-              </View>
+              {/* The sample is a picture, so it keeps its size. */}
+              <FontScalingContext value={false}>
+                <View aria-hidden style={styles.sample}>
+                  <StatTile
+                    kind="batting"
+                    label={t('statNames.batting.avg.label')}
+                    value=".341"
+                  />
+                  {!isShortScreen && (
+                    <Card style={styles.score}>
+                      <GameScore game={{ teamScore: 7, oppScore: 4 }} />
+                    </Card>
+                  )}
+                </View>
+              </FontScalingContext>
               <AppText variant="bodyStrong" align="center">
                 {t(`more.themes.${name}`)}
               </AppText>

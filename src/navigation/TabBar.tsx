@@ -12,7 +12,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { fontFamily, radius, spacing } from '@/theme/tokens';
+import {
+  fontFamily,
+  LIMITED_FONT_SCALE,
+  radius,
+  spacing,
+} from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
 import type { TabParamList } from './routes';
@@ -59,7 +64,7 @@ export function TabBar({
               variant="micro"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               style={isSelected && styles.selectedLabel}
             >
               {t(`common.tabs.${name}`)}

@@ -33,6 +33,9 @@ export const fontFamily = {
 /** The ratio of the largest standard system text size to the default one. */
 export const MAX_FONT_SCALE = 1.35;
 
+/** The limit for text that is already large or has no room to grow. */
+export const LIMITED_FONT_SCALE = 1.15;
+
 export const typography = {
   title: { fontFamily: fontFamily.extraBold, fontSize: 26, lineHeight: 33 },
   subtitle: { fontFamily: fontFamily.bold, fontSize: 20, lineHeight: 27 },

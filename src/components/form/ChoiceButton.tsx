@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radius, spacing } from '@/theme/tokens';
+import { radius } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
 import { AppText } from '../AppText';
@@ -51,16 +51,15 @@ const useStyles = createThemedStyles(({ colors }) =>
       flexGrow: 1,
       minHeight: 48,
       justifyContent: 'center',
-      paddingHorizontal: spacing.xs + 1,
-      paddingVertical: spacing.xs,
+      padding: 3,
       borderRadius: radius.button,
       borderWidth: 1,
       borderColor: colors.outline,
       backgroundColor: colors.inputBackground,
     },
     selected: {
-      paddingHorizontal: spacing.xs,
-      paddingVertical: spacing.xs - 1,
+      // One less, for the wider border.
+      padding: 2,
       borderWidth: 2,
       borderColor: colors.primary,
       backgroundColor: colors.primaryContainer,

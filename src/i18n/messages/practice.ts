@@ -39,7 +39,7 @@ export const practice = defineMessages({
     newTitle: '새 훈련',
     editTitle: '훈련 수정',
     titleLabel: '제목',
-    titlePlaceholder: '실내 배팅, 불펜 피칭, 팀 훈련',
+    titlePlaceholder: '실내 배팅, 불펜 피칭',
     minutesLabel: '훈련 시간 (분)',
     quickDurations: '빠른 선택',
     minutes: '{{minutes}}분',

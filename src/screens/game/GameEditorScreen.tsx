@@ -4,13 +4,15 @@ import { v4 as createUuid } from 'uuid';
 
 import { EditorLoader } from '@/components/EditorLoader';
 import { EditorScreen } from '@/components/form/EditorScreen';
+import { combineQueries } from '@/components/QueryContent';
 import type { GameFields } from '@/domain/game';
+import type { Team } from '@/domain/team';
 import { useToday } from '@/hooks/useClock';
 import { useEditor } from '@/hooks/useEditor';
 import { useGameFields, useSaveGame } from '@/hooks/useGames';
 import { useSelectedPlayer } from '@/hooks/usePlayers';
 import { useConfirmRecordSave } from '@/hooks/usePlayerSelection';
-import { useActiveTeams } from '@/hooks/useTeams';
+import { useTeamsQuery } from '@/hooks/useTeams';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { BattingSection } from './BattingSection';
@@ -26,6 +28,7 @@ interface GameFormProps {
   gameId: string;
   isNewGame: boolean;
   initialFields: GameFields;
+  initialTeams: Team[];
   onSaved(fields: GameFields): void;
 }
 
@@ -34,6 +37,7 @@ function GameForm({
   gameId,
   isNewGame,
   initialFields,
+  initialTeams,
   onSaved,
 }: GameFormProps): ReactElement {
   const { mutateAsync: saveGame } = useSaveGame();
@@ -42,9 +46,8 @@ function GameForm({
     toGameFormValues(initialFields),
   );
   // With several teams the prefilled one is a guess, so it leads the form.
-  // Read once, so that the field stays where it is when it adds a team.
-  const activeTeams = useActiveTeams();
-  const [hasSeveralTeams] = useState(activeTeams.length > 1);
+  const hasSeveralTeams =
+    initialTeams.filter(team => !team.archived).length > 1;
   return (
     <EditorScreen
       editor={editor}
@@ -75,6 +78,7 @@ export function GameEditorScreen({
     today: useToday(),
     scheduleId,
   });
+  const teamsQuery = useTeamsQuery();
   const title = t(storedGameId ? 'game.editTitle' : 'game.newTitle');
 
   function showSavedGame({ playerId }: GameFields): void {
@@ -88,13 +92,14 @@ export function GameEditorScreen({
   }
 
   return (
-    <EditorLoader title={title} query={fieldsQuery}>
-      {fields => (
+    <EditorLoader title={title} query={combineQueries(fieldsQuery, teamsQuery)}>
+      {([fields, teams]) => (
         <GameForm
           title={title}
           gameId={gameId}
           isNewGame={!storedGameId}
           initialFields={fields}
+          initialTeams={teams}
           onSaved={showSavedGame}
         />
       )}

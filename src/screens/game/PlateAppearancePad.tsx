@@ -23,7 +23,7 @@ import {
 import { usePlatform } from '@/hooks/useAppContext';
 import { useEditorSnapshot } from '@/hooks/useEditor';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
-import { radius, spacing } from '@/theme/tokens';
+import { LIMITED_FONT_SCALE, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
 import type { GameSectionProps } from './gameForm';
@@ -92,7 +92,7 @@ export function PlateAppearancePad({ editor }: GameSectionProps): ReactElement {
               variant="captionStrong"
               color={isHit(result) ? 'onPrimaryContainer' : 'onSurface'}
               align="center"
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             >
               {t(`game.plateResults.${result}.name`)}
             </AppText>

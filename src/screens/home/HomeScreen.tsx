@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { PlayerAvatarButton } from '@/components/player/PlayerSwitcher';
-import { QueryContent } from '@/components/QueryContent';
+import { combineQueries, QueryContent } from '@/components/QueryContent';
 import { ScreenContent } from '@/components/ScreenContent';
 import { TabScreen } from '@/components/TabScreen';
 import { useToday } from '@/hooks/useClock';
@@ -18,11 +18,45 @@ import { LastPracticeSection } from '@/screens/practice/LastPracticeSection';
 import { RecordPrompt } from '@/screens/schedule/RecordPrompt';
 import { UpNextSection } from '@/screens/schedule/UpNextSection';
 import { ImportLink } from '@/screens/spreadsheet/ImportLink';
-import { isAgendaEmpty } from '@/storage/homeAgenda';
+import { type HomeAgenda, isAgendaEmpty } from '@/storage/homeAgenda';
+import type { HomeSummary } from '@/storage/homeQueries';
 
 import { HomeEmptyState } from './HomeEmptyState';
 import { LastGameCard } from './LastGameCard';
 import { SeasonTiles } from './SeasonTiles';
+
+function isHomeEmpty(summary: HomeSummary, agenda: HomeAgenda): boolean {
+  return summary.latestGame === null && isAgendaEmpty(agenda);
+}
+
+interface HomeSectionsProps {
+  summary: HomeSummary;
+  agenda: HomeAgenda;
+}
+
+function HomeSections({
+  summary: { season, totals, streakLength, latestGame, latestGameNumber },
+  agenda: { unrecordedSchedule, latestPractice, upcomingSchedules },
+}: HomeSectionsProps): ReactElement {
+  return (
+    <>
+      {unrecordedSchedule && <RecordPrompt schedule={unrecordedSchedule} />}
+      <SeasonTiles
+        season={season}
+        totals={totals}
+        streakLength={streakLength}
+      />
+      {latestGame && (
+        <LastGameCard game={latestGame} gameNumber={latestGameNumber} />
+      )}
+      {!latestGame && latestPractice && (
+        <LastPracticeSection practice={latestPractice} />
+      )}
+      <UpNextSection schedules={upcomingSchedules} />
+      <BackupReminder />
+    </>
+  );
+}
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -30,18 +64,11 @@ export function HomeScreen(): ReactElement {
   const { formatDate } = useFormatters();
   const today = useToday();
   const player = useSelectedPlayer();
-  const summaryQuery = useHomeSummary(player.id);
-  const agendaQuery = useHomeAgenda(player.id);
-  const homeQuery = {
-    data: summaryQuery.data &&
-      agendaQuery.data && { ...summaryQuery.data, agenda: agendaQuery.data },
-    isError: summaryQuery.isError || agendaQuery.isError,
-    refetch: () => Promise.all([summaryQuery.refetch(), agendaQuery.refetch()]),
-  };
-  const { data } = homeQuery;
-  const hasContent =
-    data !== undefined &&
-    (data.latestGame !== null || !isAgendaEmpty(data.agenda));
+  const homeQuery = combineQueries(
+    useHomeSummary(player.id),
+    useHomeAgenda(player.id),
+  );
+  const hasContent = homeQuery.data && !isHomeEmpty(...homeQuery.data);
 
   return (
     <TabScreen
@@ -60,36 +87,9 @@ export function HomeScreen(): ReactElement {
     >
       <ScreenContent>
         <QueryContent query={homeQuery}>
-          {({
-            season,
-            totals,
-            streakLength,
-            latestGame,
-            latestGameNumber,
-            agenda,
-          }) =>
+          {([summary, agenda]) =>
             hasContent ? (
-              <>
-                {agenda.unrecordedSchedule && (
-                  <RecordPrompt schedule={agenda.unrecordedSchedule} />
-                )}
-                <SeasonTiles
-                  season={season}
-                  totals={totals}
-                  streakLength={streakLength}
-                />
-                {latestGame && (
-                  <LastGameCard
-                    game={latestGame}
-                    gameNumber={latestGameNumber}
-                  />
-                )}
-                {!latestGame && agenda.latestPractice && (
-                  <LastPracticeSection practice={agenda.latestPractice} />
-                )}
-                <UpNextSection schedules={agenda.upcomingSchedules} />
-                <BackupReminder />
-              </>
+              <HomeSections summary={summary} agenda={agenda} />
             ) : (
               <>
                 <HomeEmptyState />
