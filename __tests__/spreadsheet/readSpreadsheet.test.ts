@@ -118,9 +118,13 @@ describe('refusals', () => {
       async () => (await createWorkbook({ Games: [HEADER] })).slice(0, 200),
     ],
     [
-      'a sheet with malformed XML',
+      'a workbook with a changed byte',
       'corrupted',
-      () => createWorkbook({ Games: '<worksheet><sheetData></worksheet>' }),
+      async () => {
+        const bytes = await createWorkbook({ Games: [HEADER] });
+        const offset = Buffer.from(bytes).indexOf('sheet0.xml') + 30;
+        return bytes.with(offset, bytes[offset] + 1);
+      },
     ],
     [
       'too many rows',

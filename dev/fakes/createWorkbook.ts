@@ -45,7 +45,7 @@ export function createWorkbook(
     'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const zip = new JSZip();
   let sheetList = '';
-  let relationships = `<Relationship Id="styles" Type="${namespace}/styles" Target="styles.xml"/>`;
+  let relationships = `<Relationship Id="styles" Type="${namespace}/styles" Target="styles.xml"/><Relationship Id="strings" Type="${namespace}/sharedStrings" Target="sharedStrings.xml"/>`;
   Object.entries(sheetsByName).forEach(([name, sheet], index) => {
     zip.file(
       `xl/worksheets/sheet${index}.xml`,
@@ -55,6 +55,11 @@ export function createWorkbook(
     relationships += `<Relationship Id="id${index}" Type="${namespace}/worksheet" Target="worksheets/sheet${index}.xml"/>`;
   });
   zip
+    .file('[Content_Types].xml', '<Types/>')
+    .file(
+      '_rels/.rels',
+      `<Relationships><Relationship Id="workbook" Type="${namespace}/officeDocument" Target="xl/workbook.xml"/></Relationships>`,
+    )
     .file(
       'xl/workbook.xml',
       `<workbook><sheets>${sheetList}</sheets></workbook>`,
@@ -63,6 +68,7 @@ export function createWorkbook(
       'xl/_rels/workbook.xml.rels',
       `<Relationships>${relationships}</Relationships>`,
     )
+    .file('xl/sharedStrings.xml', '<sst/>')
     .file(
       'xl/styles.xml',
       '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { decodeUtf8 } from '@/decodeUtf8';
 import { timestampSchema } from '@/domain/fields';
 import type { PickedDocument } from '@/platform/pickerServices';
 import {
@@ -27,6 +26,7 @@ import {
   MAX_EXPANDED_BYTES,
   MAX_FILE_BYTES,
 } from './backupFormat';
+import { decodeUtf8 } from './decodeUtf8';
 import { parseData } from './parseData';
 import { readPhotos } from './readPhotos';
 
@@ -68,13 +68,8 @@ async function readJsonEntry(
   }
   const bytes = await readEntry(entry, scaleProgress(reportProgress, 0, 0.8));
   try {
-    const blocks: string[] = [];
-    await decodeUtf8(
-      bytes,
-      text => blocks.push(text),
-      scaleProgress(reportProgress, 0.8, 1),
-    );
-    return jsonObjectSchema.parse(JSON.parse(blocks.join('')));
+    const text = await decodeUtf8(bytes, scaleProgress(reportProgress, 0.8, 1));
+    return jsonObjectSchema.parse(JSON.parse(text));
   } catch {
     throw new BackupFileError({ reason: 'invalidJson', part: name });
   }

@@ -16,7 +16,7 @@ const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
   ' ',
 );
 const EXCEL_EPOCH_TIME = Date.UTC(1899, 11, 30);
-const SECONDS_PER_DAY = 86_400;
+const MILLISECONDS_PER_DAY = 86_400_000;
 const LEAP_YEAR = 2000;
 
 /** Parts of a cell that are not the date: a remark, a game of a doubleheader, a time of day, a weekday. */
@@ -84,16 +84,12 @@ function parseUnambiguousDate(text: string): DateParts | null {
   return month ? createParts(year, getMonthNumber(month), day) : null;
 }
 
-/** Returns the `YYYY-MM-DD` of an Excel serial date, a count of days from 1900. */
-export function convertSerialDate(serial: number): string {
-  const seconds = Math.round(serial * SECONDS_PER_DAY);
-  return new Date(EXCEL_EPOCH_TIME + seconds * 1000).toISOString().slice(0, 10);
-}
-
 /** Returns the date's own words and numbers, separated by single spaces. */
 function normalizeDate(cell: string): string {
   const dateText = EXCEL_SERIAL.test(cell)
-    ? convertSerialDate(Number(cell))
+    ? new Date(
+        EXCEL_EPOCH_TIME + Number(cell) * MILLISECONDS_PER_DAY,
+      ).toISOString()
     : cell.normalize('NFKC');
   return DECORATIONS.reduce(
     (text, pattern) => text.replace(pattern, ' '),

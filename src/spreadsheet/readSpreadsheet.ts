@@ -25,7 +25,7 @@ async function readSheets(
     throw new SpreadsheetFileError('legacyOrEncrypted');
   }
   if (hasZipSignature(bytes)) {
-    const { readXlsx } = await import('./xlsx/readXlsx');
+    const { readXlsx } = await import('./readXlsx');
     return readXlsx(bytes, reportProgress);
   }
   const { readCsv } = await import('./readCsv');

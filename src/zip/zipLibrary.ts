@@ -1,13 +1,7 @@
-// zip.js needs web streams and TextDecoder as globals, and Hermes has neither.
-import 'web-streams-polyfill/polyfill';
+import '@/webApiPolyfills';
 
-import { TextDecoder as TextDecoderPolyfill } from '@exodus/bytes/encoding-lite.js';
 // The package's React Native build, named so that tests and the preview run it too.
 import * as zip from '@zip.js/zip.js/index-native.cjs';
-
-if (!('TextDecoder' in globalThis)) {
-  Object.assign(globalThis, { TextDecoder: TextDecoderPolyfill });
-}
 
 zip.configure({
   useWebWorkers: false,
