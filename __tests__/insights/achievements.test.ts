@@ -13,7 +13,12 @@ import {
   buildOtherPlayer,
   buildPlayer,
 } from '../support/testContext';
-import { buildDailyGames, runQuery, withHits, withPitching } from './support';
+import {
+  buildDailyGames,
+  runQuery,
+  buildHitFields,
+  buildPitchingFields,
+} from './support';
 
 function readImpact(records, game) {
   return runQuery(connection => getGameImpact(connection, game.id), records);
@@ -21,11 +26,11 @@ function readImpact(records, game) {
 
 describe('a hitting streak', () => {
   const OUTCOMES = {
-    hit: withHits(1),
-    hitless: withHits(0),
-    onlyFly: withHits(0, 0, { pa: 1, sf: 1 }),
-    onlyWalk: withHits(0, 0, { pa: 1, bb: 1 }),
-    onlyBunt: withHits(0, 0, { pa: 1, sh: 1 }),
+    hit: buildHitFields(1),
+    hitless: buildHitFields(0),
+    onlyFly: buildHitFields(0, 0, { pa: 1, sf: 1 }),
+    onlyWalk: buildHitFields(0, 0, { pa: 1, bb: 1 }),
+    onlyBunt: buildHitFields(0, 0, { pa: 1, sh: 1 }),
     didNotBat: {},
   };
 
@@ -60,10 +65,10 @@ describe('a hitting streak', () => {
 
   test('follows the dates, whatever the seasons and the order of entry', async () => {
     const game = buildDailyGames([
-      { ...withHits(1), season: 2027 },
-      withHits(1),
-      { ...withHits(0), season: 2025 },
-      withHits(1),
+      { ...buildHitFields(1), season: 2027 },
+      buildHitFields(1),
+      { ...buildHitFields(0), season: 2025 },
+      buildHitFields(1),
     ]).reverse();
 
     expect(await runQuery(findLongestStreak, { game })).toEqual({
@@ -110,11 +115,11 @@ describe('a hitting streak', () => {
 
 test('a best is the first game with the highest nonzero count', async () => {
   const game = buildDailyGames([
-    withHits(1),
-    withHits(3),
-    withHits(3),
-    withPitching({ outs: 19, so: 4 }),
-    withPitching({ outs: 9, so: 7 }),
+    buildHitFields(1),
+    buildHitFields(3),
+    buildHitFields(3),
+    buildPitchingFields({ outs: 19, so: 4 }),
+    buildPitchingFields({ outs: 9, so: 7 }),
   ]);
 
   const { bests } = await runQuery(getAchievements, { game });
@@ -135,11 +140,11 @@ describe('milestones', () => {
 
   test('fall on the games that cross each threshold, newest first', async () => {
     const game = buildDailyGames([
-      withHits(0),
-      withHits(4),
-      withHits(4, 4, { hr: 1 }),
-      withHits(3),
-      withPitching({ so: 11, decision: 'W' }),
+      buildHitFields(0),
+      buildHitFields(4),
+      buildHitFields(4, 4, { hr: 1 }),
+      buildHitFields(3),
+      buildPitchingFields({ so: 11, decision: 'W' }),
     ]);
 
     expect(
@@ -157,8 +162,8 @@ describe('milestones', () => {
 
   test('of a game type count the hits of the other types', async () => {
     const game = buildDailyGames([
-      { ...withHits(9, 9), gameType: 'friendly' },
-      withHits(1),
+      { ...buildHitFields(9, 9), gameType: 'friendly' },
+      buildHitFields(1),
     ]);
 
     const milestones = await runQuery(
@@ -172,8 +177,8 @@ describe('milestones', () => {
 
   test('of a season count the hits of earlier seasons', async () => {
     const game = [
-      buildGame({ date: '2025-05-01', ...withHits(99, 300) }),
-      buildGame({ date: '2026-05-01', ...withHits(1) }),
+      buildGame({ date: '2025-05-01', ...buildHitFields(99, 300) }),
+      buildGame({ date: '2026-05-01', ...buildHitFields(1) }),
     ];
 
     const milestones = await runQuery(
@@ -189,10 +194,10 @@ describe('milestones', () => {
 describe("a game's impact", () => {
   test('is measured against the earlier games of its season only', async () => {
     const game = buildDailyGames([
-      { ...withHits(4), season: 2025 },
-      withHits(1, 3),
-      withHits(2),
-      withHits(4),
+      { ...buildHitFields(4), season: 2025 },
+      buildHitFields(1, 3),
+      buildHitFields(2),
+      buildHitFields(4),
     ]);
 
     expect(await readImpact({ game }, game[2])).toMatchObject({
@@ -204,9 +209,9 @@ describe("a game's impact", () => {
   test("ignores another player's games", async () => {
     const otherPlayer = buildOtherPlayer();
     const game = buildDailyGames([
-      { ...withHits(2), playerId: otherPlayer.id },
-      withHits(0),
-      withHits(1),
+      { ...buildHitFields(2), playerId: otherPlayer.id },
+      buildHitFields(0),
+      buildHitFields(1),
     ]);
     const player = [buildPlayer(), otherPlayer];
 
@@ -217,8 +222,8 @@ describe("a game's impact", () => {
 
   test('counts in the default career when its player is missing', async () => {
     const game = buildDailyGames([
-      withHits(2),
-      { ...withHits(1), playerId: buildOtherPlayer().id },
+      buildHitFields(2),
+      { ...buildHitFields(1), playerId: buildOtherPlayer().id },
     ]);
 
     expect((await readImpact({ game }, game[1])).milestones).toEqual([]);

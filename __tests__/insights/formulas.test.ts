@@ -29,7 +29,7 @@ test.each([
     'H + BB + HBP over AB + BB + HBP + SF',
     '28 + 10 + 3 over 82 + 10 + 3 + 5',
   ],
-  ['slg', 'H + 2B + 2 × 3B + 3 × HR over AB', '28 + 7 + 2 × 1 + 3 × 4 over 82'],
+  ['slg', 'H + 2B + 2×3B + 3×HR over AB', '28 + 7 + 2×1 + 3×4 over 82'],
   ['ops', 'OBP + SLG', '41/100 + 49/82'],
 ])('the %s formula is %s', (rateName, withNames, withValues) => {
   const formula = getBattingFormula(rateName, BATTING_LINE, t);

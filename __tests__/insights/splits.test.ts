@@ -1,16 +1,16 @@
 import { getRecentForm, getSplitPage } from '@/storage/splitQueries';
 
 import { buildGame } from '../support/testContext';
-import { buildDailyGames, runQuery, withHits } from './support';
+import { buildDailyGames, runQuery, buildHitFields } from './support';
 
 const game = [
-  buildGame({ date: '2025-05-04', opponent: 'Bears', ...withHits(1) }),
-  buildGame({ date: '2026-04-05', opponent: 'Owls', ...withHits(2) }),
+  buildGame({ date: '2025-05-04', opponent: 'Bears', ...buildHitFields(1) }),
+  buildGame({ date: '2026-04-05', opponent: 'Owls', ...buildHitFields(2) }),
   buildGame({
     date: '2026-05-03',
     opponent: 'owls',
     homeAway: 'away',
-    ...withHits(3, 5),
+    ...buildHitFields(3, 5),
   }),
 ];
 
@@ -50,12 +50,12 @@ describe('splits', () => {
 
 describe('recent form', () => {
   const sixGames = buildDailyGames([
-    { ...withHits(4), teamScore: 5, oppScore: 1 },
-    { ...withHits(1), teamScore: 5, oppScore: 4 },
-    { ...withHits(0), teamScore: 0, oppScore: 1 },
-    { ...withHits(2), teamScore: 2, oppScore: 2 },
-    withHits(0),
-    withHits(3),
+    { ...buildHitFields(4), teamScore: 5, oppScore: 1 },
+    { ...buildHitFields(1), teamScore: 5, oppScore: 4 },
+    { ...buildHitFields(0), teamScore: 0, oppScore: 1 },
+    { ...buildHitFields(2), teamScore: 2, oppScore: 2 },
+    buildHitFields(0),
+    buildHitFields(3),
   ]);
 
   test('sums the last five games', async () => {

@@ -19,11 +19,11 @@ export function buildDailyGames(overrides, startDate = '2026-04-01') {
 }
 
 /** Returns the fields of a game with `h` hits in `ab` at-bats. */
-export function withHits(h, ab = 4, otherCounts = {}) {
+export function buildHitFields(h, ab = 4, otherCounts = {}) {
   return { batting: buildBattingLine({ pa: ab, ab, h, ...otherCounts }) };
 }
 
-export function withPitching(counts) {
+export function buildPitchingFields(counts) {
   return { pitching: buildPitchingLine(counts) };
 }
 

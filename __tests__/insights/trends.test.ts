@@ -5,7 +5,12 @@ import { getStatsOverview } from '@/storage/statsOverview';
 import { getTrends } from '@/storage/trendQueries';
 
 import { buildGame } from '../support/testContext';
-import { buildDailyGames, runQuery, withHits, withPitching } from './support';
+import {
+  buildDailyGames,
+  runQuery,
+  buildHitFields,
+  buildPitchingFields,
+} from './support';
 
 function formatAverages(steps) {
   return steps.map(step => formatBattingRate(getAvg(step.runningTotals)));
@@ -13,7 +18,11 @@ function formatAverages(steps) {
 
 describe('the batting trend', () => {
   test('is the average after each game, in date order', async () => {
-    const game = buildDailyGames([withHits(1), withHits(3), withHits(0, 3)]);
+    const game = buildDailyGames([
+      buildHitFields(1),
+      buildHitFields(3),
+      buildHitFields(0, 3),
+    ]);
 
     const { batting } = await runQuery(getTrends, { game: game.reverse() });
 
@@ -23,8 +32,15 @@ describe('the batting trend', () => {
 
   test('starts at the first at-bat and counts earlier walks in OPS', async () => {
     const game = buildDailyGames([
-      withHits(0, 0, { pa: 1, bb: 1 }),
-      withHits(3, 4, { pa: 6, doubles: 1, triples: 1, hr: 1, hbp: 1, sf: 1 }),
+      buildHitFields(0, 0, { pa: 1, bb: 1 }),
+      buildHitFields(3, 4, {
+        pa: 6,
+        doubles: 1,
+        triples: 1,
+        hr: 1,
+        hbp: 1,
+        sf: 1,
+      }),
     ]);
 
     const { batting } = await runQuery(getTrends, { game });
@@ -37,8 +53,14 @@ describe('the batting trend', () => {
 
   test('orders a doubleheader by creation time', async () => {
     const game = [
-      { ...buildGame(withHits(0)), createdAt: '2026-09-13T08:00:00.000Z' },
-      { ...buildGame(withHits(4)), createdAt: '2026-09-13T05:00:00.000Z' },
+      {
+        ...buildGame(buildHitFields(0)),
+        createdAt: '2026-09-13T08:00:00.000Z',
+      },
+      {
+        ...buildGame(buildHitFields(4)),
+        createdAt: '2026-09-13T05:00:00.000Z',
+      },
     ];
 
     const { batting } = await runQuery(getTrends, { game });
@@ -48,7 +70,7 @@ describe('the batting trend', () => {
 
   test('samples 1,000 games without leaving any out of the average', async () => {
     const game = buildDailyGames(
-      Array.from({ length: 1000 }, (_, index) => withHits(index % 2)),
+      Array.from({ length: 1000 }, (_, index) => buildHitFields(index % 2)),
     );
 
     const { batting } = await runQuery(getTrends, { game });
@@ -63,10 +85,10 @@ describe('the batting trend', () => {
 
 test('the ERA trend carries runs allowed before the first out', async () => {
   const game = buildDailyGames([
-    withPitching({ outs: 0, r: 2, er: 2 }),
-    withHits(1),
-    withPitching({ outs: 19 }),
-    withPitching({ outs: 21, r: 1, er: 1 }),
+    buildPitchingFields({ outs: 0, r: 2, er: 2 }),
+    buildHitFields(1),
+    buildPitchingFields({ outs: 19 }),
+    buildPitchingFields({ outs: 21, r: 1, er: 1 }),
   ]);
 
   const { pitching } = await runQuery(getTrends, { game });
@@ -98,7 +120,9 @@ test('the previous season is the latest earlier one that matches the filter', as
 describe('the change between seasons', () => {
   test('is the difference of the displayed rates', () => {
     // .333 to .667. The exact difference would round to .333.
-    expect(getRateChange('avg', withHits(1, 3), withHits(2, 3))).toEqual({
+    expect(
+      getRateChange('avg', buildHitFields(1, 3), buildHitFields(2, 3)),
+    ).toEqual({
       direction: 'up',
       isImprovement: true,
       amount: '.334',
@@ -106,8 +130,8 @@ describe('the change between seasons', () => {
   });
 
   test('is an improvement when ERA falls', () => {
-    const previous = withPitching({ outs: 6, er: 1 });
-    const current = withPitching({ outs: 27, er: 3 });
+    const previous = buildPitchingFields({ outs: 6, er: 1 });
+    const current = buildPitchingFields({ outs: 27, er: 3 });
 
     expect(getRateChange('era', previous, current)).toEqual({
       direction: 'down',
@@ -117,6 +141,8 @@ describe('the change between seasons', () => {
   });
 
   test('is null when a season has no at-bat', () => {
-    expect(getRateChange('avg', withHits(0, 0), withHits(1))).toBeNull();
+    expect(
+      getRateChange('avg', buildHitFields(0, 0), buildHitFields(1)),
+    ).toBeNull();
   });
 });

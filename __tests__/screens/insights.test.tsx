@@ -1,6 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { buildDailyGames, withHits, withPitching } from '../insights/support';
+import {
+  buildDailyGames,
+  buildHitFields,
+  buildPitchingFields,
+} from '../insights/support';
 import {
   openTab,
   pressButton,
@@ -10,11 +14,14 @@ import {
 import { buildGame, buildPractice } from '../support/testContext';
 
 const THREE_GAMES = buildDailyGames([
-  { ...withHits(1), opponent: 'Owls' },
-  { ...withHits(3), opponent: 'Bears', gameType: 'friendly' },
-  { ...withHits(1), opponent: 'Comets' },
+  { ...buildHitFields(1), opponent: 'Owls' },
+  { ...buildHitFields(3), opponent: 'Bears', gameType: 'friendly' },
+  { ...buildHitFields(1), opponent: 'Comets' },
 ]);
-const EARLIER_SEASON_GAME = buildGame({ date: '2025-05-01', ...withHits(1) });
+const EARLIER_SEASON_GAME = buildGame({
+  date: '2025-05-01',
+  ...buildHitFields(1),
+});
 
 async function openStats(game) {
   await renderApp({ game });
@@ -49,7 +56,10 @@ describe('Game detail', () => {
 
   test('marks a milestone', async () => {
     await renderApp({
-      game: buildDailyGames([withHits(1), withHits(1, 4, { hr: 1 })]),
+      game: buildDailyGames([
+        buildHitFields(1),
+        buildHitFields(1, 4, { hr: 1 }),
+      ]),
     });
 
     await pressButton(/vs River Cats/);
@@ -100,7 +110,7 @@ describe('the trend chart', () => {
   });
 
   test('is hidden until the second game', async () => {
-    await openStats([buildGame(withHits(1))]);
+    await openStats([buildGame(buildHitFields(1))]);
 
     await screen.findByLabelText('Batting average: .250');
     expect(screen.queryByRole('adjustable')).toBeNull();
@@ -127,7 +137,7 @@ describe('Stats', () => {
   });
 
   test("explains a batting rate with the player's numbers", async () => {
-    await openStats([buildGame(withHits(2, 4, { pa: 5, bb: 1 }))]);
+    await openStats([buildGame(buildHitFields(2, 4, { pa: 5, bb: 1 }))]);
 
     await pressStat('On-base percentage: .600', 'OBP');
 
@@ -139,7 +149,9 @@ describe('Stats', () => {
   });
 
   test("explains a pitching rate with the player's numbers", async () => {
-    await openStats([buildGame(withPitching({ outs: 19, r: 2, er: 2 }))]);
+    await openStats([
+      buildGame(buildPitchingFields({ outs: 19, r: 2, er: 2 })),
+    ]);
 
     await pressStat('Earned run average: 2.84', 'ERA');
 
@@ -151,7 +163,7 @@ describe('Stats', () => {
   });
 
   test('explains a stat when a screen reader activates it', async () => {
-    await openStats([buildGame(withHits(2))]);
+    await openStats([buildGame(buildHitFields(2))]);
 
     fireEvent(await screen.findByLabelText('Hits: 2'), 'accessibilityTap');
 
@@ -163,7 +175,9 @@ describe('Stats', () => {
   });
 
   test('shows no pitch count when no game has one', async () => {
-    await openStats([buildGame(withPitching({ outs: 9, pitches: null }))]);
+    await openStats([
+      buildGame(buildPitchingFields({ outs: 9, pitches: null })),
+    ]);
 
     expect(await screen.findByLabelText('Pitch count: —')).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { DiskFullError } from '@/platform/storageServices';
+import { getStatsCardContent } from '@/storage/shareCardQueries';
 
 import {
   openTab,
@@ -14,6 +15,7 @@ import {
   buildPlayer,
   buildTeam,
   createTestContext,
+  PLAYER_ID,
 } from '../support/testContext';
 
 const MEMO = 'Sore elbow';
@@ -104,6 +106,23 @@ test('a stats card names its filters and counts only the matching games', async 
   expect(
     await screen.findByText('Herons · Friendly · 1 game'),
   ).toBeOnTheScreen();
+});
+
+test("a past season's card has that season's team", async () => {
+  const [oldTeam, newTeam] = [buildTeam(), buildTeam({ name: 'Owls' })];
+  const { database } = await createTestContext({
+    team: [oldTeam, newTeam],
+    game: [
+      buildGame({ date: '2025-05-01', teamId: oldTeam.id }),
+      buildGame({ date: '2026-05-01', teamId: newTeam.id }),
+    ],
+  });
+
+  const { team } = await database.read(connection =>
+    getStatsCardContent(connection, { playerId: PLAYER_ID, season: 2025 }),
+  );
+
+  expect(team.id).toBe(oldTeam.id);
 });
 
 test('sharing is disabled while the photo loads', async () => {

@@ -25,7 +25,7 @@ async function captureExplanation(app, captureState, statName) {
   await app.pressButton(app.t('common.done'));
 }
 
-async function captureDeeperScreens(app, captureState, suffix) {
+async function captureInsightScreens(app, captureState, suffix) {
   const { t } = app;
   await app.pressRow(t('insights.form.title'));
   await captureState(`insights-form-${suffix}`, FULL_HEIGHT);
@@ -52,7 +52,7 @@ test('insights of a four-season career', async ({ app, captureState }) => {
   for (const name of ['obp', 'ops', 'hbp']) {
     await captureExplanation(app, captureState, name);
   }
-  await captureDeeperScreens(app, captureState, 'sample');
+  await captureInsightScreens(app, captureState, 'sample');
   await app.getControl('radio', t('stats.career')).click();
   await captureState('insights-career', FULL_HEIGHT);
 });
@@ -93,7 +93,7 @@ test('insights of 1,000 games against long names', async ({
   await app.page.getByRole('slider').first().click();
   await captureState('insights-season-large', FULL_HEIGHT);
   await captureExplanation(app, captureState, 'slg');
-  await captureDeeperScreens(app, captureState, 'large');
+  await captureInsightScreens(app, captureState, 'large');
   await app.getControl('radio', app.t('stats.career')).click();
   await captureState('insights-career-large');
 });
@@ -135,7 +135,7 @@ test('insights of a season without a score, a hit or a practice', async ({
   });
   await app.openTab('Stats');
   await captureExplanation(app, captureState, 'avg');
-  await captureDeeperScreens(app, captureState, 'empty');
+  await captureInsightScreens(app, captureState, 'empty');
 });
 
 test('insights that cannot be loaded', async ({ app, page, captureState }) => {

@@ -147,19 +147,3 @@ test('the team picker', async ({ app, captureState }) => {
   await app.pressRow(t('common.noTeam'));
   await captureState('teams-picker');
 });
-
-test('About', async ({ app, captureState }) => {
-  const { t } = app;
-  await app.launchWithRecords();
-  await openMoreRow(app, t('about.title'));
-  await captureState('about', { isFullHeight: true });
-  for (const area of ['privacy', 'terms']) {
-    await app.pressRow(t(`${area}.title`));
-    await captureState(`about-${area}`);
-    await app.goBack();
-  }
-  await app.pressRow(t('about.licenses'));
-  await captureState('about-licenses');
-  await app.pressRow('Pretendard');
-  await captureState('about-license');
-});

@@ -28,7 +28,7 @@ export function getRatioValue({ numerator, denominator }: Ratio): number {
   return denominator === 0 ? 0 : numerator / denominator;
 }
 
-export function getTotalBases(
+function getTotalBases(
   line: Pick<BattingCounts, 'h' | 'doubles' | 'triples' | 'hr'>,
 ): number {
   return line.h + line.doubles + 2 * line.triples + 3 * line.hr;

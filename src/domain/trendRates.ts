@@ -33,7 +33,7 @@ export const TREND_RATES: Record<TrendRateName, TrendRate> = {
   },
 };
 
-export interface RateChange {
+interface RateChange {
   direction: 'up' | 'down' | 'unchanged';
   isImprovement: boolean;
   /** The formatted absolute difference. */

@@ -28,7 +28,7 @@ export function usePhotoImageUri(photoUri: string | null): string | null {
   return query.data ?? null;
 }
 
-export interface PhotoPickerState {
+interface PhotoPickerState {
   status: 'idle' | 'picking' | 'denied' | 'unavailable' | 'diskFull' | 'failed';
   pickPhoto(source: PhotoSource): Promise<void>;
 }

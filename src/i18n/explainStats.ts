@@ -42,7 +42,7 @@ function writeSum(
     .map(term =>
       typeof term === 'string'
         ? getText(term)
-        : `${term[0]} × ${getText(term[1])}`,
+        : `${term[0]}×${getText(term[1])}`,
     )
     .join(' + ');
 }

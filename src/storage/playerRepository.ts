@@ -25,7 +25,7 @@ export type PlayerRecordCounts = Record<
   number
 >;
 
-export class PlayerDeletionError extends Error {
+class PlayerDeletionError extends Error {
   name = 'PlayerDeletionError';
 
   constructor(

@@ -33,7 +33,7 @@ export const insights = defineMessages({
       title: 'Splits',
       splitBy: 'Split by',
       kinds: {
-        homeAway: 'Home/away',
+        homeAway: 'Home/Away',
         month: 'Month',
         opponent: 'Opponent',
       },
@@ -61,14 +61,14 @@ export const insights = defineMessages({
       hits: 'First hit',
       homeRuns: 'First home run',
       wins: 'First pitching win',
-      strikeouts: 'First strikeout pitched',
+      strikeouts: 'First batter struck out',
     },
     milestones: {
       games: '{{threshold, number}}th game',
       hits: '{{threshold, number}}th hit',
       homeRuns: '{{threshold, number}}th home run',
       wins: '{{threshold, number}}th pitching win',
-      strikeouts: '{{threshold, number}}th strikeout pitched',
+      strikeouts: '{{threshold, number}}th batter struck out',
     },
     practice: {
       title: 'Practice totals',

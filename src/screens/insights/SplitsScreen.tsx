@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { ChipGroup, ChipRow } from '@/components/ChipRow';
 import { createOptions } from '@/components/option';
 import { QueryContent } from '@/components/QueryContent';
 import { RowGroup } from '@/components/RowGroup';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { StackScreen } from '@/components/StackScreen';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSplitPage } from '@/hooks/useInsights';
@@ -20,7 +20,7 @@ import {
   type SplitKind,
   type SplitPage,
 } from '@/storage/splitQueries';
-import { SCREEN_MARGIN, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 import { FilterCaption } from './FilterCaption';
 import { NoMatchingGames } from './NoMatchingGames';
@@ -83,20 +83,16 @@ export function SplitsScreen({
 
   return (
     <StackScreen title={t('insights.splits.title')}>
-      <View>
+      <View style={styles.header}>
         <FilterCaption filter={filter} />
-        <View style={styles.kinds}>
-          <ChipRow>
-            <ChipGroup
-              label={t('insights.splits.splitBy')}
-              options={createOptions(SPLIT_KINDS, kind =>
-                t(`insights.splits.kinds.${kind}`),
-              )}
-              value={selectedKind}
-              onChange={setSelectedKind}
-            />
-          </ChipRow>
-        </View>
+        <SegmentedControl
+          label={t('insights.splits.splitBy')}
+          options={createOptions(SPLIT_KINDS, kind =>
+            t(`insights.splits.kinds.${kind}`),
+          )}
+          value={selectedKind}
+          onChange={setSelectedKind}
+        />
       </View>
       <QueryContent query={pageQuery}>
         {page => (
@@ -117,5 +113,5 @@ export function SplitsScreen({
 }
 
 const styles = StyleSheet.create({
-  kinds: { marginHorizontal: -SCREEN_MARGIN, marginTop: spacing.sm },
+  header: { gap: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Rect } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
@@ -31,10 +32,10 @@ export function WeeklyActivityCard({
   const selectedWeek =
     weeks.find(week => week.startDate === chosenStartDate) ?? weeks.at(-1)!;
   const maxMinutes = Math.max(...weeks.map(week => week.minutes));
-  const selectedText = joinParts([
-    t('insights.practice.weekOf', {
-      date: formatDate(selectedWeek.startDate, 'monthDay'),
-    }),
+  const weekText = t('insights.practice.weekOf', {
+    date: formatDate(selectedWeek.startDate, 'monthDay'),
+  });
+  const workloadText = joinParts([
     t('insights.practice.count', { count: selectedWeek.practiceCount }),
     selectedWeek.minutes > 0 && describeDuration(selectedWeek.minutes, t),
   ]);
@@ -45,7 +46,12 @@ export function WeeklyActivityCard({
         title={t('insights.practice.weekly')}
         caption={t('insights.practice.hoursLabel')}
       />
-      <AppText variant="captionStrong">{selectedText}</AppText>
+      <View>
+        <AppText variant="captionStrong">{weekText}</AppText>
+        <AppText variant="micro" color="onSurfaceVariant">
+          {workloadText}
+        </AppText>
+      </View>
       <ChartFrame
         summary={t('insights.practice.weeklySummary', {
           activeCount: weeks.filter(week => week.practiceCount > 0).length,
@@ -56,7 +62,7 @@ export function WeeklyActivityCard({
         yDomain={[0, Math.max(MIN_AXIS_HOURS, maxMinutes / MINUTES_PER_HOUR)]}
         formatTick={formatNumber}
         selectedIndex={weeks.indexOf(selectedWeek)}
-        selectedText={selectedText}
+        selectedText={joinParts([weekText, workloadText])}
         onSelect={index => setChosenStartDate(weeks[index]?.startDate)}
       >
         {({ xScale, yScale, columnWidth }) =>

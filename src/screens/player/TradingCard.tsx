@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { DashedDivider } from '@/components/Divider';
+import { IconPill } from '@/components/IconPill';
 import {
   JERSEY_ASPECT_RATIO,
   JerseyIllustration,
@@ -28,8 +30,6 @@ import {
 } from '@/i18n/describePlayer';
 import { getTeamColors } from '@/theme/teamColors';
 import { radius, spacing } from '@/theme/tokens';
-
-import { DefaultBadge } from './DefaultBadge';
 
 /** A longer name gets a smaller font. */
 const MAX_TITLE_NAME_LENGTH = 16;
@@ -106,7 +106,12 @@ export function TradingCard({
           }
         />
         {banner !== '' && (
-          <View style={[styles.banner, { backgroundColor: colors.background }]}>
+          <View
+            style={[
+              styles.banner,
+              imageUri !== null && { backgroundColor: colors.background },
+            ]}
+          >
             <AppText
               variant="bodyStrong"
               numberOfLines={2}
@@ -128,7 +133,9 @@ export function TradingCard({
           >
             {player.name}
           </AppText>
-          {hasDefaultBadge && <DefaultBadge />}
+          {hasDefaultBadge && (
+            <IconPill icon={Star} label={t('playerCard.defaultBadge')} />
+          )}
         </View>
         <AppText variant="caption" color="onSurfaceVariant">
           {joinParts([

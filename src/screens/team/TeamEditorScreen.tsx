@@ -85,6 +85,7 @@ function TeamForm({
             <ChoiceField
               {...field}
               label={t('team.role')}
+              columnCount="auto"
               options={createOptions(TEAM_ROLES, role =>
                 t(`team.roles.${role}`),
               )}

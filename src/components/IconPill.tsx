@@ -1,21 +1,26 @@
-import Star from 'lucide-react-native/icons/star';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
-export function DefaultBadge(): ReactElement {
-  const { t } = useTranslation();
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface IconPillProps {
+  icon: LucideIcon;
+  label: string;
+}
+
+/** A label with an icon, on a tinted pill. It is not a control. */
+export function IconPill({ icon, label }: IconPillProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.badge}>
-      <Icon icon={Star} color="onPrimaryContainer" size={14} />
+    <View style={styles.pill}>
+      <Icon icon={icon} color="onPrimaryContainer" size={16} />
       <AppText variant="captionStrong" color="onPrimaryContainer">
-        {t('playerCard.defaultBadge')}
+        {label}
       </AppText>
     </View>
   );
@@ -23,12 +28,12 @@ export function DefaultBadge(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
-    badge: {
+    pill: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.xs,
-      paddingHorizontal: 10,
-      paddingVertical: 5,
+      paddingHorizontal: spacing.md,
+      paddingVertical: 6,
       borderRadius: radius.pill,
       backgroundColor: colors.primaryContainer,
     },
