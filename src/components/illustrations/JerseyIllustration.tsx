@@ -50,7 +50,7 @@ export function JerseyIllustration({
         </LinearGradient>
       </Defs>
       <Rect width={300} height={330} fill={`url(#${gradientId})`} />
-      <G transform="translate(190 44) scale(1.5)">
+      <G transform="translate(190 70) scale(1.5)">
         <BaseballShape color={colors.text} />
       </G>
       <Path d={BODY_PATH} fill={colors.text} />

@@ -24,7 +24,7 @@ export const common = defineMessages({
     saveFailed:
       "That couldn't be saved. Nothing was lost, so please try again.",
     loadFailedTitle: "This couldn't be loaded",
-    loadFailedBody: 'Your records are safe. Please try again.',
+    loadFailedBody: 'Your records are safe.\nPlease try again.',
     missingTitle: 'This is no longer here',
     missingBody: 'It may have been deleted on another phone.',
     fixFirst: 'Fix this first',

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Notice } from '@/components/Notice';
+import { Card } from '@/components/Card';
+import { IconRow } from '@/components/IconRow';
 import { QueryContent } from '@/components/QueryContent';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -49,7 +50,13 @@ export function UpcomingReminders(): ReactElement {
       <QueryContent query={remindersQuery}>
         {reminders =>
           reminders.length === 0 ? (
-            <Notice icon={BellRing} text={t('reminders.noneUpcoming')} />
+            <Card>
+              <IconRow
+                icon={BellRing}
+                title={t('reminders.noneUpcomingTitle')}
+                body={t('reminders.noneUpcomingBody')}
+              />
+            </Card>
           ) : (
             <RowGroup>
               {reminders.slice(0, VISIBLE_REMINDER_COUNT).map(reminder => (
