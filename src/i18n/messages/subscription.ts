@@ -45,7 +45,7 @@ export const subscription = defineMessages({
     renewalSummary: '{{price}} {{period}}, auto-renews until you cancel',
     renewalTerms: {
       apple:
-        'Billed to your Apple Account. Renews automatically unless you cancel in the App Store at least 24 hours before the period ends.',
+        'Billed to your Apple Account. Renews unless you cancel in the App Store at least 24 hours before the period ends.',
       google:
         'Billed to your Google Play account. Renews automatically until you cancel in Google Play.',
     },

@@ -57,6 +57,7 @@ export function ResultStep({ backup, result }: ResultStepProps): ReactElement {
           aria-live="polite"
           variant="subtitle"
           align="center"
+          style={styles.title}
         >
           {t(hasChanges ? 'restore.doneTitle' : 'restore.unchangedTitle')}
         </AppText>
@@ -109,5 +110,6 @@ export function ResultStep({ backup, result }: ResultStepProps): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.xs },
+  title: { marginTop: spacing.sm },
   counts: { paddingTop: spacing.xl },
 });
