@@ -1,4 +1,5 @@
 import { count, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { SQLiteAsyncDialect } from 'drizzle-orm/sqlite-core';
 
 import { STANDARD_INNINGS_PER_GAME } from '@/domain/team';
 import {
@@ -23,8 +24,8 @@ function countMatches(condition: SQL): SQL<number> {
 }
 
 /**
- * Selects `fields` as one JSON column. Without a JIT, parsing it costs less than
- * Drizzle's mapping of a column for each field.
+ * Selects `fields` as one JSON column, whose SQL is rendered once. Without a JIT,
+ * Drizzle takes milliseconds to render and map a column for each field.
  */
 function selectAsObject<Name extends string>(
   fields: Record<Name, SQL<number>>,
@@ -32,7 +33,9 @@ function selectAsObject<Name extends string>(
   const pairs = Object.entries(fields).map(
     ([name, value]) => sql`${name}, ${value}`,
   );
-  return sql`json_object(${sql.join(pairs, sql`, `)})`.mapWith(JSON.parse);
+  const object = sql`json_object(${sql.join(pairs, sql`, `)})`.inlineParams();
+  const query = new SQLiteAsyncDialect().sqlToQuery(object);
+  return sql.raw(query.sql).mapWith(JSON.parse);
 }
 
 export const TEAM_RECORD_SELECTION = {
@@ -43,8 +46,23 @@ export const TEAM_RECORD_SELECTION = {
 
 /** Aggregates a group of `games` rows into the counts of `Totals`. */
 const COUNTS_SELECTION = {
-  gameCount: count(),
-  teamRecord: TEAM_RECORD_SELECTION,
+  // `decision` is the last count of a row. Reading it first parses the row's header once.
+  pitching: selectAsObject({
+    wins: countMatches(sql`${games.decision} = 'W'`),
+    losses: countMatches(sql`${games.decision} = 'L'`),
+    saves: countMatches(sql`${games.decision} = 'S'`),
+    holds: countMatches(sql`${games.decision} = 'H'`),
+    gameCount: count(games.outs),
+    outs: sumValues(games.outs),
+    h: sumValues(games.pitchingH),
+    r: sumValues(games.pitchingR),
+    er: sumValues(games.er),
+    bb: sumValues(games.pitchingBb),
+    hbp: sumValues(games.pitchingHbp),
+    so: sumValues(games.pitchingSo),
+    hr: sumValues(games.pitchingHr),
+    pitches: sumValues(games.pitches),
+  }),
   batting: selectAsObject({
     pa: sumValues(games.pa),
     ab: sumValues(games.ab),
@@ -62,22 +80,8 @@ const COUNTS_SELECTION = {
     sb: sumValues(games.sb),
     cs: sumValues(games.cs),
   }),
-  pitching: selectAsObject({
-    gameCount: count(games.outs),
-    outs: sumValues(games.outs),
-    h: sumValues(games.pitchingH),
-    r: sumValues(games.pitchingR),
-    er: sumValues(games.er),
-    bb: sumValues(games.pitchingBb),
-    hbp: sumValues(games.pitchingHbp),
-    so: sumValues(games.pitchingSo),
-    hr: sumValues(games.pitchingHr),
-    pitches: sumValues(games.pitches),
-    wins: countMatches(sql`${games.decision} = 'W'`),
-    losses: countMatches(sql`${games.decision} = 'L'`),
-    saves: countMatches(sql`${games.decision} = 'S'`),
-    holds: countMatches(sql`${games.decision} = 'H'`),
-  }),
+  gameCount: count(),
+  teamRecord: selectAsObject(TEAM_RECORD_SELECTION),
 };
 
 /** Returns the totals of each season that has a matching game, newest first. */

@@ -61,7 +61,7 @@ export const insights = defineMessages({
       hits: 'First hit',
       homeRuns: 'First home run',
       wins: 'First pitching win',
-      strikeouts: 'First batter struck out',
+      strikeouts: 'First strikeout pitched',
     },
     milestones: {
       games: '{{threshold, number}}th game',
