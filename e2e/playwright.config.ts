@@ -7,7 +7,7 @@ export default defineConfig(baseConfig, {
     { name: 'acceptance', testDir: 'acceptance' },
     // The same requests, against the real server and the in-memory one.
     { name: 'contract', testDir: 'contract' },
-    // Without a screenshot directory, each stop of a tour is checked with axe.
-    { name: 'accessibility', testDir: 'tours' },
+    // Without a screenshot directory, each screen state is checked with axe.
+    { name: 'accessibility', testDir: 'screens' },
   ],
 });

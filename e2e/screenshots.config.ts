@@ -25,4 +25,4 @@ const projects = VIEWPORTS.flatMap(viewport =>
   ),
 );
 
-export default defineConfig(baseConfig, { testDir: 'tours', projects });
+export default defineConfig(baseConfig, { testDir: 'screens', projects });

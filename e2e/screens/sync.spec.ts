@@ -33,10 +33,10 @@ function stubErrorResponse(page, url, status, code) {
 /** Responds to the pulls with `records`, and leaves the request for any next page open. */
 function stubPullResponses(page, records, remainingCount = 0) {
   return page.route(PULL_URL, async route => {
-    const isFirstPage = !route.request().url().includes('since=tour');
+    const isFirstPage = !route.request().url().includes('since=page1');
     if (isFirstPage || remainingCount === 0) {
       await route.fulfill({
-        json: { records, cursor: 'tour', remainingCount },
+        json: { records, cursor: 'page1', remainingCount },
       });
     }
   });
