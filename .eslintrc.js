@@ -6,7 +6,7 @@ const layers = [
   ['components'],
   ['hooks'],
   ['backup', 'spreadsheet', 'sync', 'reminders', 'account'],
-  ['storage', 'api'],
+  ['storage', 'api', 'zip'],
   ['domain'],
 ];
 
