@@ -27,6 +27,10 @@ describe('a cell', () => {
     ['a formula', '<c><f>B1+C1</f><v>5</v></c>', '5'],
     ['a text formula', '<c t="str"><f>"W"</f><v>W</v></c>', 'W'],
     ['an error', '<c t="e"><f>1/0</f><v>#DIV/0!</v></c>', ''],
+    ['a dynamic array error', '<c t="e"><v>#SPILL!</v></c>', ''],
+    ['a formula that has no saved value', '<c><f>B1</f><v /></c>', ''],
+    ['a Boolean type and no value', '<c t="b"/>', ''],
+    ['spaces inside its tags', '<c ><v >4</v ></c >', '4'],
     ['a serial date', '<c s="1"><v>46117.75</v></c>', '2026-04-05'],
     ['a date format and no value', '<c s="1"><v></v></c>', ''],
     ['a namespace prefix', '<x:c><x:v>4</x:v></x:c>', '4'],
@@ -48,6 +52,17 @@ describe('a cell', () => {
       });
 
       expect(text).toBe(expectedText);
+    },
+  );
+
+  test.each(['<c t="s"/>', '<c t="s"></c>', '<c t="s"><v></v></c>'])(
+    '%s is empty, not the first shared string',
+    async cellXml => {
+      const rows = await readRows(`<row>${cellXml}<c><v>4</v></c></row>`, {
+        'xl/sharedStrings.xml': '<sst><si><t>Date</t></si></sst>',
+      });
+
+      expect(rows).toEqual([['', '4']]);
     },
   );
 
@@ -96,6 +111,46 @@ test('an empty formatted cell past the limits is ignored', async () => {
   expect(rows).toEqual([['1']]);
 });
 
+test('a date that is stored as ISO 8601 text is read', async () => {
+  const file = await createWorkbook({
+    Games: [
+      ['Date', 'Opp'],
+      ['2026-04-05T00:00:00.000Z', 'Owls'],
+    ],
+  });
+
+  const { games } = await convertFile(file);
+
+  expect(games).toMatchObject([{ date: '2026-04-05' }]);
+});
+
+describe('a sheet that would lose a value', () => {
+  const CELL = '<c><v>1</v></c>';
+
+  test.each([
+    ['a missing shared string', '<row><c t="s"><v>7</v></c></row>'],
+    ['an unescaped <', '<row><c t="str"><v>A<B</v></c></row>'],
+    ['an unclosed cell', `<row><c><v>1</v>${CELL}</row>`],
+    ['an unclosed row', `<row>${CELL}<row>${CELL}</row>`],
+    ['a repeated row', `<row r="1">${CELL}</row><row r="1">${CELL}</row>`],
+    ['a row 0', `<row r="0">${CELL}</row>`],
+  ])('through %s is refused', async (_, rowsXml) => {
+    await expect(readRows(rowsXml)).rejects.toMatchObject({
+      problem: 'corrupted',
+    });
+  });
+
+  test('because its XML ends early is refused', async () => {
+    const file = await createWorkbook({
+      Games: `<worksheet><sheetData><row>${CELL}</row>`,
+    });
+
+    await expect(readTables(file)).rejects.toMatchObject({
+      problem: 'corrupted',
+    });
+  });
+});
+
 test.each([
   [7, 4],
   [25, 3],
@@ -142,7 +197,19 @@ describe('a tab without a worksheet', () => {
     expect(await readTables(file)).toMatchObject([{ name: 'Games' }]);
   });
 
-  test('otherwise makes the file unreadable', async () => {
+  test('makes the file unreadable if the only chart is another tab', async () => {
+    const file = await createWorkbook(SHEETS, {
+      'xl/workbook.xml':
+        '<workbook><sheets><sheet name="Chart" r:id="chart"/><sheet name="Games" r:id="id0"/><sheet name="Fall" r:id="id1"/></sheets></workbook>',
+      'xl/chartsheets/sheet1.xml': '<chartsheet/>',
+    });
+
+    await expect(readTables(file)).rejects.toMatchObject({
+      problem: 'corrupted',
+    });
+  });
+
+  test('makes the file unreadable if there is no chart', async () => {
     const file = await createWorkbook(SHEETS, WORKBOOK_PART);
 
     await expect(readTables(file)).rejects.toMatchObject({

@@ -5,7 +5,7 @@ import { readXlsx as readWorkbook, streamXlsxRows } from 'hucre/xlsx';
 import { type ProgressReporter, scaleProgress } from '@/progress';
 import { ZipError } from '@/zip/ZipError';
 
-import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from './limits';
+import { assertCellWithinLimits } from './limits';
 import { repackWorkbook } from './repackWorkbook';
 import { SpreadsheetFileError } from './SpreadsheetFileError';
 import type { Sheet } from './table';
@@ -42,36 +42,37 @@ function createPacedStream(
   });
 }
 
-/** Returns the rows from the first. Those that have a value are equally long. */
+/** `rows` starts at the first row. Those that have a value are equally long. */
 async function readRows(
   stream: ReadableStream<Uint8Array>,
   sheetIndex: number,
-): Promise<string[][]> {
+): Promise<{ rows: string[][]; valueCount: number }> {
   const rows: string[][] = [];
+  let valueCount = 0;
   let columnCount = 0;
   for await (const { index, values } of streamXlsxRows(stream, {
     sheet: sheetIndex,
   })) {
+    valueCount += values.filter(value => value !== null).length;
     const cells = values.map(formatCell);
-    // A formatted cell without a value can lie far outside the limits.
     while (cells.at(-1) === '') {
       cells.pop();
     }
     if (cells.length === 0) {
       continue;
     }
-    if (index >= MAX_ROW_COUNT) {
-      throw new SpreadsheetFileError('tooManyRows');
+    if (index < 0 || rows[index]) {
+      throw new SpreadsheetFileError('corrupted');
     }
-    if (cells.length > MAX_COLUMN_COUNT) {
-      throw new SpreadsheetFileError('tooManyColumns');
-    }
+    // A cell without an address has not been checked yet.
+    assertCellWithinLimits(index, cells.length - 1);
     rows[index] = cells;
     columnCount = Math.max(columnCount, cells.length);
   }
-  return Array.from(rows, cells =>
+  const paddedRows = Array.from(rows, cells =>
     cells ? cells.concat(Array(columnCount - cells.length).fill('')) : [],
   );
+  return { rows: paddedRows, valueCount };
 }
 
 function isMissingSheetError(error: unknown): boolean {
@@ -82,10 +83,8 @@ async function readSheets(
   bytes: Uint8Array,
   reportProgress: ProgressReporter,
 ): Promise<Sheet[]> {
-  const { directoryZip, workbookZip, hasChartSheet } = await repackWorkbook(
-    bytes,
-    scaleProgress(reportProgress, 0, 0.4),
-  );
+  const { directoryZip, workbookZip, chartSheetCount, valueCounts } =
+    await repackWorkbook(bytes, scaleProgress(reportProgress, 0, 0.4));
   const reportSheets = scaleProgress(reportProgress, 0.4, 1);
   const names = await listSheetNames(directoryZip);
   const sheets = [];
@@ -99,13 +98,22 @@ async function readSheets(
       ),
     );
     try {
-      sheets.push({ name, rows: await readRows(stream, index) });
+      const { rows, valueCount } = await readRows(stream, index);
+      // hucre silently drops a missing shared string and an unclosed row. It does not
+      // say which part a sheet came from, so the count may be that of any part.
+      if (!valueCounts.includes(valueCount)) {
+        throw new SpreadsheetFileError('corrupted');
+      }
+      sheets.push({ name, rows });
     } catch (error) {
       // hucre reports a tab that holds only a chart as a missing sheet.
-      if (!(hasChartSheet && isMissingSheetError(error))) {
+      if (!isMissingSheetError(error)) {
         throw error;
       }
     }
+  }
+  if (names.length - sheets.length > chartSheetCount) {
+    throw new SpreadsheetFileError('corrupted');
   }
   return sheets;
 }

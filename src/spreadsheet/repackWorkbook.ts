@@ -3,6 +3,7 @@ import { openZip, readEntry, sumExpandedBytes } from '@/zip/readZip';
 import { writeZip } from '@/zip/writeZip';
 
 import { MAX_WORKBOOK_ENTRY_COUNT, MAX_WORKBOOK_XML_BYTES } from './limits';
+import { prepareSheetXml } from './prepareSheetXml';
 import { SpreadsheetFileError } from './SpreadsheetFileError';
 
 const WORKBOOK_PART = 'xl/workbook.xml';
@@ -18,11 +19,17 @@ export interface RepackedWorkbook {
   directoryZip: Uint8Array;
   /** Every XML part, with the sheets last, which hucre needs in order to stream them. */
   workbookZip: Uint8Array;
-  hasChartSheet: boolean;
+  chartSheetCount: number;
+  /** For each worksheet, the number of cells that have a value. */
+  valueCounts: number[];
 }
 
 function isSheetPart(name: string): boolean {
   return /^xl\/worksheets\/[^/]+$/.test(name);
+}
+
+function isChartSheetPart(name: string): boolean {
+  return /^xl\/chartsheets\/[^/]+$/.test(name);
 }
 
 /**
@@ -50,23 +57,27 @@ export async function repackWorkbook(
 
   const reportInflation = scaleProgress(reportProgress, 0, 0.7);
   const parts = new Map<string, Uint8Array>();
+  const valueCounts = [];
   let progress = 0;
   for (const [name, entry] of xmlEntries) {
     const start = progress;
     progress += entry.uncompressedSize / byteCount;
-    parts.set(
-      name,
-      await readEntry(entry, scaleProgress(reportInflation, start, progress)),
-    );
+    const reportPart = scaleProgress(reportInflation, start, progress);
+    const xml = await readEntry(entry, scaleProgress(reportPart, 0, 0.6));
+    if (isSheetPart(name)) {
+      valueCounts.push(
+        await prepareSheetXml(xml, scaleProgress(reportPart, 0.6, 1)),
+      );
+    }
+    parts.set(name, xml);
   }
   const options = { date: new Date(), isCompressed: false };
   const directoryParts = new Map(
     [...parts].filter(([name]) => DIRECTORY_PARTS.includes(name)),
   );
   return {
-    hasChartSheet: [...parts.keys()].some(name =>
-      name.startsWith('xl/chartsheets/'),
-    ),
+    chartSheetCount: [...parts.keys()].filter(isChartSheetPart).length,
+    valueCounts,
     directoryZip: await writeZip(directoryParts, options, () =>
       reportProgress(0.7),
     ),

@@ -5,7 +5,8 @@ import { normalizeText } from './cellValues';
 /** Excel shows 15 significant digits, and stores 6.1 as 6.0999999999999996. */
 const SIGNIFICANT_DIGITS = 15;
 /** Such as the #DIV/0! of an average without an at-bat. */
-const ERROR_VALUE = /^#(DIV\/0!|N\/A|NAME\?|NULL!|NUM!|REF!|VALUE!)$/;
+const ERROR_VALUE =
+  /^#(N\/A|NAME\?|(DIV\/0|NULL|NUM|REF|VALUE|SPILL|CALC|ERROR)!)$/;
 /** Day zero of Excel's two date systems, in UTC. */
 const EPOCH_1900_TIME = Date.UTC(1899, 11, 31);
 const EPOCH_1904_TIME = Date.UTC(1904, 0, 1);
