@@ -1,6 +1,9 @@
+import { sql } from 'drizzle-orm';
 import { afterEach, describe, expect, test } from 'vitest';
 
 import { createGame } from '../dev/sample-records.js';
+import { ApiException } from '../src/common/api.exception.js';
+import { DatabaseService } from '../src/database/database.service.js';
 import { createErrorResponse } from './support/api-error.js';
 import { startDatabaseProxy } from './support/tcp-proxy.js';
 import {
@@ -37,6 +40,21 @@ test('a malformed URL has a typed error', async () => {
   expect(await server.http.get('/media/%E0')).toMatchObject(
     createErrorResponse(400, 'invalid_request'),
   );
+});
+
+test('a transaction that ends in a refusal keeps its connection', async () => {
+  const database = server.app.get(DatabaseService);
+  const processIdQuery = sql`select pg_backend_pid()`;
+  const before = await database.executor.execute(processIdQuery);
+
+  await expect(
+    database.runTransaction(() => {
+      throw new ApiException('storage_limit_exceeded', 'The account is full.');
+    }),
+  ).rejects.toThrow(ApiException);
+
+  const after = await database.executor.execute(processIdQuery);
+  expect(after.rows).toEqual(before.rows);
 });
 
 describe('database outage', () => {

@@ -8,6 +8,7 @@ import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
+import { ApiException } from '../common/api.exception.js';
 import { describeError } from '../common/describe-error.js';
 import { SERVER_CONFIG, type ServerConfig } from '../config/server-config.js';
 
@@ -45,22 +46,29 @@ export class DatabaseService implements OnApplicationShutdown {
   }
 
   /**
-   * A failure closes the connection, which rolls back. Drizzle's `transaction`
-   * sends ROLLBACK, which on a dropped connection waits for a second timeout.
+   * An `ApiException` rolls back and keeps the connection. Any other failure
+   * closes it, which also rolls back: on a dropped connection, the ROLLBACK of
+   * Drizzle's `transaction` would wait for a second timeout.
    */
   async runTransaction<Result>(
     callback: (transaction: QueryExecutor) => Promise<Result>,
   ): Promise<Result> {
     const client = await this.pool.connect();
+    let isReusable = false;
     try {
       await client.query('begin');
       const result = await callback(drizzle(client));
       await client.query('commit');
-      client.release();
+      isReusable = true;
       return result;
     } catch (error) {
-      client.release(true);
+      if (error instanceof ApiException) {
+        await client.query('rollback');
+        isReusable = true;
+      }
       throw error;
+    } finally {
+      client.release(!isReusable);
     }
   }
 
