@@ -40,8 +40,8 @@ test("GET /account returns the caller's account", async () => {
 });
 
 test("DELETE /account deletes only the caller's rows, also with the same ids", async () => {
-  await other.pushRecords([game]);
-  await other.uploadPhoto(photoId, PNG);
+  await other.pushRecords([game]).expect(200);
+  await other.uploadPhoto(photoId, PNG).expect(204);
 
   expect((await other.http.delete('/account')).status).toBe(204);
 });

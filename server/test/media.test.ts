@@ -122,7 +122,7 @@ describe('cleanup', () => {
 
   test("a deleted player's photo is removed", async () => {
     const client = await signInWithOldPhoto();
-    await client.pushRecords([player]);
+    await client.pushRecords([player]).expect(200);
     await client.pushRecords([
       { ...player, updatedAt: FUTURE_TIME, deletedAt: FUTURE_TIME },
     ]);

@@ -12,6 +12,7 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { listenOnLoopback, LOOPBACK_HOST } from '../dev/loopback-server.js';
 import { createGame } from '../dev/sample-records.js';
 import { productionConfigSchema } from '../src/config/production-config.js';
+import { createErrorResponse } from './support/api-error.js';
 import { createAppStoreSigner } from './support/app-store-signer.js';
 import {
   connectToServer,
@@ -141,16 +142,18 @@ test.each([
   },
 );
 
-test('it has no development route and accepts no fake receipt', async () => {
+test('it has no development route', async () => {
   const entry = await startEntry();
-  const client = await entry.signIn();
 
-  const responses = [
-    await entry.http.post('/dev/apple-credential'),
-    await client.submitFakeReceipt('active'),
-  ];
+  expect((await entry.http.post('/dev/apple-credential')).status).toBe(404);
+});
 
-  expect(responses).toMatchObject([{ status: 404 }, { status: 400 }]);
+test('it refuses a fake receipt', async () => {
+  const client = await (await startEntry()).signIn();
+
+  expect(await client.submitFakeReceipt('active')).toMatchObject(
+    createErrorResponse(400, 'receipt_invalid'),
+  );
 });
 
 test('SIGTERM lets a running push finish', async () => {

@@ -55,6 +55,17 @@ describe('per address', () => {
     expect((await firstInstance.requestCode(email)).status).toBe(429);
   });
 
+  test('the cleanup deletes a window that has ended', async () => {
+    await firstInstance.requestCode(createEmailAddress()).expect(204);
+    await queryRows(
+      "update rate_limits set expires_at = expires_at - interval '1 hour'",
+    );
+
+    await firstInstance.app.get(RateLimitService).deleteExpiredWindows();
+
+    expect(await queryRows('select from rate_limits')).toEqual([]);
+  });
+
   test('a failed delivery is not counted', async () => {
     const email = createEmailAddress();
     smtpSink.isRefusing = true;
