@@ -29,6 +29,7 @@ describe('CSV', () => {
     ],
     ['UTF-16', '아울스', text => Buffer.from(`\ufeff${text}`, 'utf16le')],
     ['CP949', '아울스', createMultibyteEncoder('euc-kr')],
+    ['CP949 with a rare syllable', '똠방', createMultibyteEncoder('euc-kr')],
     ['Windows-1252', 'Águilas', createSinglebyteEncoder('windows-1252')],
     [
       'Windows-1252 punctuation',

@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { isomorphicDecode, legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { analyse as analyzeEncodings } from 'chardet';
 import Papa from 'papaparse';
 
@@ -7,24 +7,36 @@ import { findHeaderIndex } from './headerNames';
 import { HEADER_SEARCH_ROW_COUNT } from './limits';
 import { SpreadsheetFileError } from './SpreadsheetFileError';
 
-/** What Excel writes besides Unicode. The EUC-KR decoder covers all of CP949. */
-const LEGACY_ENCODINGS = ['EUC-KR', 'windows-1252'];
 const ENCODING_SAMPLE_BYTES = 1024;
+/** The two bytes of one of the 2,350 common syllables in CP949. */
+const COMMON_HANGUL_BYTES = /[\xb0-\xc8][\xa1-\xfe]/;
+
+/** Chooses among the encodings that Excel writes without a byte order mark. */
+function detectEncoding(sample: Uint8Array): string {
+  const candidates = analyzeEncodings(sample).map(match => match.name);
+  if (candidates.includes('UTF-8')) {
+    return 'UTF-8';
+  }
+  // chardet cannot rank these two on a few words: the ’N of O’Neil is a rare syllable.
+  // The EUC-KR decoder covers all of CP949.
+  return candidates.includes('EUC-KR') &&
+    COMMON_HANGUL_BYTES.test(isomorphicDecode(sample))
+    ? 'EUC-KR'
+    : 'windows-1252';
+}
 
 /** A byte order mark overrides the detected encoding. */
 function decodeText(bytes: Uint8Array): string {
-  // chardet is slow, so it gets only the text around the first non-ASCII byte.
+  // chardet is slow, so it gets only the text from the first non-ASCII byte on.
   const sampleStart = Math.max(
-    bytes.findIndex(byte => byte > 0x7f) - ENCODING_SAMPLE_BYTES / 2,
+    bytes.findIndex(byte => byte > 0x7f),
     0,
   );
-  const candidates = analyzeEncodings(
-    bytes.subarray(sampleStart, sampleStart + ENCODING_SAMPLE_BYTES),
-  ).map(match => match.name);
-  const encoding =
-    candidates.find(name => name === 'UTF-8') ??
-    candidates.find(name => LEGACY_ENCODINGS.includes(name));
-  return legacyHookDecode(bytes, encoding ?? 'windows-1252');
+  const sample = bytes.subarray(
+    sampleStart,
+    sampleStart + ENCODING_SAMPLE_BYTES,
+  );
+  return legacyHookDecode(bytes, detectEncoding(sample));
 }
 
 /** Papa Parse detects the delimiter on the header line, because title rows mislead it. */
