@@ -6,6 +6,8 @@
     <cloud-backup>
         <include domain="database" path="." />
         <include domain="file" path="storage" />
+        <!-- The app's automatic backups would use up the 25 MB quota. -->
+        <exclude domain="file" path="storage/backups" />
     </cloud-backup>
     <device-transfer>
         <include domain="database" path="." />

@@ -2,4 +2,5 @@
 <full-backup-content>
     <include domain="database" path="." />
     <include domain="file" path="storage" />
+    <exclude domain="file" path="storage/backups" />
 </full-backup-content>
