@@ -15,7 +15,7 @@ import {
 } from './routing';
 
 /** Selects requests: those of `route` (default: any), `count` times (default: always). */
-export interface RequestFilter {
+interface RequestFilter {
   route?: RouteName;
   count?: number;
 }

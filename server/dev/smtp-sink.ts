@@ -3,7 +3,7 @@ import { SMTPServer } from 'smtp-server';
 
 import { listenOnLoopback, LOOPBACK_HOST } from './loopback-server.js';
 
-export interface ReceivedMail {
+interface ReceivedMail {
   recipients: string[];
   subject: string;
   code: string | undefined;

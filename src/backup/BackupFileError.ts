@@ -4,7 +4,7 @@ import type { ZipProblem } from '@/zip/ZipError';
 
 import type { CollectionName } from './backupFormat';
 
-export type BackupFileProblem =
+type BackupFileProblem =
   | {
       reason:
         | ZipProblem

@@ -37,7 +37,7 @@ export type BackupContext = Pick<
   'database' | 'platform' | 'settingsStore'
 >;
 
-export interface BackupFile {
+interface BackupFile {
   exportedAt: string;
   bytes: Uint8Array;
 }

@@ -23,7 +23,7 @@ export class RowError extends Error {
   }
 }
 
-export type ColumnIndexes = ReadonlyMap<Field | null, number>;
+type ColumnIndexes = ReadonlyMap<Field | null, number>;
 
 export function getColumnIndexes(fields: ColumnFields): ColumnIndexes {
   return new Map(fields.map((field, index) => [field, index]));

@@ -1,4 +1,4 @@
-export type SpreadsheetFileProblem =
+type SpreadsheetFileProblem =
   | 'empty'
   | 'unsupported'
   | 'legacyOrEncrypted'

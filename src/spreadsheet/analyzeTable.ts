@@ -18,7 +18,7 @@ import { listColumnValues, type Table } from './table';
 const REQUIRED_FIELDS: Field[] = ['date', 'opponent'];
 
 /** A value that the import fills in, or drops, for lack of a column. */
-export type Assumption =
+type Assumption =
   | 'missingHits'
   | 'missingRuns'
   | 'missingEarnedRuns'

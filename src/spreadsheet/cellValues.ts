@@ -148,7 +148,7 @@ export function parsePlateAppearances(
   return results.length === codes.length ? results : null;
 }
 
-export interface ResultCell {
+interface ResultCell {
   result: GameResult;
   /** In the order written. */
   scores: [number, number] | null;

@@ -7,7 +7,7 @@ import type {
 import type { LineSide } from './fields';
 
 /** A row that holds only the line that the stored game `gameId` lacks. */
-export interface LineAddition {
+interface LineAddition {
   gameId: string;
   side: LineSide;
   game: GameFields;

@@ -26,7 +26,7 @@ import {
   type ExportColumn,
 } from './exportRows';
 
-export interface ExportRequest {
+interface ExportRequest {
   type: ActivityType;
   playerId: string;
   language: Language;

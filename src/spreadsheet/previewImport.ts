@@ -23,7 +23,7 @@ import {
   listImportedRows,
 } from './duplicateGames';
 
-export interface PreviewInput extends Omit<ConversionInput, 'teams'> {
+interface PreviewInput extends Omit<ConversionInput, 'teams'> {
   includeSimilar: boolean;
 }
 

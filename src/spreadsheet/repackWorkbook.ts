@@ -14,7 +14,7 @@ const DIRECTORY_PARTS = [
   'xl/_rels/workbook.xml.rels',
 ];
 
-export interface RepackedWorkbook {
+interface RepackedWorkbook {
   /** Only the parts that list the sheets. */
   directoryZip: Uint8Array;
   /** Every XML part, with the sheets last, which hucre needs in order to stream them. */

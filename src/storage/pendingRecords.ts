@@ -9,7 +9,7 @@ import { isOneOf, RECORD_TABLES } from './recordTables';
 import { tombstones } from './schema';
 import type { SyncRecord } from './syncRecord';
 
-export interface RecordKey {
+interface RecordKey {
   type: RecordType;
   id: string;
 }

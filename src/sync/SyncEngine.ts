@@ -21,7 +21,7 @@ const RETRY_QUERY_KEY = ['sync'];
 const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
-export interface SyncDependencies {
+interface SyncDependencies {
   platform: PlatformServices;
   database: Database;
   api: ApiClient;

@@ -18,7 +18,7 @@ import type { Rejection } from './syncStatus';
 /** Below the server's limit of 500, so that a batch fits the timeout on a slow uplink. */
 const PUSH_BATCH_SIZE = 200;
 
-export interface PushResult {
+interface PushResult {
   rejections: Rejection[];
   /** Failures that held back some records only. The rest of the sync still runs. */
   errors: unknown[];

@@ -16,7 +16,7 @@ import { EXTERNAL_REQUEST_TIMEOUT_MS } from '../config/external-services.js';
 
 export const APPLE_ID_ORIGIN = 'https://appleid.apple.com';
 
-export interface AppleIdOptions {
+interface AppleIdOptions {
   baseUrl: string;
   /** The audience of tokens issued on iOS. */
   bundleId: string;

@@ -1,4 +1,4 @@
-export interface ErrorDescription {
+interface ErrorDescription {
   name: string;
   codes?: Record<string, unknown>;
   stackFrames?: string[];

@@ -28,7 +28,7 @@ export const APP_STORE_BASE_URLS = {
   [Environment.SANDBOX]: 'https://api.storekit-sandbox.apple.com',
 };
 
-export interface AppStoreOptions {
+interface AppStoreOptions {
   baseUrls: Record<SignedEnvironment, string>;
   bundleId: string;
   productId: string;

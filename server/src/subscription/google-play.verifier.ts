@@ -13,7 +13,7 @@ export const GOOGLE_PLAY_BASE_URL = 'https://androidpublisher.googleapis.com';
 export const GOOGLE_PLAY_SCOPE =
   'https://www.googleapis.com/auth/androidpublisher';
 
-export interface GooglePlayOptions {
+interface GooglePlayOptions {
   baseUrl: string;
   packageName: string;
   productId: string;
