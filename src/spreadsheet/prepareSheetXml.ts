@@ -10,8 +10,12 @@ import { assertCellWithinLimits, isCellWithinLimits } from './limits';
 import { SpreadsheetFileError } from './SpreadsheetFileError';
 
 // Any tag can have a namespace prefix.
-/** Captures the attributes and the content. An unclosed cell extends to the end. */
-const CELL = /<(?:\w+:)?c(\s[^<>]*?)?(?:\/>|>([^]*?)(?:<\/(?:\w+:)?c\s*>|$))/g;
+/**
+ * Captures the attributes, and the content up to `</c>`. The content is matched tag by
+ * tag, because for each `[^]*?` Hermes first scans to the end of the text.
+ */
+const CELL =
+  /<(?:\w+:)?c(\s[^<>]*?)?(?:\/>|>([^<]*(?:<(?!\/(?:\w+:)?c\s*>)[^<]*)*)(?:<[^>]*>)?)/g;
 const ADDRESS_ATTRIBUTE = /\sr=["'](\w+)["']/;
 /** A non-empty `<v>`, or an inline string. */
 const VALUE = /<(?:\w+:)?(?:v(?:\s[^>]*)?(?<!\/)>(?!<\/)|is[\s>])/;
