@@ -7,47 +7,37 @@ import { createThemedStyles } from '@/theme/useAppTheme';
 import { AppText } from './AppText';
 import { CHIP_HEIGHT } from './Chip';
 import type { SelectionProps } from './option';
-import { Touchable } from './Touchable';
+import { RadioRow } from './RadioRow';
 
 /** A few options in one pill that fills its row. It needs less width than chips. */
-export function SegmentedControl<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: SelectionProps<Value>): ReactElement {
+export function SegmentedControl<Value>(
+  props: SelectionProps<Value>,
+): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View style={styles.container}>
       <View style={styles.track} />
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.touchArea}
-          >
-            <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText
-                variant="captionStrong"
-                color={isSelected ? 'inverseOnSurface' : 'onSurface'}
-              >
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
+      <RadioRow
+        {...props}
+        optionStyle={styles.option}
+        renderOption={(label, isSelected) => (
+          <View style={[styles.segment, isSelected && styles.selected]}>
+            <AppText
+              variant="captionStrong"
+              color={isSelected ? 'inverseOnSurface' : 'onSurface'}
+            >
+              {label}
+            </AppText>
+          </View>
+        )}
+      />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
-    group: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+    container: { flexGrow: 1, justifyContent: 'center' },
     track: {
       position: 'absolute',
       left: 0,
@@ -58,7 +48,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderColor: colors.outline,
       backgroundColor: colors.surface,
     },
-    touchArea: { flexGrow: 1, justifyContent: 'center' },
+    option: { flexGrow: 1 },
     segment: {
       height: CHIP_HEIGHT,
       alignItems: 'center',
