@@ -64,7 +64,15 @@ test('logging a game', async ({ app, captureState }) => {
   await app.goBack();
   await captureState('game-editor-discard');
   await app.pressButton(t('common.discard.cancel'));
+  await app.fillField(t('statNames.pitching.r.name'), '5');
+  await app.getControl('radio', t('game.decisions.L')).click();
+  await app
+    .getText(t('game.hints.decisionContradictsResult'))
+    .scrollIntoViewIfNeeded();
+  await captureState('game-editor-hints');
+
   await app.fillField(t('statNames.pitching.r.name'), '3');
+  await app.getControl('radio', t('game.decisions.W')).click();
   await app.pressButton(t('common.save'));
   await captureState('game-detail', { isFullHeight: true });
 

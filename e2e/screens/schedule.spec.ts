@@ -9,7 +9,6 @@ import { LONG_NAMES } from '../support/longNames';
 test('planning a season', async ({ app, captureState }) => {
   const { t } = app;
   await app.launchWithRecords();
-  await captureState('home-no-schedule');
   await app.openTab('Schedule');
   await captureState('schedule-empty');
 
@@ -24,6 +23,10 @@ test('planning a season', async ({ app, captureState }) => {
   await app.fillField(t('practice.titleLabel'), 'Bullpen');
   await app.pressButton(t('common.save'));
   await captureState('schedule-saved');
+  await app.pressButton(t('schedule.options', { title: 'Bullpen' }));
+  await captureState('schedule-menu-planned');
+  await app.pressButton(t('schedule.cancel'));
+  await captureState('schedule-cancelled');
 
   await app.openTab('Home');
   await captureState('home-schedules-only');
@@ -86,6 +89,7 @@ test('logging a practice', async ({ app, language, captureState }) => {
   await app.openTab('Records');
   await app.pressButton(t('records.add'));
   await app.pressButton(t('practice.newTitle'));
+  await captureState('practice-editor-new');
   await app.fillField(t('practice.minutesLabel'), '601');
   await captureState('practice-editor-error', { isFullHeight: true });
 
@@ -98,6 +102,9 @@ test('logging a practice', async ({ app, language, captureState }) => {
   await app.fillField(t('practice.notes'), t('practice.notesPlaceholder'));
   await app.pressButton(t('common.save'));
   await captureState('practice-detail');
+  await app.pressButton(t('practice.delete'));
+  await captureState('practice-delete');
+  await app.pressButton(t('common.cancel'));
   await app.goBack();
   await captureState('records-practices');
 });
