@@ -32,6 +32,7 @@ export function ActionSheet({
             {index > 0 && <Divider />}
             <MenuRow
               {...action}
+              hasChevron={false}
               onPress={() => {
                 onDismiss();
                 action.onPress();

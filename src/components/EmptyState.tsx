@@ -3,12 +3,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useFontScale } from '@/theme/fontScaling';
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { FieldIllustration } from './illustrations/FieldIllustration';
+
+/** At the default text size. */
+const MAX_TEXT_WIDTH = 264;
 
 interface EmptyStateProps {
   /** Replaces the field illustration. */
@@ -30,6 +34,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   const isShortScreen = useIsShortScreen();
+  const maxTextWidth = MAX_TEXT_WIDTH * useFontScale();
   return (
     <View style={styles.container}>
       {icon ? (
@@ -43,7 +48,7 @@ export function EmptyState({
       ) : (
         <FieldIllustration width={isShortScreen ? 120 : 220} />
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, { maxWidth: maxTextWidth }]}>
         <AppText role="heading" variant="subtitle" align="center">
           {title}
         </AppText>
@@ -72,7 +77,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       backgroundColor: colors.primaryContainer,
     },
     errorCircle: { backgroundColor: colors.errorContainer },
-    text: { gap: spacing.sm, maxWidth: 264 },
+    text: { gap: spacing.sm },
     actions: { alignSelf: 'stretch', gap: spacing.sm },
   }),
 );

@@ -14,6 +14,8 @@ interface MenuRowProps {
   label: string;
   value?: string;
   isDestructive?: boolean;
+  /** False for a row that runs an action instead of opening a screen. */
+  hasChevron?: boolean;
   onPress(): void;
 }
 
@@ -22,6 +24,7 @@ export function MenuRow({
   label,
   value,
   isDestructive = false,
+  hasChevron = true,
   onPress,
 }: MenuRowProps): ReactElement {
   return (
@@ -43,7 +46,9 @@ export function MenuRow({
       >
         {value}
       </AppText>
-      <Icon icon={ChevronRight} color="onSurfaceVariant" size={18} />
+      {hasChevron && (
+        <Icon icon={ChevronRight} color="onSurfaceVariant" size={18} />
+      )}
     </Touchable>
   );
 }

@@ -14,11 +14,14 @@ import {
 } from 'react-native-safe-area-context';
 
 import { useEntranceAnimation } from '@/hooks/useEntranceAnimation';
-import { radius, SCREEN_MARGIN, spacing } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, radius, SCREEN_MARGIN, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
 import { AppText } from './AppText';
 import { RegisterSheetContext } from './SheetHost';
+
+/** The part of the backdrop below the status bar, where a press closes a tall sheet. */
+const MIN_BACKDROP_HEIGHT = MIN_TOUCH_SIZE + spacing.sm;
 
 interface SheetProps {
   title: string;
@@ -42,7 +45,8 @@ export function Sheet({
   const entranceStyle = useEntranceAnimation();
   // Not a percentage: on iOS, Paper applies `maxHeight` inside a view that is
   // sized by the content, which would clip every sheet.
-  const maxHeight = useSafeAreaFrame().height - insets.top - spacing.xxxl;
+  const maxHeight =
+    useSafeAreaFrame().height - insets.top - MIN_BACKDROP_HEIGHT;
   const registerSheet = useContext(RegisterSheetContext);
   const navigation = useContext(NavigationContext);
   useEffect(() => Keyboard.dismiss(), []);

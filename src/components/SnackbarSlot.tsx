@@ -8,6 +8,7 @@ import { useRouteSnackbar } from '@/hooks/useSnackbar';
 import {
   fontFamily,
   MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
   radius,
   SCREEN_MARGIN,
 } from '@/theme/tokens';
@@ -41,7 +42,8 @@ export function SnackbarSlot({
         action={
           message.action && {
             ...message.action,
-            labelStyle: styles.action,
+            contentStyle: styles.action,
+            labelStyle: styles.actionLabel,
             maxFontSizeMultiplier: MAX_FONT_SCALE,
           }
         }
@@ -59,5 +61,6 @@ export function SnackbarSlot({
 const styles = StyleSheet.create({
   wrapper: { position: 'relative' },
   snackbar: { marginHorizontal: SCREEN_MARGIN, borderRadius: radius.button },
-  action: { fontFamily: fontFamily.bold },
+  action: { minHeight: MIN_TOUCH_SIZE },
+  actionLabel: { fontFamily: fontFamily.bold },
 });

@@ -26,7 +26,7 @@ export function ThemeChoice(): ReactElement {
   const [selectedName, setTheme] = useSetting('theme');
   return (
     <View role="radiogroup" aria-label={t('more.theme')}>
-      <Columns>
+      <Columns gap={spacing.sm}>
         {THEME_NAMES.map(name => (
           <Touchable
             key={name}

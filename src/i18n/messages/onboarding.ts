@@ -6,7 +6,7 @@ export const onboarding = defineMessages({
     next: 'Continue',
     playerTitle: 'Your player card',
     playerHeading: "Who's stepping up?",
-    playerBody: 'You can add a number, photo and team later.',
+    playerBody: 'Add a number, photo and team later.',
     primaryPosition: 'Primary position',
     start: 'Play ball',
   },
@@ -17,6 +17,6 @@ export const onboarding = defineMessages({
     playerHeading: '어떤 선수인가요?',
     playerBody: '등번호, 사진, 팀은 나중에 추가할 수 있어요.',
     primaryPosition: '주 포지션',
-    start: '플레이 볼',
+    start: '플레이볼',
   },
 });

@@ -28,7 +28,7 @@ export const records = defineMessages({
     add: '기록 추가',
     newGame: '새 경기',
     emptyTitle: '아직 기록이 없어요',
-    emptyBody: '경기와 훈련을 기록하면 여기에 차곡차곡 쌓여요.',
+    emptyBody: '경기와 훈련을 기록하면\n여기에 차곡차곡 쌓여요.',
     noMatchTitle: '조건에 맞는 기록이 없어요',
     noMatchBody: '다른 종류나 시즌을 골라 보세요.',
     clearFilters: '전체 보기',

@@ -27,7 +27,7 @@ export const reminders = defineMessages({
     openSettings: 'Allow access in Settings',
     upcoming: 'Next reminders',
     noneUpcomingTitle: 'Nothing coming up',
-    noneUpcomingBody: 'Add a schedule and its reminders show up here.',
+    noneUpcomingBody: 'Add a schedule to get reminders.',
     followUpTitle: 'How did it go?',
     followUpBody: "{{title}} · Write your record while it's fresh.",
   },
@@ -40,7 +40,7 @@ export const reminders = defineMessages({
     },
     enable: '일정 알림 받기',
     enableDescription:
-      '경기나 훈련 전에 한 번, 시작 {{hours}}시간 뒤에 한 번 보내요.',
+      '경기나 훈련 전에 한 번,\n시작 {{hours}}시간 뒤에 한 번 보내요.',
     offTitle: '플레이볼을 놓치지 마세요',
     offBody: '시작 전에는 일정을, 끝난 뒤에는 기록할 때를 알려 드려요.',
     leadTime: '미리 알림',

@@ -8,7 +8,7 @@ export const search = defineMessages({
     close: 'Close search',
     noResultsTitle: 'No records found',
     noResultsBody: 'Check the spelling, or try a shorter word.',
-    filteredBody: 'It may be under another type or season.',
+    filteredBody: 'Try another type or season.',
     searchAll: 'Search all records',
   },
   ko: {

@@ -90,7 +90,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderColor: colors.outline,
       backgroundColor: colors.scoreboardBackground,
     },
-    row: { flexDirection: 'row', gap: spacing.sm },
+    row: { flexDirection: 'row', gap: spacing.md },
     column: { flex: 1, alignItems: 'center' },
     // Out of the flow, so that each team's name has half of the board.
     result: {

@@ -31,5 +31,5 @@ export function LastPracticeSection({
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
+  section: { gap: spacing.md },
 });

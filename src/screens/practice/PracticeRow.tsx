@@ -9,7 +9,7 @@ import { STACKED_BADGE_WIDTH } from '@/components/ResultBadge';
 import type { Practice } from '@/domain/practice';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { joinParts, preventLineBreaks } from '@/i18n/describeLines';
-import { spacing } from '@/theme/tokens';
+import { LIMITED_FONT_SCALE, spacing } from '@/theme/tokens';
 
 import { PracticeBadge } from './PracticeBadge';
 
@@ -38,6 +38,7 @@ export function PracticeRow({
         <AppText
           variant={isNarrowScreen ? 'micro' : 'caption'}
           color="onSurfaceVariant"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         >
           {t('practice.minutes', { minutes })}
         </AppText>

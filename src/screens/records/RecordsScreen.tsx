@@ -108,10 +108,12 @@ export function RecordsScreen(): ReactElement {
           )
         }
       />
-      <FloatingAddButton
-        label={t('records.add')}
-        onPress={() => setIsAddMenuOpen(true)}
-      />
+      {!isSearchOpen && (
+        <FloatingAddButton
+          label={t('records.add')}
+          onPress={() => setIsAddMenuOpen(true)}
+        />
+      )}
       {isAddMenuOpen && (
         <ActionSheet
           title={t('records.add')}

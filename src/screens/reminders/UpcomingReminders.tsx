@@ -34,7 +34,7 @@ function ReminderPreview({
       <AppText variant="bodyStrong" numberOfLines={2}>
         {title}
       </AppText>
-      <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+      <AppText variant="caption" color="onSurfaceVariant">
         {body}
       </AppText>
     </View>

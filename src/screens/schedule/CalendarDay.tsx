@@ -9,11 +9,12 @@ import { Touchable } from '@/components/Touchable';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinParts } from '@/i18n/describeLines';
 import type { ColorName } from '@/theme/palettes';
+import { LIMITED_FONT_SCALE } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
 import { DOT_SIZE, type DotType, ScheduleDot } from './ScheduleDot';
 
-const CIRCLE_SIZE = 34;
+const CIRCLE_SIZE = 30;
 
 /** By Day.js weekday index. */
 export const WEEKEND_COLORS: Record<number, ColorName> = {
@@ -84,6 +85,7 @@ export function CalendarDay({
       >
         <AppText
           variant="bodyStrong"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           color={getTextColor(date.dateString, marking)}
         >
           {date.day}
@@ -104,7 +106,9 @@ const useStyles = createThemedStyles(({ colors }) =>
       alignSelf: 'stretch',
       alignItems: 'center',
       gap: 1,
-      paddingVertical: 3,
+      // Keeps the dots nearer to their own day than to the day below.
+      paddingTop: 3,
+      paddingBottom: 7,
     },
     circle: {
       width: CIRCLE_SIZE,
