@@ -50,3 +50,9 @@ test('closing the search restores the list', async () => {
 
   expect(await screen.findByText('vs Cats')).toBeOnTheScreen();
 });
+
+test('the add button is hidden during a search', async () => {
+  await searchRecords('owls');
+
+  expect(screen.queryByRole('button', { name: 'Add record' })).toBeNull();
+});
