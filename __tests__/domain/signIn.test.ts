@@ -6,6 +6,8 @@ test.each([
   ['drops the spaces of a pasted code', '', ' 123 456\n', '123456'],
   ['keeps six digits of a longer paste', '', '123456, for 10 min', '123456'],
   ['starts again after a complete code', '123456', '1234569', '9'],
+  ['replaces a partial code by a pasted one', '48', '48482913', '482913'],
+  ['accepts an autofill that replaces the text', '48', '482913', '482913'],
   [
     'replaces a complete code by a pasted one',
     '123456',

@@ -11,14 +11,16 @@ export const emailSchema = z
 
 /**
  * Returns the digits of the code after its input changed from `previousCode` to
- * `text`. Digits entered after a complete code start a new one.
+ * `text`. Appended digits replace `previousCode` if either is a complete code.
  */
 export function applyCodeInput(previousCode: string, text: string): string {
   const digits = text.replace(/\D/g, '');
+  const appendedDigits = digits.startsWith(previousCode)
+    ? digits.slice(previousCode.length)
+    : '';
   const startsNewCode =
-    previousCode.length === SIGN_IN_CODE_LENGTH &&
-    digits.length > SIGN_IN_CODE_LENGTH &&
-    digits.startsWith(previousCode);
-  const code = startsNewCode ? digits.slice(SIGN_IN_CODE_LENGTH) : digits;
+    appendedDigits !== '' &&
+    Math.max(previousCode.length, appendedDigits.length) >= SIGN_IN_CODE_LENGTH;
+  const code = startsNewCode ? appendedDigits : digits;
   return code.slice(0, SIGN_IN_CODE_LENGTH);
 }
