@@ -64,6 +64,19 @@ test('nothing is erased when the server did not delete the account', async () =>
   expect(await database.read(listPlayers)).toHaveLength(1);
 });
 
+test('Back does not leave a deletion in progress', async () => {
+  const { api } = await openDeletion({ shouldErase: true });
+  jest.spyOn(api, 'deleteAccount').mockReturnValue(new Promise(() => {}));
+  await confirmDeletion();
+
+  await pressButton('Back');
+
+  expect(
+    await screen.findByText(/until the deletion is done/),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Type DELETE to confirm')).toBeVisible();
+});
+
 describe('after a lost response and a retry', () => {
   async function loseResponseAndRetry(options?) {
     const context = await openDeletion(options);

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,25 +40,27 @@ export function DeleteAccountScreen({
     onSuccess() {
       if (shouldEraseDevice) {
         erasure.mutate();
-      } else {
-        showSnackbar({ text: t('account.deletion.done') });
-        navigation.popToTop();
       }
     },
   });
   const isPending = deletion.isPending || erasure.isPending;
-
-  // Waits until the welcome screen has replaced the tabs below this screen.
-  const isErased = erasure.isSuccess && !hasPlayer;
-  const erasedText = t(
-    `account.deletion.${deletion.isSuccess ? 'doneErased' : 'erased'}`,
+  // Only this screen reports a failed deletion or erasure, and offers the retry.
+  usePreventRemove(isPending, () =>
+    showSnackbar({ text: t('account.deletion.working') }),
   );
+
+  // An erasure is complete once the welcome screen has replaced the tabs below.
+  const isComplete = shouldEraseDevice
+    ? erasure.isSuccess && !hasPlayer
+    : deletion.isSuccess;
+  const erasureResult = deletion.isSuccess ? 'doneErased' : 'erased';
+  const result = shouldEraseDevice ? erasureResult : 'done';
   useEffect(() => {
-    if (isErased) {
-      showSnackbar({ text: erasedText });
+    if (isComplete) {
+      showSnackbar({ text: t(`account.deletion.${result}`) });
       navigation.popToTop();
     }
-  }, [erasedText, isErased, navigation, showSnackbar]);
+  }, [isComplete, navigation, result, showSnackbar, t]);
 
   if (erasure.isError) {
     return (
