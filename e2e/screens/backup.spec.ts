@@ -9,6 +9,7 @@ import {
   readFixtureBackup,
 } from '../support/backupFiles';
 import { expect, test } from '../support/fixtures';
+import { slowLongTasks } from '../support/slowLongTasks';
 
 /** Returns the fixture backup without its photo and its settings, after `editData`. */
 async function editFixture(editData) {
@@ -46,6 +47,15 @@ test('backup', async ({ app, captureState }) => {
   await downloadBackup(app);
   await expect(app.getText(t('backup.upToDate'))).toBeVisible();
   await captureState('backup-done');
+});
+
+test('a backup summary that cannot be read', async ({ app, captureState }) => {
+  await app.launchWithRecords();
+  await app.openTab('More');
+  await setDatabaseFailing(app, true);
+  await app.pressRow(app.t('backup.title'));
+  await expect(app.getText(app.t('common.loadFailedTitle'))).toBeVisible();
+  await captureState('backup-load-error');
 });
 
 test('a share sheet with no outcome', async ({ app, page, captureState }) => {
@@ -136,16 +146,7 @@ test('progress on a long career', async ({ app, page, captureState }) => {
   await expect(app.getText(t('restore.question'))).toBeVisible();
   await captureState('restore-choice-long', { isFullHeight: true });
 
-  // The restore continues on a timer, so delaying timers holds it in progress.
-  await page.evaluate(() => {
-    const setOriginalTimeout = window.setTimeout;
-    window.setTimeout = (callback, delayMs, ...parameters) =>
-      setOriginalTimeout(
-        callback,
-        delayMs === 0 ? 500 : delayMs,
-        ...parameters,
-      );
-  });
+  await slowLongTasks(page);
   await app.pressButton(t('restore.merge'));
   await expect(
     app.getControl('progressbar', t('restore.working')),

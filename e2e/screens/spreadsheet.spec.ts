@@ -9,6 +9,7 @@ import {
 } from '../../dev/fakes/recordFactories';
 import { openDataScreen } from '../support/backupFiles';
 import { expect, test } from '../support/fixtures';
+import { slowLongTasks } from '../support/slowLongTasks';
 
 async function chooseFile(app, name, content) {
   const chooser = app.page.waitForEvent('filechooser');
@@ -138,4 +139,26 @@ test('a pitching sheet for stored games', async ({ app, captureState }) => {
     app.getControl('dialog', t('spreadsheet.undoTitle')),
   ).toBeVisible();
   await captureState('spreadsheet-lines-undo');
+});
+
+test('progress on a long file', async ({ app, page, captureState }) => {
+  const { t } = app;
+  const rows = Array.from(
+    { length: 3000 },
+    (_, index) => `2026-04-05,Team ${index},4,2`,
+  );
+  await app.launchWithRecords();
+  await openDataScreen(app, 'spreadsheet');
+  await slowLongTasks(page);
+  await chooseFile(app, 'career.csv', ['Date,Opp,AB,H', ...rows]);
+  await expect(
+    app.getControl('progressbar', t('importReview.checking')),
+  ).toBeVisible();
+  await captureState('spreadsheet-checking');
+
+  await app.pressButton(t('importReview.add', { count: rows.length }));
+  await expect(
+    app.getControl('progressbar', t('spreadsheet.importing')),
+  ).toBeVisible();
+  await captureState('spreadsheet-progress');
 });

@@ -112,6 +112,17 @@ test('sync with a failing database', async ({ app, page, captureState }) => {
   await captureState('sync-device-error');
 });
 
+test('a status that cannot be read', async ({ app, page, captureState }) => {
+  await launchSynced(app);
+  // The commit starts a new read of the status, which then fails.
+  await page.evaluate(async () => {
+    await window.previewControls.seedRecords({});
+    window.previewControls.setDatabaseFailing(true);
+  });
+  await expect(app.getText(app.t('common.loadFailedTitle'))).toBeVisible();
+  await captureState('sync-load-error');
+});
+
 test('records that do not sync', async ({ app, page, captureState }) => {
   await launchSynced(app);
   const batting = buildBattingLine({ h: 1 });
