@@ -53,7 +53,9 @@ test.each([
 test('does not offer a purchase without a price', async () => {
   await openSubscription('none', { purchaseOutcome: 'unreachable' });
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/for the price/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /price couldn't be loaded/,
+  );
   expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
 });
 
@@ -128,4 +130,12 @@ test('returns to the plan after signing in from it', async () => {
   expect(
     await screen.findByRole('button', { name: 'Subscribe' }),
   ).toBeVisible();
+});
+
+test('More shows no subscription status while signed out', async () => {
+  await renderApp();
+
+  await openTab('More');
+
+  expect(screen.getByRole('button', { name: 'Subscription' })).toBeVisible();
 });

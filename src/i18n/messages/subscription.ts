@@ -41,7 +41,7 @@ export const subscription = defineMessages({
       year: 'every {{length}} years',
     },
     priceAfterSignIn: 'Sign in to see the price.',
-    priceFailed: "The store couldn't be reached for the price.",
+    priceFailed: "The price couldn't be loaded.",
     renewalSummary: '{{price}} {{period}}, auto-renews until you cancel',
     renewalTerms: {
       apple:
@@ -113,7 +113,7 @@ export const subscription = defineMessages({
     renewalSummary: '{{price}} {{period}}, 해지할 때까지 자동 갱신',
     renewalTerms: {
       apple:
-        'Apple 계정으로 결제돼요. 이용 기간이 끝나기 24시간 전까지 App Store에서 해지하지 않으면 자동으로 갱신돼요.',
+        'Apple 계정으로 결제돼요. 이용 기간이 끝나기 24시간 전까지 App\u00a0Store에서 해지하지 않으면 자동으로 갱신돼요.',
       google:
         'Google Play 계정으로 결제돼요. Google Play에서 해지할 때까지 자동으로 갱신돼요.',
     },

@@ -9,12 +9,13 @@ import { useAccount } from '@/hooks/useAccount';
 export function SubscriptionRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const status = useAccount()?.subscriptionStatus ?? 'none';
+  // Unknown while signed out: the store may still be billing.
+  const status = useAccount()?.subscriptionStatus;
   return (
     <MenuRow
       icon={Cloud}
       label={t('subscription.title')}
-      value={t(`subscription.statuses.${status}`)}
+      value={status && t(`subscription.statuses.${status}`)}
       onPress={() => navigation.navigate('Subscription')}
     />
   );
