@@ -144,7 +144,7 @@ test('a pitching sheet for stored games', async ({ app, captureState }) => {
 test('progress on a long file', async ({ app, page, captureState }) => {
   const { t } = app;
   const rows = Array.from(
-    { length: 3000 },
+    { length: 5000 },
     (_, index) => `2026-04-05,Team ${index},4,2`,
   );
   await app.launchWithRecords();

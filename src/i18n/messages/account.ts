@@ -16,7 +16,7 @@ export const account = defineMessages({
     sendCode: 'Send code',
     signedIn: 'Signed in',
     signedInStatus: 'Signed in',
-    syncOffTitle: 'Cloud sync is off',
+    syncOffTitle: 'Cloud Sync is off',
     syncOffBody:
       'Subscribe to keep your records in the cloud and on your other phones.',
     code: {
@@ -49,9 +49,9 @@ export const account = defineMessages({
         "They're safe in the cloud. Check your connection and try again.",
       questionTitle: 'One more step',
       questionBody: 'This phone has synced before, so choose how to start.',
-      emptyTitle: 'No records in the cloud yet',
+      emptyTitle: 'Nothing in the cloud yet',
       emptyBody: 'Create your player card, and everything you add will sync.',
-      inactiveTitle: 'Cloud sync is off',
+      inactiveTitle: 'Cloud Sync is off',
       inactiveBody:
         'Records come back from the cloud with an active subscription. You can also start fresh.',
       createPlayer: 'Create a player card',
@@ -127,7 +127,7 @@ export const account = defineMessages({
       heading: '메일함을 확인해 주세요',
       body: '이 주소로 코드를 보냈어요.',
       label: '인증 코드',
-      hint: '코드는 10분 동안 쓸 수 있어요. 메일이 없으면 스팸함도 확인해 주세요.',
+      hint: '10분 동안 쓸 수 있어요. 스팸함도 확인해 보세요.',
       incomplete: '메일에 적힌 숫자 6자리를 입력해 주세요.',
       resend: '새 코드 받기',
       resendIn: '{{count}}초 뒤에 새 코드 받기',
@@ -168,7 +168,7 @@ export const account = defineMessages({
       localKept: '이 휴대폰의 기록은 그대로 남아요.',
       localErased: '이 휴대폰의 기록도 함께 지워져요.',
       billing: '구독은 스토어에서 해지할 때까지 계속 결제돼요.',
-      erase: '이 기기도 지우기',
+      erase: '이 휴대폰의 기록도 지우기',
       eraseDescription:
         '이 휴대폰의 기록, 사진, 자동 백업, 설정을 모두 지워요.',
       word: '삭제',

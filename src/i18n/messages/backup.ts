@@ -33,11 +33,17 @@ export const backup = defineMessages({
       'Your records and photos are too large for one backup file. Nothing was changed.',
     contents: {
       game: 'Games',
+      game_one: 'Game',
       practice: 'Practices',
+      practice_one: 'Practice',
       schedule: 'Schedules',
+      schedule_one: 'Schedule',
       player: 'Player cards',
+      player_one: 'Player card',
       team: 'Teams',
+      team_one: 'Team',
       photo: 'Photos',
+      photo_one: 'Photo',
     },
     reminder: {
       text: "{{records, number}} records aren't backed up yet",

@@ -15,7 +15,7 @@ export const more = defineMessages({
     languageNote: 'Dates and numbers follow the language you choose.',
     themeNotes: {
       classic: 'A paper diary, with tape and handwritten notes.',
-      stadium: 'A night game, with the scoreboard lit up.',
+      stadium: 'A night game under the lights.',
     },
   },
   ko: {

@@ -27,7 +27,7 @@ export const spreadsheet = defineMessages({
     undoGamesBody:
       "The games it added are deleted, with any changes you've made to them.",
     undoLinesBody:
-      'Games you already had lose only the batting or pitching it added.',
+      'Your earlier games lose only the batting or pitching it added.',
     undoAction: 'Delete these games',
     undone: 'Import undone',
     exportTitle: 'Export',

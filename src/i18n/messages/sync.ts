@@ -34,7 +34,7 @@ export const sync = defineMessages({
         body: 'Sync needs an active subscription. Nothing is deleted, here or in the cloud.',
       },
       question: {
-        title: 'Choose how to start syncing',
+        title: 'Choose how to sync',
         body: 'Nothing is sent or replaced until you choose what to do with the records on this phone.',
       },
       downloading: {
@@ -50,7 +50,7 @@ export const sync = defineMessages({
         body: "Your records are safe. Sync picks up when you're connected again.",
       },
       timeout: {
-        title: 'The connection is too slow',
+        title: 'The connection is slow',
         body: "Your records are safe. We'll keep trying.",
       },
       server: {
@@ -62,8 +62,8 @@ export const sync = defineMessages({
         body: 'New records stay on this phone. Keep a backup, and tell us through Feedback.',
       },
       device: {
-        title: "Couldn't save on this phone",
-        body: 'Free up some storage, then try again.',
+        title: "This phone couldn't save",
+        body: 'Free up space, then try again.',
       },
       hasProblems: {
         title: "Some records didn't sync",

@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     paddingRight: spacing.xs,
   },
-  text: { flex: 1 },
+  text: { flex: 1, marginRight: spacing.sm, marginVertical: spacing.xs },
 });

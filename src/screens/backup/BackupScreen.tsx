@@ -107,7 +107,10 @@ export function BackupScreen(): ReactElement {
   const { t } = useTranslation();
   const summaryQuery = useBackupSummary();
   return (
-    <StackScreen title={t('backup.title')} footer={<BackupControls />}>
+    <StackScreen
+      title={t('backup.title')}
+      footer={!summaryQuery.isError && <BackupControls />}
+    >
       <QueryContent query={summaryQuery}>
         {({ counts, changedCount }) => (
           <>

@@ -23,7 +23,7 @@ export function ContentGrid({
   return (
     <CountGrid
       cells={CONTENT_NAMES.map(name => ({
-        label: t(`backup.contents.${name}`),
+        label: t(`backup.contents.${name}`, { count: counts[name] }),
         count: counts[name],
       }))}
     />

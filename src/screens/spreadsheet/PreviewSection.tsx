@@ -39,7 +39,7 @@ function PreviewGameRow({ game }: { game: GameFields }): ReactElement {
         <AppText variant="micro" color="onSurfaceVariant">
           {formatDate(game.date, 'full')}
         </AppText>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
           {t('game.versus', { opponent: game.opponent })}
         </AppText>
         {lines !== '' && (

@@ -2,6 +2,8 @@ import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { ProgressMeter } from '@/components/ProgressMeter';
 import { ProgressStep } from '@/components/ProgressStep';
 import { QueryContent } from '@/components/QueryContent';
@@ -29,7 +31,10 @@ function PreviewContent({ review }: { review: ImportReview }): ReactElement {
   const { previewQuery, progress } = review;
   if (previewQuery.isPending) {
     return (
-      <ProgressMeter label={t('importReview.checking')} progress={progress} />
+      <Card>
+        <AppText variant="bodyStrong">{t('importReview.checking')}</AppText>
+        <ProgressMeter label={t('importReview.checking')} progress={progress} />
+      </Card>
     );
   }
   return (

@@ -3,10 +3,12 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { DashedDivider } from '@/components/Divider';
 import { IconRow } from '@/components/IconRow';
+import { spacing } from '@/theme/tokens';
 
 import { PlanPrice } from './PlanPrice';
 
@@ -19,7 +21,7 @@ const BENEFITS = [
 export function PlanCard(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card isTaped>
+    <Card isTaped style={styles.card}>
       <PlanPrice />
       <DashedDivider />
       {BENEFITS.map(({ name, icon }) => (
@@ -33,3 +35,7 @@ export function PlanCard(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { marginTop: spacing.sm },
+});

@@ -25,7 +25,10 @@ export function SyncStatusScreen(): ReactElement {
   const summaryQuery = useStoredSyncSummary();
   const { download, lastPulledAt, rejections, missingPhotoCount } = status;
   return (
-    <StackScreen title={t('sync.title')} footer={<SyncAction />}>
+    <StackScreen
+      title={t('sync.title')}
+      footer={!summaryQuery.isError && <SyncAction />}
+    >
       <QueryContent query={summaryQuery}>
         {summary => (
           <>
