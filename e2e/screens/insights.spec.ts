@@ -1,5 +1,7 @@
 import dayjs from 'dayjs';
 
+import { SPLIT_PAGE_SIZE } from '@/storage/splitQueries';
+
 import {
   buildBattingLine,
   buildGame,
@@ -96,6 +98,28 @@ test('insights of 1,000 games against long names', async ({
   await captureInsightScreens(app, captureState, 'large');
   await app.getControl('radio', app.t('stats.career')).click();
   await captureState('insights-career-large');
+});
+
+test('splits of more opponents than one page holds', async ({
+  app,
+  captureState,
+}) => {
+  const { t } = app;
+  await app.launchWithRecords({
+    game: Array.from({ length: SPLIT_PAGE_SIZE + 1 }, (_, index) =>
+      buildGame({
+        opponent: `Owls ${index + 1}`,
+        batting: buildBattingLine({ pa: 4, ab: 4, h: index % 4 }),
+      }),
+    ),
+  });
+  await app.openTab('Stats');
+  await app.pressRow(t('insights.splits.title'));
+  await app.getControl('radio', t('insights.splits.kinds.opponent')).click();
+  await app
+    .getControl('button', t('insights.splits.showMore'))
+    .scrollIntoViewIfNeeded();
+  await captureState('insights-opponent-show-more');
 });
 
 test('insights of one game', async ({ app, captureState }) => {

@@ -140,6 +140,23 @@ test('a card and a team that cannot be loaded', async ({
   await captureState('cards-load-error');
 });
 
+test('a team list that cannot be loaded', async ({
+  app,
+  page,
+  captureState,
+}) => {
+  const { t } = app;
+  await app.launchWithRecords();
+  await openMoreRow(app, t('team.listTitle'));
+  // The list is cached, so only the reload that follows a commit can fail.
+  await page.evaluate(async team => {
+    await window.previewControls.seedRecords({ team: [team] });
+    window.previewControls.setDatabaseFailing(true);
+  }, buildTeam());
+  await expect(app.getText(t('common.loadFailedTitle'))).toBeVisible();
+  await captureState('teams-list-error');
+});
+
 test('the team picker', async ({ app, captureState }) => {
   const { t } = app;
   await app.launchWithRecords();

@@ -34,7 +34,7 @@ const BATTING_TERMS: Record<
   },
 };
 
-function writeSum(
+function formatSum(
   terms: Term[],
   getText: (name: RateCountName) => string | number,
 ): string {
@@ -55,10 +55,10 @@ export function getBattingFormula(
   function getLabel(name: RateCountName | 'obp' | 'slg'): string {
     return t(`statNames.batting.${name}.label`);
   }
-  function writeExpression(terms: Term[]): Expression {
+  function buildExpression(terms: Term[]): Expression {
     return {
-      withNames: writeSum(terms, getLabel),
-      withValues: writeSum(terms, name => line[name]),
+      withNames: formatSum(terms, getLabel),
+      withValues: formatSum(terms, name => line[name]),
     };
   }
 
@@ -76,8 +76,8 @@ export function getBattingFormula(
   }
   const { numerator, denominator } = BATTING_TERMS[rateName];
   return {
-    numerator: writeExpression(numerator),
-    denominator: writeExpression(denominator),
+    numerator: buildExpression(numerator),
+    denominator: buildExpression(denominator),
   };
 }
 
@@ -88,16 +88,16 @@ export function getPitchingFormula(
   line: PitchingCounts,
   t: TFunction,
 ): Formula {
-  function writeProduct(terms: (string | number)[]): string {
+  function formatProduct(terms: (string | number)[]): string {
     const sum = terms.length > 1 ? `(${terms.join(' + ')})` : terms[0];
     return `${sum} × ${innings * OUTS_PER_INNING}`;
   }
   return {
     numerator: {
-      withNames: writeProduct(
+      withNames: formatProduct(
         countNames.map(name => t(`statNames.pitching.${name}.label`)),
       ),
-      withValues: writeProduct(countNames.map(name => line[name])),
+      withValues: formatProduct(countNames.map(name => line[name])),
     },
     denominator: {
       withNames: t('statHelp.outs'),

@@ -10,7 +10,7 @@ import { AppText } from '../AppText';
 import { MemoText, StickyNote } from '../StickyNote';
 import { getTileVariant } from './statLayout';
 
-/** The value's room in a half-width tile on a 390 pt phone, assumed until it is measured. */
+/** The value row's width in a half-width tile on a 390 pt phone, assumed until it is measured. */
 const INITIAL_WIDTH = 141;
 
 interface StatTileProps {
