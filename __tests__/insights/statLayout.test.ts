@@ -19,13 +19,19 @@ describe('a headline', () => {
     expect(getHeadlineLayout(rates, width)).toEqual(expected);
   });
 
-  test('gives one long value more room before it shrinks the digits', () => {
+  test('widens the cell of one long value before it shrinks the digits', () => {
     const stats = buildStats(['1.000', '6', '2', '148.50']);
 
     expect(getHeadlineLayout(stats, 262)).toEqual({
       valueVariant: 'numberLarge',
       columnCount: null,
     });
+  });
+
+  test('wraps when its touch targets would leave no gap between values', () => {
+    const stats = buildStats(['3.0', '3.00', '2.33', '0.000', '0.000']);
+
+    expect(getHeadlineLayout(stats, 262, 44).columnCount).toBe(3);
   });
 
   test('wraps when its labels do not fit', () => {

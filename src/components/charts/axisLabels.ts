@@ -1,4 +1,4 @@
-/** Room for a year or a short month name, in points. */
+/** The width of a year or a short month name, in points. */
 const LABEL_WIDTH = 28;
 const MIN_LABEL_DISTANCE = 32;
 

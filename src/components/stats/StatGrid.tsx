@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { useFontScale } from '@/theme/fontScaling';
-import { spacing } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
@@ -79,11 +79,17 @@ export function StatGrid({
   const [explainedName, setExplainedName] = useState<string>();
   const explainedStat = stats.find(stat => stat.name === explainedName);
   const isHeadline = variant === 'headline';
-  const getLayout = isHeadline ? getHeadlineLayout : getWrappedLayout;
-  const { valueVariant, columnCount } = getLayout(
-    stats,
-    width / useFontScale(),
-  );
+  const fontScale = useFontScale();
+  const targetWidth = isExplainable ? MIN_TOUCH_SIZE : 0;
+  const { valueVariant, columnCount } = isHeadline
+    ? getHeadlineLayout(stats, width / fontScale, targetWidth / fontScale)
+    : getWrappedLayout(stats, width / fontScale);
+
+  // The last cell can be wider than its column when its row is not full.
+  const overflowIndex =
+    columnCount !== null && stats.length % columnCount > 0
+      ? stats.length - 1
+      : null;
 
   function getCellStyle(index: number): ViewStyle {
     if (columnCount === null) {
@@ -91,9 +97,9 @@ export function StatGrid({
     }
     // Rounded down, so that a full row never exceeds 100%.
     const columnWidth = `${Math.floor(1000 / columnCount) / 10}%` as const;
-    const canOverflow =
-      index === stats.length - 1 && stats.length % columnCount > 0;
-    return canOverflow ? { minWidth: columnWidth } : { width: columnWidth };
+    return index === overflowIndex
+      ? { minWidth: columnWidth }
+      : { width: columnWidth };
   }
 
   return (
@@ -111,6 +117,7 @@ export function StatGrid({
             variant={valueVariant}
             color={isHeadline ? 'statValue' : 'onSurface'}
             numberOfLines={1}
+            style={index === overflowIndex && styles.overflowingValue}
           >
             {stat.value}
           </AppText>
@@ -135,4 +142,5 @@ const styles = StyleSheet.create({
   },
   cell: { alignItems: 'center' },
   flexibleCell: { flexGrow: 1 },
+  overflowingValue: { paddingHorizontal: spacing.xs },
 });

@@ -79,17 +79,25 @@ export function getWrappedLayout(stats: Stat[], width: number): StatGridLayout {
   };
 }
 
-/** Uses one row with the largest digits that fit, and wraps if none do. */
+/**
+ * Uses one row with the largest digits that fit, and wraps if none do.
+ * `targetWidth` is the minimum width of a cell that is a touch target.
+ */
 export function getHeadlineLayout(
   stats: Stat[],
   width: number,
+  targetWidth = 0,
 ): StatGridLayout {
   for (const valueVariant of ['numberLarge', 'number'] as const) {
     const cellWidths = estimateCellWidths(stats, valueVariant);
     if (Math.max(...cellWidths) * stats.length <= width) {
       return { valueVariant, columnCount: stats.length };
     }
-    if (cellWidths.reduce((sum, cellWidth) => sum + cellWidth) <= width) {
+    const rowWidth = cellWidths.reduce(
+      (sum, cellWidth) => sum + Math.max(cellWidth, targetWidth + MIN_GAP),
+      0,
+    );
+    if (rowWidth <= width) {
       return { valueVariant, columnCount: null };
     }
   }

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: 6,
+    columnGap: spacing.xs,
   },
   label: { flexGrow: 1 },
   caption: { flexShrink: 1 },
