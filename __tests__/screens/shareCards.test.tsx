@@ -12,6 +12,7 @@ import {
 } from '../support/renderApp';
 import {
   buildGame,
+  buildPitchingLine,
   buildPlayer,
   buildTeam,
   createTestContext,
@@ -69,6 +70,20 @@ test('the switch adds the memo to the card', async () => {
   fireEvent(screen.getByLabelText('Include my memo'), 'valueChange', true);
 
   expect(screen.getByText(MEMO)).toBeOnTheScreen();
+});
+
+test("a game card's pitching stats offer no explanation", async () => {
+  await renderApp({
+    game: [buildGame({ opponent: 'Owls', pitching: buildPitchingLine() })],
+  });
+  await pressButton(/vs Owls/);
+
+  await pressButton('Share game');
+  await screen.findByRole('button', { name: 'Share image' });
+
+  expect(screen.getByLabelText(/^Innings pitched/)).not.toHaveProp(
+    'accessibilityActions',
+  );
 });
 
 test("the card's text ignores the system text size", async () => {

@@ -5,12 +5,12 @@ import { MemoText, StickyNote } from '@/components/StickyNote';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useGameCardContent } from '@/hooks/useShareCards';
 import type { ScreenProps } from '@/navigation/routes';
-import { GamePitchingCard } from '@/screens/game/GameLineCards';
 import { Scoreboard } from '@/screens/game/Scoreboard';
 
 import { BattingHighlights } from './BattingHighlights';
 import { CardBanner } from './CardBanner';
 import { CardCanvas } from './CardCanvas';
+import { PitchingTable } from './PitchingTable';
 import { SharePreview } from './SharePreview';
 
 /** Bounds the height of the image. The preview shows where a longer memo is cut. */
@@ -53,9 +53,14 @@ export function ShareGameScreen({
           <Scoreboard game={game} teamName={team?.name} />
           {game.batting && <BattingHighlights line={game.batting} />}
           {game.pitching && (
-            <GamePitchingCard
+            <PitchingTable
               line={game.pitching}
               inningsPerGame={team?.inningsPerGame}
+              caption={
+                game.pitching.decision === 'none'
+                  ? undefined
+                  : t(`game.decisions.${game.pitching.decision}`)
+              }
             />
           )}
           {isMemoIncluded && game.memo !== null && (

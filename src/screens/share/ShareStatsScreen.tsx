@@ -8,10 +8,6 @@ import {
   BattingCountGrid,
   BattingRates,
 } from '@/components/stats/BattingStats';
-import {
-  PitchingCountGrid,
-  PitchingRates,
-} from '@/components/stats/PitchingStats';
 import type { Totals } from '@/domain/totals';
 import { useStatsCardContent } from '@/hooks/useShareCards';
 import { describeHits, joinParts } from '@/i18n/describeLines';
@@ -20,6 +16,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { CardBanner } from './CardBanner';
 import { CardCanvas } from './CardCanvas';
+import { PitchingTable } from './PitchingTable';
 import { SharePreview } from './SharePreview';
 
 /** Omits pitching for a player who did not pitch, and batting for one who only pitched. */
@@ -42,12 +39,7 @@ function TotalsTables({ totals }: { totals: Totals }): ReactElement {
         </Card>
       )}
       {hasPitching && (
-        <Card isTaped>
-          <SectionHeader title={t('game.pitching')} />
-          <PitchingRates line={pitching} inningsPerGame={inningsPerGame} />
-          <DashedDivider />
-          <PitchingCountGrid counts={pitching} />
-        </Card>
+        <PitchingTable line={pitching} inningsPerGame={inningsPerGame} />
       )}
     </>
   );
