@@ -61,6 +61,7 @@ function TeamForm({
             <TextField
               {...field}
               label={t('team.shortName')}
+              placeholder={t('common.optional')}
               autoCapitalize="characters"
               autoCorrect={false}
             />
@@ -76,6 +77,7 @@ function TeamForm({
             <TextField
               {...field}
               label={t('team.league')}
+              placeholder={t('common.optional')}
               autoCapitalize="words"
             />
           )}

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { BadgeRow } from '@/components/BadgeRow';
 import { Button } from '@/components/Button';
@@ -15,6 +16,7 @@ import type { Team } from '@/domain/team';
 import { useTeamsQuery } from '@/hooks/useTeams';
 import { joinParts } from '@/i18n/describeLines';
 import type { ScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme/tokens';
 
 import { TeamBadge } from './TeamBadge';
 
@@ -55,8 +57,12 @@ function TeamSections({ teams }: { teams: Team[] }): ReactElement {
   return (
     <>
       <TeamRows teams={teams.filter(team => !team.archived)} />
-      {archivedTeams.length > 0 && <SectionHeader title={t('team.archived')} />}
-      <TeamRows teams={archivedTeams} />
+      {archivedTeams.length > 0 && (
+        <View style={styles.section}>
+          <SectionHeader title={t('team.archived')} />
+          <TeamRows teams={archivedTeams} />
+        </View>
+      )}
     </>
   );
 }
@@ -83,3 +89,7 @@ export function TeamListScreen({
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+});
