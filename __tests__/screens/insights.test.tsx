@@ -182,6 +182,16 @@ describe('Stats', () => {
     expect(await screen.findByLabelText('Pitch count: —')).toBeOnTheScreen();
   });
 
+  test('clears filters that match no game', async () => {
+    await openStats(THREE_GAMES);
+    await pressButton('Game type: All games');
+    await pressControl('radio', 'Tournament');
+
+    await pressButton('Show everything');
+
+    expect(await screen.findByLabelText('Games: 3')).toBeOnTheScreen();
+  });
+
   test('passes its filters on to the splits', async () => {
     await openStats(THREE_GAMES);
     await pressButton('Game type: All games');

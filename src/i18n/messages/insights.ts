@@ -50,7 +50,7 @@ export const insights = defineMessages({
         rbi: 'Most RBI',
         r: 'Most runs',
         sb: 'Most steals',
-        pitchingSo: 'Most strikeouts pitched',
+        pitchingSo: 'Most batters struck out',
         outs: 'Most innings pitched',
       },
       emptyTitle: 'Your best is still ahead',
@@ -61,7 +61,7 @@ export const insights = defineMessages({
       hits: 'First hit',
       homeRuns: 'First home run',
       wins: 'First pitching win',
-      strikeouts: 'First strikeout pitched',
+      strikeouts: 'First batter struck out',
     },
     milestones: {
       games: '{{threshold, number}}th game',
@@ -84,7 +84,8 @@ export const insights = defineMessages({
       weeklySummary:
         'Weekly chart: you practiced in {{activeCount}} of {{weekCount}} weeks, for up to {{maximum}} a week.',
       emptyTitle: 'No practices in this period',
-      emptyBody: 'Log a practice and your hours add up here.',
+      emptyBody:
+        'Log a practice to see your hours, swings and pitches add up here.',
     },
   },
   ko: {
@@ -168,7 +169,8 @@ export const insights = defineMessages({
       weeklySummary:
         '주별 그래프: {{weekCount}}주 중 {{activeCount}}주 훈련했고, 가장 많이 한 주는 {{maximum}}이에요.',
       emptyTitle: '이 기간에는 훈련이 없어요',
-      emptyBody: '훈련을 기록하면 쌓인 시간을 여기에서 볼 수 있어요.',
+      emptyBody:
+        '훈련을 기록하면 쌓인 시간과 스윙 수, 투구 수를 여기에서 볼 수 있어요.',
     },
   },
 });

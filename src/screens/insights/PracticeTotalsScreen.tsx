@@ -60,9 +60,12 @@ export function PracticeTotalsScreen({
 }: ScreenProps<'PracticeTotals'>): ReactElement {
   const { t } = useTranslation();
   const playerId = useSelectedPlayer().id;
-  const seasons = useActivitySeasons(playerId);
+  const loadedSeasons = useActivitySeasons(playerId);
   const [period, setPeriod] = useState<Period>(route.params.season ?? 'career');
   const season = period === 'career' ? undefined : period;
+  // The selected season keeps its chip while the list is loading or has failed.
+  const seasons =
+    loadedSeasons.length === 0 && season ? [season] : loadedSeasons;
   const totalsQuery = usePracticeTotals({ playerId, season });
 
   return (

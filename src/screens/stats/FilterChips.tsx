@@ -30,15 +30,17 @@ export function FilterChips({
           onChange={setTeamId}
         />
       )}
-      <SelectChip
-        label={t('game.gameType')}
-        options={[
-          { value: undefined, label: t('stats.allGameTypes') },
-          ...createOptions(GAME_TYPES, type => t(`game.gameTypes.${type}`)),
-        ]}
-        value={filter.gameType}
-        onChange={setGameType}
-      />
+      <View style={styles.gameType}>
+        <SelectChip
+          label={t('game.gameType')}
+          options={[
+            { value: undefined, label: t('stats.allGameTypes') },
+            ...createOptions(GAME_TYPES, type => t(`game.gameTypes.${type}`)),
+          ]}
+          value={filter.gameType}
+          onChange={setGameType}
+        />
+      </View>
     </View>
   );
 }
@@ -46,8 +48,9 @@ export function FilterChips({
 const styles = StyleSheet.create({
   chips: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     columnGap: spacing.sm,
     marginBottom: -spacing.sm,
   },
+  // Only the team's name is truncated.
+  gameType: { flexShrink: 0 },
 });

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { PlayerSwitcher } from '@/components/player/PlayerSwitcher';
 import { QueryContent } from '@/components/QueryContent';
@@ -33,7 +34,7 @@ export function FilteredStats({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const filterState = useStatsFilter(playerId, seasons);
-  const { filter, period, setPeriod } = filterState;
+  const { filter, period, setPeriod, clearFilters } = filterState;
   const statsQuery = useStats(filter);
   const hasGames = Boolean(statsQuery.data?.totals.gameCount);
 
@@ -62,7 +63,13 @@ export function FilteredStats({
               {hasGames ? (
                 <TotalsCards overview={overview} onSelectSeason={setPeriod} />
               ) : (
-                <NoMatchingGames />
+                <NoMatchingGames>
+                  <Button
+                    variant="secondary"
+                    label={t('records.clearFilters')}
+                    onPress={clearFilters}
+                  />
+                </NoMatchingGames>
               )}
               <InsightRows filter={filter} hasGames={hasGames} />
               {hasGames && period === 'career' && (

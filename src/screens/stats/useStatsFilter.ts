@@ -15,6 +15,8 @@ export interface StatsFilterState {
   setPeriod(period: Period): void;
   setTeamId(teamId: string | undefined): void;
   setGameType(gameType: GameType | undefined): void;
+  /** Resets the team and the game type, and keeps the period. */
+  clearFilters(): void;
 }
 
 export function useStatsFilter(
@@ -38,5 +40,9 @@ export function useStatsFilter(
     setPeriod,
     setTeamId,
     setGameType,
+    clearFilters() {
+      setTeamId(undefined);
+      setGameType(undefined);
+    },
   };
 }
