@@ -170,7 +170,7 @@ export const insights = defineMessages({
         '주별 그래프: {{weekCount}}주 중 {{activeCount}}주 훈련했고, 가장 많이 한 주는 {{maximum}}이에요.',
       emptyTitle: '이 기간에는 훈련이 없어요',
       emptyBody:
-        '훈련을 기록하면 쌓인 시간과 스윙 수, 투구 수를 여기에서 볼 수 있어요.',
+        '훈련을 기록하면 쌓인 시간과 훈련량을 여기에서 한눈에 볼 수 있어요.',
     },
   },
 });

@@ -76,11 +76,13 @@ export function TeamListScreen({
     <StackScreen
       title={t('team.listTitle')}
       footer={
-        <Button
-          icon={Plus}
-          label={t('team.add')}
-          onPress={() => navigation.navigate('TeamEditor')}
-        />
+        !teamsQuery.isError && (
+          <Button
+            icon={Plus}
+            label={t('team.add')}
+            onPress={() => navigation.navigate('TeamEditor')}
+          />
+        )
       }
     >
       <QueryContent query={teamsQuery}>
