@@ -9,6 +9,7 @@ import { getAvg, getEra, getObp, getSlg } from '@/domain/rates';
 import { formatBattingRate, formatEra } from '@/domain/statFormat';
 import { useEditorSnapshot } from '@/hooks/useEditor';
 import { describeGameLines } from '@/i18n/describeLines';
+import { LIMITED_FONT_SCALE } from '@/theme/tokens';
 
 import type { GameEditor, GameSectionProps } from './gameForm';
 
@@ -59,7 +60,12 @@ export function LiveLine({ editor }: GameSectionProps): ReactElement {
   );
   return (
     <>
-      <AppText variant="micro" color="onSurfaceVariant" numberOfLines={1}>
+      <AppText
+        variant="micro"
+        color="onSurfaceVariant"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        numberOfLines={1}
+      >
         {caption || t('game.slashLine')}
       </AppText>
       <AppText
