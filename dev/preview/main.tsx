@@ -11,7 +11,12 @@ import { ControlPanel } from './ControlPanel';
 import { createBrowserPlatform } from './createBrowserPlatform';
 import { createPreviewControls } from './previewControls';
 
-const PHONE_FRAME = { x: 0, y: 0, width: 390, height: 844 };
+const PHONE_FRAME = {
+  x: 0,
+  y: 0,
+  width: Math.min(390, window.innerWidth),
+  height: Math.min(844, window.innerHeight),
+};
 const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
 const platform = createBrowserPlatform();

@@ -56,6 +56,9 @@ body,
 
 .picker {
   padding: 12px;
+  border: 1px solid #8886;
+  border-radius: 10px;
+  background: none;
   font: 18px 'Pretendard-Medium';
 }
 .picker.dark {

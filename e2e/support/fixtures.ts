@@ -37,13 +37,20 @@ function getOverflowHeight(page: Page) {
   });
 }
 
+async function growViewport(page: Page) {
+  const viewport = page.viewportSize();
+  const fullHeight = viewport.height + (await getOverflowHeight(page));
+  const height = Math.min(fullHeight, MAX_SCREENSHOT_HEIGHT);
+  await page.setViewportSize({ ...viewport, height });
+  await waitUntilSettled(page);
+}
+
 async function saveScreenshot(page: Page, filePath: string, isFullHeight) {
   const viewport = page.viewportSize();
   if (isFullHeight) {
-    const fullHeight = viewport.height + (await getOverflowHeight(page));
-    const height = Math.min(fullHeight, MAX_SCREENSHOT_HEIGHT);
-    await page.setViewportSize({ ...viewport, height });
-    await waitUntilSettled(page);
+    await growViewport(page);
+    // An illustration can grow with the viewport, which adds overflow.
+    await growViewport(page);
   }
   await page.screenshot({ path: filePath });
   await page.setViewportSize(viewport);
