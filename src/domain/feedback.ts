@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema } from './fields';
 
 export const FEEDBACK_CATEGORIES = ['bug', 'idea', 'other'] as const;
-export const FEEDBACK_STATUSES = ['queued', 'sent'] as const;
+const FEEDBACK_STATUSES = ['queued', 'sent'] as const;
 
 export const MIN_FEEDBACK_LENGTH = 10;
 export const MAX_FEEDBACK_LENGTH = 2000;
