@@ -5,6 +5,7 @@ import { DiskFullError } from '@/platform/storageServices';
 
 import { FAKE_LOCAL_TIME } from '../../dev/fakes/FakeClock';
 import { deleteRecord, toFile } from '../backup/backupSupport';
+import { disableTimeSlices } from '../support/disableTimeSlices';
 import {
   openTab,
   pressButton,
@@ -20,6 +21,8 @@ import { createSyncedPair } from '../sync/TestDevice';
 
 const REMINDER = /aren't backed up yet/;
 const CURRENT_TIMESTAMP = new Date(FAKE_LOCAL_TIME).toISOString();
+
+disableTimeSlices();
 
 function buildGames(count) {
   return Array.from({ length: count }, () => buildGame());

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { eraseDevice } from '@/account/eraseDevice';
 
 import { createFile, listGames } from '../spreadsheet/spreadsheetSupport';
+import { disableTimeSlices } from '../support/disableTimeSlices';
 import {
   openTab,
   pressButton,
@@ -14,10 +15,7 @@ import { buildGame, buildPlayer, seedRecords } from '../support/testContext';
 
 const HEADER = 'Date,Opp,AB,H';
 
-// A preview starts in an effect and outlives act(). While the time is constant no
-// time slice ends, so it makes no progress update, however slow the machine is.
-beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(Date.now()));
-afterEach(() => Date.now.mockRestore());
+disableTimeSlices();
 
 async function openSpreadsheetScreen(records = {}) {
   const context = await renderApp(records);
