@@ -7,6 +7,7 @@ import {
   signInSubscriber,
 } from '../support/developmentServer';
 import { expect, test as baseTest } from '../support/fixtures';
+import { choosePlayerPhoto } from '../support/playerPhoto';
 
 const test = baseTest.extend({
   /** A second phone: a browser context with storage of its own. */
@@ -105,13 +106,7 @@ test("a card's photo reaches the other phone", async ({ app, otherApp }) => {
   await signInBoth(app, otherApp);
   await openPlayerCard(app);
   await app.pressButton('Edit');
-  await app.pressButton('Add photo');
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton(app.t('playerCard.photo.library'));
-  await (
-    await fileChooser
-  ).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
-  await expect(app.getControl('button', 'Change photo')).toBeVisible();
+  await choosePlayerPhoto(app, buffer);
   await saveAndWaitForPush(app);
 
   await otherApp.page.reload();

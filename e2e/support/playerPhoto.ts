@@ -39,9 +39,8 @@ async function renderPhoto(app: AppDriver) {
   return buffer;
 }
 
-/** Chooses a photo from the library in the open player editor. */
-export async function addPlayerPhoto(app: AppDriver) {
-  const buffer = await renderPhoto(app);
+/** Chooses the JPEG `buffer` from the library in the open player editor. */
+export async function choosePlayerPhoto(app: AppDriver, buffer: Buffer) {
   await app.pressButton(app.t('playerCard.photo.add'));
   const fileChooser = app.page.waitForEvent('filechooser');
   await app.pressButton(app.t('playerCard.photo.library'));
@@ -50,4 +49,9 @@ export async function addPlayerPhoto(app: AppDriver) {
   await expect(
     app.getControl('button', app.t('playerCard.photo.change')),
   ).toBeVisible();
+}
+
+/** Adds a drawn portrait in the open player editor. */
+export async function addPlayerPhoto(app: AppDriver) {
+  await choosePlayerPhoto(app, await renderPhoto(app));
 }
